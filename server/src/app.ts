@@ -1,0 +1,23 @@
+import type { Dependencies } from './dependencies';
+import { ApiError } from './http/apiError';
+import { createRouter, type Router } from './http/router';
+import { handleError } from './middleware/errorHandler';
+import { limitJsonBody } from './middleware/jsonBodyLimit';
+import { logRequest } from './middleware/requestLog';
+import { createApiRouter } from './routes';
+
+export function createApp(dependencies: Dependencies): Router {
+  const app = createRouter();
+  app.use((c, next) => {
+    c.set('dependencies', dependencies);
+    // A phone's HTTP cache would otherwise keep private responses after sign-out.
+    c.header('Cache-Control', 'no-store');
+    c.header('X-Content-Type-Options', 'nosniff');
+    return next();
+  });
+  app.use(logRequest, limitJsonBody);
+  app.route('/', createApiRouter());
+  app.notFound(c => handleError(new ApiError('not_found', 'No route matches the request'), c));
+  app.onError(handleError);
+  return app;
+}

@@ -1,0 +1,21 @@
+import { readEnvironment, type Environment } from '../environment';
+import { runAdminCreate } from './adminCreate';
+
+type Command = (environment: Environment, commandArguments: string[]) => Promise<string> | string;
+
+const COMMANDS: Record<string, Command> = { 'admin:create': runAdminCreate };
+
+const [commandName = '', ...commandArguments] = process.argv.slice(2);
+
+try {
+  const runCommand = COMMANDS[commandName];
+  if (!runCommand) {
+    throw new Error(
+      `Unknown command "${commandName}"; expected one of ${Object.keys(COMMANDS).join(', ')}`,
+    );
+  }
+  console.log(await runCommand(readEnvironment(), commandArguments));
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,67 @@
+import type { CheckInQuestionId } from '@faseela/domain';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createOwnerColumn, users } from './accounts';
+import { createTimestampColumn } from './columns';
+import { weeks } from './content';
+
+/** Created by the check-in. A student without a row has the status `checkin`. */
+export const enrollments = sqliteTable(
+  'enrollments',
+  {
+    studentId: createOwnerColumn().primaryKey(),
+    /** Null while the student is on the waiting list. */
+    trainerId: text().references(() => users.id, { onDelete: 'set null' }),
+    startDate: text().notNull(),
+    /** The last week that was opened; it may already be closed. */
+    currentWeek: integer().notNull(),
+    status: text({ enum: ['active', 'completed'] }).notNull(),
+  },
+  table => [
+    index('enrollments_trainer').on(table.trainerId),
+    index('enrollments_current_week').on(table.currentWeek),
+  ],
+);
+
+export const checkIns = sqliteTable('check_ins', {
+  studentId: createOwnerColumn().primaryKey(),
+  answers: text({ mode: 'json' }).$type<Record<CheckInQuestionId, string>>().notNull(),
+  submittedAt: createTimestampColumn().notNull(),
+});
+
+/** A week without a row is locked. With a row it is open until closedAt is set. */
+export const weekProgress = sqliteTable(
+  'week_progress',
+  {
+    studentId: createOwnerColumn(),
+    weekNumber: integer()
+      .notNull()
+      .references(() => weeks.number),
+    /** Day 1, as a date in the student's time zone. */
+    openedOn: text().notNull(),
+    closedAt: createTimestampColumn(),
+    /** Derived from practice_completions by each sync. */
+    daysFinished: integer().notNull().default(0),
+  },
+  table => [
+    primaryKey({ columns: [table.studentId, table.weekNumber] }),
+    index('week_progress_week').on(table.weekNumber),
+  ],
+);
+
+export const weeklyReviews = sqliteTable(
+  'weekly_reviews',
+  {
+    studentId: createOwnerColumn(),
+    weekNumber: integer()
+      .notNull()
+      .references(() => weeks.number),
+    answers: text({ mode: 'json' }).$type<string[]>().notNull(),
+    submittedAt: createTimestampColumn().notNull(),
+    /** When the trainer first opened it. */
+    readAt: createTimestampColumn(),
+  },
+  table => [
+    primaryKey({ columns: [table.studentId, table.weekNumber] }),
+    index('weekly_reviews_unread').on(table.studentId, table.readAt),
+  ],
+);

@@ -1,0 +1,23 @@
+import { TRAINER_NOTE_STATUSES } from '@faseela/domain';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createOwnerColumn } from './accounts';
+import { createBooleanColumn, createTimestampColumn } from './columns';
+
+/** Exactly the users with the role `trainer` have a row. */
+export const trainerProfiles = sqliteTable('trainer_profiles', {
+  trainerId: createOwnerColumn().primaryKey(),
+  acceptingStudents: createBooleanColumn(),
+  defaultJoinUrl: text(),
+});
+
+export const trainerNotes = sqliteTable(
+  'trainer_notes',
+  {
+    studentId: createOwnerColumn().primaryKey(),
+    trainerId: createOwnerColumn(),
+    status: text({ enum: TRAINER_NOTE_STATUSES }).notNull(),
+    note: text().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
+  },
+  table => [index('trainer_notes_trainer').on(table.trainerId)],
+);

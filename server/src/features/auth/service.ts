@@ -1,0 +1,51 @@
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/apiError';
+import { consumeRateLimit, type RateLimit } from '../../utils/rateLimit';
+import type { User } from '../account/schemas';
+import { findOrCreateUser, serializeUser } from '../account/service';
+import { consumeSignInCode, issueSignInCode } from './signInCodes';
+import { buildSignInEmail } from './signInEmail';
+import { issueToken } from './tokens';
+
+const EMAIL_RATE_LIMIT: RateLimit = {
+  name: 'sign_in_codes_per_email',
+  maxRequestsPerHour: 5,
+  errorCode: 'sign_in_code_rate_limited',
+};
+
+// A class of 30 behind one address can use every student's hourly allowance.
+const ADDRESS_RATE_LIMIT: RateLimit = {
+  name: 'sign_in_codes_per_address',
+  maxRequestsPerHour: 150,
+  errorCode: 'sign_in_code_rate_limited',
+};
+
+export async function sendSignInCode(
+  dependencies: Dependencies,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  await consumeRateLimit(dependencies.database, ADDRESS_RATE_LIMIT, clientAddress);
+  await consumeRateLimit(dependencies.database, EMAIL_RATE_LIMIT, email);
+  const code = issueSignInCode(dependencies, email);
+  try {
+    await dependencies.mailer.sendMail(buildSignInEmail(email, code));
+  } catch (cause) {
+    throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', { cause });
+  }
+}
+
+export function verifySignInCode(
+  dependencies: Dependencies,
+  email: string,
+  code: string,
+): { token: string; user: User } {
+  consumeSignInCode(dependencies, email, code);
+  return dependencies.database.transaction(() => {
+    const user = findOrCreateUser(dependencies, email);
+    return {
+      token: issueToken(dependencies, user.id),
+      user: serializeUser(dependencies.database, user),
+    };
+  });
+}

@@ -1,0 +1,57 @@
+import { randomBytes } from 'node:crypto';
+import { addHours, differenceInHours } from 'date-fns';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQueries } from '../../db/preparedQueries';
+import { authTokens, users, type UserRow } from '../../db/schema';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/apiError';
+import { hashText } from '../../utils/hash';
+
+const TOKEN_BYTE_COUNT = 32;
+const TOKEN_IDLE_LIFETIME_HOURS = 90 * 24;
+
+const getTokenQueries = definePreparedQueries(database => ({
+  findToken: database
+    .select({ expiresAt: authTokens.expiresAt, user: users })
+    .from(authTokens)
+    .leftJoin(users, eq(users.id, authTokens.userId))
+    .where(eq(authTokens.tokenHash, sql.placeholder('tokenHash')))
+    .prepare(),
+}));
+
+export function issueToken({ database, clock }: Dependencies, userId: string): string {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const expiresAt = addHours(clock.now(), TOKEN_IDLE_LIFETIME_HOURS);
+  database
+    .insert(authTokens)
+    .values({ tokenHash: hashText(token), userId, expiresAt })
+    .run();
+  return token;
+}
+
+export function authenticateToken(
+  { database, clock }: Dependencies,
+  token: string,
+): { user: UserRow; tokenHash: string } {
+  const now = clock.now();
+  const tokenHash = hashText(token);
+  const row = getTokenQueries(database).findToken.get({ tokenHash });
+  if (!row || row.expiresAt <= now) {
+    throw new ApiError('unauthorized', 'The bearer token is missing, revoked or expired');
+  }
+  if (!row.user) {
+    throw new ApiError('account_deleted', 'The account of this bearer token was deleted');
+  }
+
+  // The expiry moves at most once an hour, so that most requests perform no write.
+  const expiresAt = addHours(now, TOKEN_IDLE_LIFETIME_HOURS);
+  if (differenceInHours(expiresAt, row.expiresAt) >= 1) {
+    database.update(authTokens).set({ expiresAt }).where(eq(authTokens.tokenHash, tokenHash)).run();
+  }
+  return { user: row.user, tokenHash };
+}
+
+export function revokeToken({ database, realtime }: Dependencies, tokenHash: string): void {
+  database.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash)).run();
+  realtime.disconnectToken(tokenHash);
+}

@@ -1,0 +1,20 @@
+import { z } from '@hono/zod-openapi';
+import { timestampSchema } from '../../http/schemas';
+
+const notificationContentSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('parent_reminder'), parentName: z.string(), presetId: z.int() }),
+    z.object({ type: z.literal('parent_linked'), parentName: z.string() }),
+    z.object({ type: z.literal('session_cancelled'), startsAt: timestampSchema }),
+    z.object({ type: z.literal('trainer_changed'), trainerName: z.string().nullable() }),
+    z.object({ type: z.literal('week_published'), weekNumber: z.int() }),
+  ])
+  .openapi('NotificationContent');
+
+export type NotificationContent = z.infer<typeof notificationContentSchema>;
+
+export const notificationSchema = z
+  .object({ id: z.uuid(), content: notificationContentSchema, createdAt: timestampSchema })
+  .openapi('Notification');
+
+export type Notification = z.infer<typeof notificationSchema>;
