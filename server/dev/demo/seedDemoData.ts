@@ -8,6 +8,9 @@ import {
   setPublishedWeeks,
 } from '../../testing/seedStudent';
 import { DEMO_ACCOUNTS } from './accounts';
+import { seedDemoCohort } from './cohort';
+import { seedDemoFamily } from './family';
+import { seedDemoSessions } from './sessions';
 import { seedToolHistory } from './toolHistory';
 
 /** The remaining weeks stay drafts for the demo admin to publish. */
@@ -24,13 +27,13 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     return;
   }
   setPublishedWeeks(dependencies, PUBLISHED_WEEK_COUNT);
-  seedTrainer(dependencies, {
+  const admin = seedTrainer(dependencies, {
     ...getAccountSeed('admin'),
     isAdmin: true,
     acceptingStudents: false,
   });
-  seedTrainer(dependencies, getAccountSeed('trainer'));
-  seedParent(dependencies, getAccountSeed('parent'));
+  const trainer = seedTrainer(dependencies, getAccountSeed('trainer'));
+  const parent = seedParent(dependencies, getAccountSeed('parent'));
   seedUser(dependencies, { ...getAccountSeed('newStudent'), role: 'student' });
 
   const student = seedStudent(dependencies, {
@@ -49,4 +52,9 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     finishedDayCount: 5,
   });
   seedToolHistory(dependencies, advancedStudent, 14);
+
+  const demoUsers = { admin, trainer, parent, student, advancedStudent };
+  seedDemoCohort(dependencies, demoUsers);
+  seedDemoFamily(dependencies, demoUsers);
+  await seedDemoSessions(dependencies, demoUsers);
 }

@@ -29,14 +29,9 @@ export const practiceItemSchema = z
     detail: createTextSchema(0, MAX_CONTENT_LENGTHS.sentence),
     minutes: z.int().min(1).max(MAX_PRACTICE_MINUTES),
     required: z.boolean(),
-    refId: z
-      .string()
-      .max(64)
-      .nullable()
-      .openapi({
-        description:
-          'By type: a surah id, a prayer, a dhikr id, a dua id or an earlier week number',
-      }),
+    refId: z.string().max(64).nullable().openapi({
+      description: 'By type: a surah id, a prayer, a dhikr id, a dua id or an earlier week number',
+    }),
     targetCount: z
       .int()
       .min(1)

@@ -29,6 +29,11 @@ const getProgressQueries = definePreparedQueries(database => ({
     .leftJoin(practiceCompletions, isStudentCompletion)
     .where(eq(practiceItems.id, sql.placeholder('practiceItemId')))
     .prepare(),
+  findSunnahTap: database
+    .select({ date: sunnahTaps.date })
+    .from(sunnahTaps)
+    .where(and(eq(sunnahTaps.studentId, studentId), eq(sunnahTaps.id, sql.placeholder('tapId'))))
+    .prepare(),
   findActivity: unionAll(
     database
       .select({ date: practiceCompletions.date })
@@ -98,17 +103,20 @@ export interface StaleProgress {
   weekNumbers: Set<number>;
 }
 
-/** Call it before `action` is applied: a completion also affects the date that it overwrites. */
+/** Call it before `action` is applied: it also affects the date of the row that it replaces. */
 export function markStaleProgress(
   database: Database,
   action: ReceivedAction,
   staleProgress: StaleProgress,
 ): void {
   staleProgress.dates.add('prayerDate' in action ? action.prayerDate : action.localDate);
-  if (action.type !== 'practice_completion') {
-    return;
+  const queries = getProgressQueries(database);
+  const storedTap = action.type === 'sunnah_undo' && queries.findSunnahTap.get(action);
+  if (storedTap) {
+    staleProgress.dates.add(storedTap.date);
   }
-  const storedCompletion = getProgressQueries(database).findStoredCompletion.get(action);
+  const storedCompletion =
+    action.type === 'practice_completion' && queries.findStoredCompletion.get(action);
   if (storedCompletion) {
     staleProgress.weekNumbers.add(storedCompletion.weekNumber);
     staleProgress.dates.add(storedCompletion.date ?? action.localDate);

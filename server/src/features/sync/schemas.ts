@@ -63,13 +63,10 @@ export type PracticeAction = z.infer<typeof practiceActionSchema>;
 
 export const syncRequestSchema = z.object({
   timezone: timezoneSchema,
-  actions: z
-    .array(z.unknown())
-    .max(MAX_SYNC_BATCH_SIZE)
-    .openapi({
-      description:
-        'PracticeAction values. Each is validated alone, so a malformed one does not fail the batch.',
-    }),
+  actions: z.array(z.unknown()).max(MAX_SYNC_BATCH_SIZE).openapi({
+    description:
+      'PracticeAction values. Each is validated alone, so a malformed one does not fail the batch.',
+  }),
 });
 
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
