@@ -1,0 +1,17 @@
+import { App } from '@faseela/mobile/App';
+import { createNativeServices } from '@faseela/mobile/src/services/createNativeServices';
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { DemoSignIn } from './DemoSignIn';
+
+// The dev server runs on the computer that serves the bundle.
+const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const services = createNativeServices(`http://${metroHost}:3000`);
+
+export default function PhoneRoot(): ReactNode {
+  return (
+    <App services={services}>
+      <DemoSignIn />
+    </App>
+  );
+}

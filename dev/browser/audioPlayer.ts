@@ -1,0 +1,5 @@
+import type { AudioPlayer } from '@faseela/mobile/src/services/audioPlayer';
+
+export function createBrowserAudioPlayer(): AudioPlayer {
+  return {};
+}

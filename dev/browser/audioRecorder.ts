@@ -1,0 +1,5 @@
+import type { AudioRecorder } from '@faseela/mobile/src/services/audioRecorder';
+
+export function createBrowserAudioRecorder(): AudioRecorder {
+  return {};
+}

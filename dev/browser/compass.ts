@@ -1,0 +1,5 @@
+import type { Compass } from '@faseela/mobile/src/services/compass';
+
+export function createBrowserCompass(): Compass {
+  return {};
+}

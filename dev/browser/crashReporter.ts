@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@faseela/mobile/src/services/crashReporter';
+
+export function createBrowserCrashReporter(): CrashReporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Geolocation } from '@faseela/mobile/src/services/geolocation';
+
+export function createBrowserGeolocation(): Geolocation {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MaterialFiles } from '@faseela/mobile/src/services/materialFiles';
+
+export function createBrowserMaterialFiles(): MaterialFiles {
+  return {};
+}

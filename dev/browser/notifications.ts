@@ -1,0 +1,5 @@
+import type { Notifications } from '@faseela/mobile/src/services/notifications';
+
+export function createBrowserNotifications(): Notifications {
+  return {};
+}

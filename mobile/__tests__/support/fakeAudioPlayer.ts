@@ -1,0 +1,5 @@
+import type { AudioPlayer } from '../../src/services/audioPlayer';
+
+export function createFakeAudioPlayer(): AudioPlayer {
+  return {};
+}

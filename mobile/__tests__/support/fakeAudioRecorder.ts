@@ -1,0 +1,5 @@
+import type { AudioRecorder } from '../../src/services/audioRecorder';
+
+export function createFakeAudioRecorder(): AudioRecorder {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Compass } from '../../src/services/compass';
+
+export function createFakeCompass(): Compass {
+  return {};
+}

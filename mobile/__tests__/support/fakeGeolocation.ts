@@ -1,0 +1,5 @@
+import type { Geolocation } from '../../src/services/geolocation';
+
+export function createFakeGeolocation(): Geolocation {
+  return {};
+}

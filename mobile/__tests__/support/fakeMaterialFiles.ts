@@ -1,0 +1,5 @@
+import type { MaterialFiles } from '../../src/services/materialFiles';
+
+export function createFakeMaterialFiles(): MaterialFiles {
+  return {};
+}

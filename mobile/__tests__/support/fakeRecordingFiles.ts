@@ -1,0 +1,5 @@
+import type { RecordingFiles } from '../../src/services/recordingFiles';
+
+export function createFakeRecordingFiles(): RecordingFiles {
+  return {};
+}

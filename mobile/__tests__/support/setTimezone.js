@@ -1,0 +1,3 @@
+module.exports = function setTimezone() {
+  process.env.TZ = 'Europe/London';
+};

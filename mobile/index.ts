@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { App } from './App';
+import { createNativeServices } from './src/services/createNativeServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+}
+
+const services = createNativeServices(apiUrl);
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services }));

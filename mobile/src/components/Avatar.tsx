@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONES, useTheme } from '../theme';
+import { StarShape } from './art/StarShape';
+import { Text } from './Text';
+
+const AVATAR_TONES = ['pink', 'teal', 'accent', 'purple', 'blue', 'primary'] as const;
+
+/** The first letter of `name` on a star whose tone is derived from that letter. */
+export function Avatar({ name, size = 48 }: { name: string; size?: number }): ReactNode {
+  const { colors } = useTheme();
+  const [initial = '?'] = name.toUpperCase();
+  const { foreground, container } =
+    TONES[AVATAR_TONES[initial.charCodeAt(0) % AVATAR_TONES.length] ?? 'primary'];
+  return (
+    <View aria-hidden>
+      <StarShape size={size} color={colors[container]}>
+        <Text
+          variant={size > 56 ? 'title' : 'subheading'}
+          color={foreground}
+          allowFontScaling={false}
+        >
+          {initial}
+        </Text>
+      </StarShape>
+    </View>
+  );
+}

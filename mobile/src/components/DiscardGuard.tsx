@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { commonCopy } from '../i18n/common';
+import { ConfirmationDialog } from './ConfirmationDialog';
+
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  copy?: typeof commonCopy.discardDialog;
+}
+
+/** Asks before any back navigation leaves a screen that has unsaved changes. */
+export function DiscardGuard({
+  hasUnsavedChanges,
+  copy = commonCopy.discardDialog,
+}: DiscardGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  return (
+    blockedAction && (
+      <ConfirmationDialog
+        {...copy}
+        isDestructive
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

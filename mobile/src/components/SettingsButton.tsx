@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import type { ReactNode } from 'react';
+import { commonCopy } from '../i18n/common';
+import { IconButton } from './IconButton';
+
+export function SettingsButton(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={GearSixIcon}
+      color="textSecondary"
+      label={commonCopy.settings}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function useSurahPrefetch(): void {
+  return;
+}

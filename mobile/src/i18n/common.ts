@@ -1,0 +1,80 @@
+import { PROGRAMME_WEEK_COUNT, type StageNumber } from '@faseela/domain';
+import { formatCount } from './plural';
+
+const STAGE_NAMES = { 1: 'Roots', 2: 'Shoots', 3: 'Branches', 4: 'Fruit' };
+
+export const commonCopy = {
+  appName: 'Faseela',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  continue: 'Continue',
+  save: 'Save',
+  retry: 'Try again',
+  settings: 'Settings',
+  openSettings: 'Open settings',
+  loading: 'Loading',
+  loadFailedTitle: 'We couldn’t load this',
+  offline: 'You’re offline.',
+  studentOffline: 'You’re offline. Your practice is saved.',
+  storageFailed: 'Your phone couldn’t save that. Free up some space before you close Faseela.',
+  visibleToTrainer: 'Only you and your trainer see this',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  stageNames: STAGE_NAMES,
+  tabNames: {
+    Path: 'Path',
+    Practise: 'Practise',
+    Sessions: 'Sessions',
+    Progress: 'Progress',
+    Students: 'Students',
+    Agenda: 'Sessions',
+    Availability: 'Availability',
+    Programme: 'Programme',
+  },
+  toolNames: {
+    quran: 'Quran',
+    recite: 'Recitation',
+    prayer: 'Prayer',
+    tasbih: 'Tasbih',
+    dua: 'Duas',
+    hadith: 'Hadith',
+    seerah: 'Seerah',
+    sunnah: 'Sunnah',
+    custom: 'Everyday',
+    qibla: 'Qibla',
+    calendar: 'Calendar',
+  },
+  hijriMonths: [
+    'Muharram',
+    'Safar',
+    'Rabi al-Awwal',
+    'Rabi al-Thani',
+    'Jumada al-Ula',
+    'Jumada al-Akhirah',
+    'Rajab',
+    'Sha‘ban',
+    'Ramadan',
+    'Shawwal',
+    'Dhul-Qa‘dah',
+    'Dhul-Hijjah',
+  ],
+  discardDialog: {
+    title: 'Leave without saving?',
+    message: 'Your changes will be lost.',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep editing',
+  },
+  formatTooLong: (excessCount: number): string =>
+    `${formatCount(excessCount, 'character')} too long`,
+  formatFraction: (count: number, total: number): string => `${count} of ${total}`,
+  formatStage: (stageNumber: StageNumber): string =>
+    `Stage ${stageNumber} · ${STAGE_NAMES[stageNumber]}`,
+  formatWeek: (weekNumber: number): string => `Week ${weekNumber}`,
+  formatProgrammeWeek: (weekNumber: number): string =>
+    `Week ${weekNumber} of ${PROGRAMME_WEEK_COUNT}`,
+  /** Rounds down, so that 100% is never shown early. */
+  formatPercent: (percent: number): string => `${Math.floor(percent)}%`,
+};

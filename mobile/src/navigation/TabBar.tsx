@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { PathIcon } from 'phosphor-react-native/src/icons/Path';
+import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconGlyph } from '../components/Icon';
+import { Text } from '../components/Text';
+import { commonCopy } from '../i18n/common';
+import { useStyles } from './TabBar.styles';
+import type { TabParamList } from './types';
+
+const ICON_BY_TAB: Record<keyof TabParamList, IconGlyph> = {
+  Path: PathIcon,
+  Practise: SquaresFourIcon,
+  Sessions: VideoCameraIcon,
+  Progress: PlantIcon,
+  Students: UsersThreeIcon,
+  Agenda: VideoCameraIcon,
+  Availability: CalendarDotsIcon,
+  Programme: BooksIcon,
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const selectedName = state.routeNames[state.index];
+  return (
+    <View style={selectedName === 'Path' && styles.pathBackground}>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {(state.routeNames as (keyof TabParamList)[]).map(name => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={({ pressed }) => [styles.tab, pressed && styles.pressedTab]}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon glyph={ICON_BY_TAB[name]} size={25} color={color} />
+              </View>
+              <Text
+                variant="badge"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+              >
+                {commonCopy.tabNames[name]}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

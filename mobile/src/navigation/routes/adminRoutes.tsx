@@ -1,0 +1,5 @@
+export type AdminParamList = {
+  WeekEditor: { weekNumber: number };
+};
+
+export const adminRoutes = <></>;

@@ -1,0 +1,5 @@
+export type InviteParamList = {
+  InviteParent: undefined;
+};
+
+export const inviteRoutes = <></>;

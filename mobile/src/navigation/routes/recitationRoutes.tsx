@@ -1,0 +1,8 @@
+import type { ToolParams } from '../types';
+
+export type RecitationParamList = {
+  RecitationSurahs: undefined;
+  Recitation: ToolParams & { surahId: number };
+};
+
+export const recitationRoutes = <></>;

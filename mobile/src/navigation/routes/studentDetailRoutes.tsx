@@ -1,0 +1,5 @@
+export type StudentDetailParamList = {
+  StudentDetail: { studentId: string };
+};
+
+export const studentDetailRoutes = <></>;

@@ -1,0 +1,3 @@
+export function LinkedParentsCard(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import { WEEKS_PER_STAGE } from '@faseela/domain';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PalmArt } from '../../../components/art/PalmArt';
+import { Chip } from '../../../components/Chip';
+import { ListRow } from '../../../components/ListRow';
+import { commonCopy } from '../../../i18n/common';
+import { pathCopy } from '../../../i18n/path';
+import { spacing } from '../../../theme';
+import type { StageRowData } from '../pathLayout';
+
+export const StageRow = memo(function StageRow({
+  stageNumber,
+  closedWeekCount,
+  height,
+}: StageRowData & { height: number }): ReactNode {
+  return (
+    <View style={[styles.row, { height }]}>
+      <ListRow
+        variant="card"
+        leading={<PalmArt stageNumber={stageNumber} width={52} />}
+        overline={pathCopy.formatStage(stageNumber)}
+        title={commonCopy.stageNames[stageNumber]}
+        trailing={
+          <Chip
+            tone={closedWeekCount === WEEKS_PER_STAGE ? 'accent' : 'primary'}
+            label={commonCopy.formatFraction(closedWeekCount, WEEKS_PER_STAGE)}
+          />
+        }
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,3 @@
+export function PrayerShortcut(): null {
+  return null;
+}

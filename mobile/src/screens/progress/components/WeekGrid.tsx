@@ -1,0 +1,66 @@
+import { getStageNumber } from '@faseela/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WeekProgress } from '../../../api/generated';
+import { StarShape } from '../../../components/art/StarShape';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { commonCopy } from '../../../i18n/common';
+import { pathCopy } from '../../../i18n/path';
+import { progressCopy } from '../../../i18n/progress';
+import { spacing, useTheme, useWidthScale } from '../../../theme';
+
+const STAGE_NUMBERS = [1, 2, 3, 4] as const;
+
+const COLORS_BY_STATE = {
+  closed: { fill: 'accent', text: 'onAccent' },
+  open: { fill: 'primary', text: 'onPrimary' },
+  locked: { fill: 'disabled', text: 'textSecondary' },
+} as const;
+
+export function WeekGrid({ weeks }: { weeks: readonly WeekProgress[] }): ReactNode {
+  const { colors } = useTheme();
+  const starSize = 36 * useWidthScale();
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="subheading">
+        {progressCopy.weeksTitle}
+      </Text>
+      {STAGE_NUMBERS.map(stageNumber => (
+        <View key={stageNumber} style={styles.stage}>
+          <Text variant="caption" color="textSecondary" style={styles.stageName}>
+            {commonCopy.stageNames[stageNumber]}
+          </Text>
+          <View style={styles.weeks}>
+            {weeks
+              .filter(week => getStageNumber(week.weekNumber) === stageNumber)
+              .map(({ weekNumber, state }) => (
+                <View
+                  key={weekNumber}
+                  accessible
+                  aria-label={`${commonCopy.formatWeek(weekNumber)}, ${pathCopy.weekStates[state]}`}
+                >
+                  <StarShape size={starSize} color={colors[COLORS_BY_STATE[state].fill]}>
+                    <Text
+                      variant="badge"
+                      color={COLORS_BY_STATE[state].text}
+                      allowFontScaling={false}
+                    >
+                      {weekNumber}
+                    </Text>
+                  </StarShape>
+                </View>
+              ))}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  stage: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  stageName: { minWidth: 66 },
+  weeks: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,73 @@
+import { isDayFinished } from '@faseela/domain';
+import type { ReactNode } from 'react';
+import type { PracticeItem } from '../../api/generated';
+import { Header } from '../../components/Header';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useEnqueueAction } from '../../hooks/api/usePracticeState';
+import { useProgramme } from '../../hooks/api/useProgramme';
+import { useOpenPracticeTool } from '../../hooks/useOpenPracticeTool';
+import { useServices, useShowToast } from '../../hooks/useRuntime';
+import { commonCopy } from '../../i18n/common';
+import { weekCopy } from '../../i18n/week';
+import type { ScreenProps } from '../../navigation/types';
+import { findWeek } from '../../utils/programme';
+import { ReviewButton } from './components/ReviewButton';
+import { WeekPlan } from './components/WeekPlan';
+
+export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
+  const { weekNumber } = route.params;
+  const { haptics } = useServices();
+  const showToast = useShowToast();
+  const programmeQuery = useProgramme();
+  const enqueueAction = useEnqueueAction();
+  const openPracticeTool = useOpenPracticeTool();
+  const programme = programmeQuery.data;
+  const week = programme && findWeek(programme.content, weekNumber);
+  const openWeek = programme?.openWeek?.week.number === weekNumber ? programme.openWeek : null;
+
+  function handleToggle({ id, dayIndex, required }: PracticeItem, completed: boolean): void {
+    const { completedPracticeIds } = enqueueAction({
+      type: 'practice_completion',
+      practiceItemId: id,
+      completed,
+    });
+    if (required && isDayFinished(week?.practices ?? [], new Set(completedPracticeIds), dayIndex)) {
+      haptics.playSuccess();
+      showToast(weekCopy.formatDayFinishedToast(dayIndex));
+    } else {
+      haptics.playTap();
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={
+            week && !openWeek
+              ? weekCopy.formatClosedWeek(weekNumber)
+              : commonCopy.formatWeek(weekNumber)
+          }
+        />
+      }
+      footer={week && <ReviewButton weekNumber={weekNumber} openWeek={openWeek} />}
+      onRefresh={programmeQuery.refetch}
+    >
+      <QueryState query={programmeQuery} skeleton={<Skeleton blocks={[76, 56, 110, 110, 110]} />}>
+        {({ completedPracticeIds }) =>
+          week && (
+            <WeekPlan
+              week={week}
+              completedPracticeIds={completedPracticeIds}
+              todayIndex={openWeek?.dayIndex}
+              onToggle={openWeek ? handleToggle : undefined}
+              onOpenTool={(practice, goal) => openPracticeTool(goal, week, practice.id)}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { PracticeItem } from '../../../api/generated';
+import { CheckMark } from '../../../components/CheckMark';
+import { IconTile } from '../../../components/IconTile';
+import { RaisedPressable } from '../../../components/RaisedPressable';
+import { RowContent } from '../../../components/RowContent';
+import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
+import { TOOL_APPEARANCE } from '../../../components/toolAppearance';
+import { commonCopy } from '../../../i18n/common';
+import { weekCopy } from '../../../i18n/week';
+import { radii } from '../../../theme';
+import { PRACTICE_ALTERNATIVES, type PracticeGoal } from '../../../utils/practiceMatching';
+import { styles } from './PracticeRow.styles';
+
+export interface PracticeHandlers {
+  /** Omitted for a week that cannot be changed. */
+  onToggle?: (practice: PracticeItem, completed: boolean) => void;
+  /** `goal` is the practice itself, or its alternative. */
+  onOpenTool?: (practice: PracticeItem, goal: PracticeGoal) => void;
+}
+
+interface PracticeRowProps extends PracticeHandlers {
+  practice: PracticeItem;
+  isCompleted: boolean;
+}
+
+export function PracticeRow({
+  practice,
+  isCompleted,
+  onToggle,
+  onOpenTool,
+}: PracticeRowProps): ReactNode {
+  const { type, label, detail, minutes, required } = practice;
+  const alternative = PRACTICE_ALTERNATIVES[type];
+  const subtitleParts = [
+    commonCopy.toolNames[type],
+    weekCopy.formatMinutes(minutes),
+    !required && weekCopy.optional,
+  ];
+  const toggleCompletion = onToggle && (() => onToggle(practice, !isCompleted));
+  const handlePress =
+    type === 'custom' ? toggleCompletion : onOpenTool && (() => onOpenTool(practice, practice));
+
+  return (
+    <View>
+      <RaisedPressable onPress={handlePress} disabled={!handlePress} borderRadius={radii.card}>
+        <RowContent
+          leading={<IconTile {...TOOL_APPEARANCE[type]} />}
+          title={label}
+          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+          trailing={<View style={styles.checkboxSpace} />}
+        />
+        {detail !== '' && (
+          <Text variant="caption" color="textSecondary" style={styles.detail}>
+            {detail}
+          </Text>
+        )}
+        {alternative && onToggle && <View style={styles.alternativeSpace} />}
+      </RaisedPressable>
+      {/* Siblings of the card, because a screen reader cannot reach a control inside another. */}
+      <Pressable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={isCompleted}
+        disabled={!toggleCompletion}
+        onPress={toggleCompletion}
+        style={({ pressed }) => [styles.checkbox, pressed && styles.pressedCheckbox]}
+      >
+        <CheckMark isChecked={isCompleted} />
+      </Pressable>
+      {alternative && onToggle && (
+        <View style={styles.alternative}>
+          <TextButton
+            label={alternative.type === 'dua' ? weekCopy.duaAlternative : weekCopy.dhikrAlternative}
+            onPress={() => onOpenTool?.(practice, alternative)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { isDayFinished } from '@faseela/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Week } from '../../../api/generated';
+import { GateArt } from '../../../components/art/GateArt';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { commonCopy } from '../../../i18n/common';
+import { weekCopy } from '../../../i18n/week';
+import { spacing, useWidthScale } from '../../../theme';
+import { listDayPractices } from '../../../utils/programme';
+import { DayFinishedCard } from './DayFinishedCard';
+import { DayTabs } from './DayTabs';
+import { PracticeRow, type PracticeHandlers } from './PracticeRow';
+
+interface WeekPlanProps extends PracticeHandlers {
+  week: Week;
+  completedPracticeIds: ReadonlySet<number>;
+  /** Omitted for a week that is not open. */
+  todayIndex?: number;
+}
+
+export function WeekPlan({
+  week,
+  completedPracticeIds,
+  todayIndex,
+  ...handlers
+}: WeekPlanProps): ReactNode {
+  const [chosenDayIndex, setChosenDayIndex] = useState<number | null>(null);
+  const widthScale = useWidthScale();
+  const dayIndex = chosenDayIndex ?? todayIndex ?? 1;
+  const practices = listDayPractices(week, dayIndex);
+  const requiredPractices = practices.filter(practice => practice.required);
+  const doneCount = requiredPractices.filter(practice =>
+    completedPracticeIds.has(practice.id),
+  ).length;
+  const isFinished = (index: number): boolean =>
+    isDayFinished(week.practices, completedPracticeIds, index);
+
+  return (
+    <>
+      <View style={styles.introduction}>
+        <View style={styles.introductionText}>
+          <Text role="heading" variant="title">
+            {week.title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {week.introduction}
+          </Text>
+        </View>
+        <GateArt width={84 * widthScale} />
+      </View>
+      <DayTabs
+        selectedDayIndex={dayIndex}
+        isDayFinished={isFinished}
+        onSelect={setChosenDayIndex}
+      />
+      <SectionHeader
+        title={dayIndex === todayIndex ? commonCopy.today : weekCopy.formatDay(dayIndex)}
+        detail={weekCopy.formatDoneCount(doneCount, requiredPractices.length)}
+      />
+      {practices.map(practice => (
+        <PracticeRow
+          key={practice.id}
+          practice={practice}
+          isCompleted={completedPracticeIds.has(practice.id)}
+          {...handlers}
+        />
+      ))}
+      {isFinished(dayIndex) && <DayFinishedCard key={dayIndex} dayIndex={dayIndex} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  introductionText: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,5 @@
+export type AudioPlayer = object;
+
+export function createNativeAudioPlayer(): AudioPlayer {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type AudioRecorder = object;
+
+export function createNativeAudioRecorder(): AudioRecorder {
+  return {};
+}

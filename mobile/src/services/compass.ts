@@ -1,0 +1,5 @@
+export type Compass = object;
+
+export function createNativeCompass(): Compass {
+  return {};
+}

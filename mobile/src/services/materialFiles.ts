@@ -1,0 +1,5 @@
+export type MaterialFiles = object;
+
+export function createNativeMaterialFiles(): MaterialFiles {
+  return {};
+}

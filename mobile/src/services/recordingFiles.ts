@@ -1,0 +1,5 @@
+export type RecordingFiles = object;
+
+export function createNativeRecordingFiles(): RecordingFiles {
+  return {};
+}

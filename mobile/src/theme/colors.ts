@@ -1,0 +1,113 @@
+export const lightColors = {
+  background: '#FFFBF1',
+  pathBackground: '#FAF1D9',
+  surface: '#FFFFFF',
+  border: '#EADFC4',
+  controlBorder: '#8D8672',
+  textPrimary: '#0F1B2A',
+  textSecondary: '#566070',
+  primary: '#25774A',
+  primaryShadow: '#195635',
+  primaryContainer: '#E3F2E8',
+  onPrimary: '#FFFFFF',
+  accent: '#E9C468',
+  accentShadow: '#C79E35',
+  accentContainer: '#FFF4D6',
+  accentText: '#7A5A00',
+  onAccent: '#0F1B2A',
+  highlight: '#FAE7B0',
+  disabled: '#E7E2D4',
+  disabledShadow: '#C9C1AC',
+  error: '#B3261E',
+  errorShadow: '#7F1A14',
+  errorContainer: '#FDECEA',
+  pink: '#B03A62',
+  pinkShadow: '#822846',
+  pinkContainer: '#FBE7EC',
+  blue: '#23659F',
+  blueContainer: '#E2F1FC',
+  purple: '#6A4DB0',
+  purpleShadow: '#4B3486',
+  purpleContainer: '#EEE9FA',
+  teal: '#14707A',
+  tealContainer: '#DFF3F3',
+  orange: '#A44E1F',
+  orangeContainer: '#FCE9DC',
+  streak: '#E8772E',
+  dune: '#F3DDAE',
+  skyline: '#9CC6D6',
+  backdrop: 'rgba(15, 27, 42, 0.5)',
+};
+
+export type Colors = typeof lightColors;
+export type ColorToken = keyof Colors;
+
+export const darkColors: Colors = {
+  background: '#0F1B2A',
+  pathBackground: '#14233A',
+  surface: '#1B2C42',
+  border: '#2D425C',
+  controlBorder: '#8494AA',
+  textPrimary: '#F5F2E8',
+  textSecondary: '#AAB6C6',
+  primary: '#5CCB8E',
+  primaryShadow: '#35935F',
+  primaryContainer: '#173A34',
+  onPrimary: '#0F1B2A',
+  accent: '#E9C468',
+  accentShadow: '#C79E35',
+  accentContainer: '#3A3626',
+  accentText: '#E9C468',
+  onAccent: '#0F1B2A',
+  highlight: '#4A4429',
+  disabled: '#2D425C',
+  disabledShadow: '#203249',
+  error: '#FF9C94',
+  errorShadow: '#C2675F',
+  errorContainer: '#42262B',
+  pink: '#F29BB7',
+  pinkShadow: '#B9657F',
+  pinkContainer: '#3D2940',
+  blue: '#8CC4F2',
+  blueContainer: '#1C3A58',
+  purple: '#BFACF2',
+  purpleShadow: '#8571BD',
+  purpleContainer: '#2F2F5A',
+  teal: '#73D3DA',
+  tealContainer: '#163C4A',
+  orange: '#F2AC80',
+  orangeContainer: '#3F3133',
+  streak: '#E8772E',
+  dune: '#1B2F4A',
+  skyline: '#14233A',
+  backdrop: 'rgba(3, 8, 15, 0.7)',
+};
+
+/** Colour stops from top to bottom. */
+export const gradients = {
+  day: ['#A9DDF3', '#FFE9CB'],
+  morning: ['#A9DDF3', '#E4F2F0'],
+  dusk: ['#0B1522', '#2A4262'],
+  night: ['#0F1B2A', '#243850', '#6A6040'],
+  celebration: ['#0D3B26', '#1A5C3A'],
+} as const;
+
+/** Surfaces on the night and celebration gradients, which are dark in both themes. */
+export const overlayColors = {
+  surface: 'rgba(255, 255, 255, 0.12)',
+  ornament: 'rgba(255, 255, 255, 0.06)',
+} as const;
+
+export const TONES = {
+  primary: { foreground: 'primary', container: 'primaryContainer' },
+  accent: { foreground: 'accentText', container: 'accentContainer' },
+  pink: { foreground: 'pink', container: 'pinkContainer' },
+  blue: { foreground: 'blue', container: 'blueContainer' },
+  purple: { foreground: 'purple', container: 'purpleContainer' },
+  teal: { foreground: 'teal', container: 'tealContainer' },
+  orange: { foreground: 'orange', container: 'orangeContainer' },
+  error: { foreground: 'error', container: 'errorContainer' },
+  neutral: { foreground: 'textSecondary', container: 'disabled' },
+} as const satisfies Record<string, { foreground: ColorToken; container: ColorToken }>;
+
+export type Tone = keyof typeof TONES;

@@ -1,0 +1,31 @@
+import { addDaysToDate, type LocalDate } from '@faseela/domain';
+import { gregorianToHijri } from '@tabby_ai/hijri-converter';
+import { commonCopy } from '../i18n/common';
+import { formatDate } from './dateFormat';
+
+export interface HijriDate {
+  year: number;
+  /** 1 for Muharram to 12 for Dhul-Hijjah. */
+  month: number;
+  day: number;
+}
+
+/** Reads the Umm al-Qura table. With `hijriOffset` +1, `date` gets the next day's table date. */
+export function convertToHijri(date: LocalDate, hijriOffset: number): HijriDate {
+  const tableDate = new Date(addDaysToDate(date, hijriOffset));
+  return gregorianToHijri({
+    year: tableDate.getUTCFullYear(),
+    month: tableDate.getUTCMonth() + 1,
+    day: tableDate.getUTCDate(),
+  });
+}
+
+export function getHijriMonthName(month: number): string {
+  return commonCopy.hijriMonths[month - 1] ?? '';
+}
+
+/** Returns, for example, "Friday, 30 Rajab 1448". */
+export function formatHijriDate(date: LocalDate, hijriOffset: number): string {
+  const { year, month, day } = convertToHijri(date, hijriOffset);
+  return `${formatDate(date, 'weekday')}, ${day} ${getHijriMonthName(month)} ${year}`;
+}

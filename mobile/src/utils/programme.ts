@@ -1,0 +1,72 @@
+import {
+  calculateDayIndex,
+  calculateOverallPercent,
+  canSubmitReview,
+  countFinishedDays,
+  type LocalDate,
+} from '@faseela/domain';
+import type { Content, Path, PracticeItem, Week } from '../api/generated';
+
+export interface OpenWeek {
+  week: Week;
+  openedOn: LocalDate;
+  /** Today's day of the week, from 1 to 7. */
+  dayIndex: number;
+  daysFinished: number;
+  canSubmitReview: boolean;
+}
+
+export interface Programme {
+  path: Path;
+  content: Content;
+  /** The last week that was opened; it is closed when `openWeek` is null. */
+  currentWeek: Week;
+  /** Null while the next week is unpublished, and after week 24. */
+  openWeek: OpenWeek | null;
+  closedWeekCount: number;
+  overallPercent: number;
+  completedPracticeIds: ReadonlySet<number>;
+}
+
+export function findWeek(content: Content, weekNumber: number): Week | undefined {
+  return content.weeks.find(week => week.number === weekNumber);
+}
+
+export function listDayPractices(week: Week, dayIndex: number): PracticeItem[] {
+  return week.practices.filter(practice => practice.dayIndex === dayIndex);
+}
+
+/** Returns undefined while `content` is older than `path` and lacks the current week. */
+export function buildProgramme(
+  path: Path,
+  content: Content,
+  completedIds: readonly number[],
+  today: LocalDate,
+): Programme | undefined {
+  const week = findWeek(content, path.currentWeek);
+  if (!week) {
+    return undefined;
+  }
+  const completedPracticeIds = new Set(completedIds);
+  const daysFinished = countFinishedDays(week.practices, completedPracticeIds);
+  const openedOn = path.weeks.find(progress => progress.state === 'open')?.openedOn;
+  const openWeek = openedOn
+    ? {
+        week,
+        openedOn,
+        daysFinished,
+        dayIndex: calculateDayIndex(openedOn, today),
+        canSubmitReview: canSubmitReview({ openedOn, daysFinished }, today),
+      }
+    : null;
+  const closedWeekCount = path.weeks.filter(progress => progress.state === 'closed').length;
+  return {
+    path,
+    content,
+    currentWeek: week,
+    openWeek,
+    closedWeekCount,
+    overallPercent: calculateOverallPercent(closedWeekCount, openWeek?.daysFinished ?? 0),
+    completedPracticeIds,
+  };
+}
