@@ -1,3 +1,8 @@
+import { useSessions } from './api/useSessions';
+import { useAccountEvent } from './useAccount';
+
+/** Keeps the student's sessions cached for offline use, whichever screen is open. */
 export function useSessionUpdates(): void {
-  return;
+  const { refetch } = useSessions();
+  useAccountEvent('session:changed', () => void refetch());
 }
