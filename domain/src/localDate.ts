@@ -8,9 +8,14 @@ export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
+/** The number of days from 1970-01-01 to `date`. */
+export function getEpochDay(date: LocalDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return getEpochDay(endDate) - getEpochDay(startDate);
 }
 
 /** 1 for Monday to 7 for Sunday. */
