@@ -1,5 +1,28 @@
 import type { Notifications } from '@faseela/mobile/src/services/notifications';
+import { logDeviceEffect } from './deviceLog';
 
+/** Holds `granted` or `denied`. Without a value, the first request is granted. */
+const PERMISSION_KEY = 'permission:notifications';
+
+const isPermitted = (): boolean => localStorage.getItem(PERMISSION_KEY) === 'granted';
+
+const logEffect = (description: string): Promise<void> =>
+  Promise.resolve(logDeviceEffect(description));
+
+/** Logs each notification instead of displaying it, so none can be pressed. */
 export function createBrowserNotifications(): Notifications {
-  return {};
+  return {
+    hasPermission: () => Promise.resolve(isPermitted()),
+    requestPermission() {
+      logDeviceEffect('request notification permission');
+      localStorage.setItem(PERMISSION_KEY, localStorage.getItem(PERMISSION_KEY) ?? 'granted');
+      return Promise.resolve(isPermitted());
+    },
+    displayNotification: ({ title, body }) => logEffect(`notification ${title}: ${body}`),
+    replaceScheduledNotifications: notifications =>
+      logEffect(`schedule notifications [${notifications.map(({ id }) => id).join(', ')}]`),
+    startBackgroundDelivery: () => logEffect('start background delivery'),
+    cancelAllNotifications: () => logEffect('cancel all notifications'),
+    watchPresses: () => () => undefined,
+  };
 }

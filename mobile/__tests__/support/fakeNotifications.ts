@@ -1,5 +1,53 @@
-import type { Notifications } from '../../src/services/notifications';
+import { createPressEmitter } from '../../src/notifications/pressEmitter';
+import type {
+  Notifications,
+  NotificationTarget,
+  ScheduledNotification,
+  SystemNotification,
+} from '../../src/services/notifications';
 
-export function createFakeNotifications(): Notifications {
-  return {};
+interface NotificationState {
+  /** `undetermined` becomes `granted` when the permission is requested. */
+  permission: 'undetermined' | 'granted' | 'denied';
+  displayed: SystemNotification[];
+  scheduled: readonly ScheduledNotification[];
+  isBackgroundDeliveryStarted: boolean;
+}
+
+export interface FakeNotifications extends Notifications {
+  state: NotificationState;
+  emitPress: (target: NotificationTarget) => void;
+}
+
+export function createFakeNotifications(
+  permission: NotificationState['permission'] = 'granted',
+): FakeNotifications {
+  const state: NotificationState = {
+    permission,
+    displayed: [],
+    scheduled: [],
+    isBackgroundDeliveryStarted: false,
+  };
+
+  function updateState(changes: Partial<NotificationState>): Promise<void> {
+    Object.assign(state, changes);
+    return Promise.resolve();
+  }
+
+  return {
+    ...createPressEmitter(),
+    state,
+    hasPermission: () => Promise.resolve(state.permission === 'granted'),
+    requestPermission() {
+      state.permission = state.permission === 'denied' ? 'denied' : 'granted';
+      return Promise.resolve(state.permission === 'granted');
+    },
+    displayNotification: notification =>
+      updateState({ displayed: [...state.displayed, notification] }),
+    replaceScheduledNotifications: scheduled => updateState({ scheduled }),
+    startBackgroundDelivery: () => updateState({ isBackgroundDeliveryStarted: true }),
+    cancelAllNotifications: jest.fn(() =>
+      updateState({ displayed: [], scheduled: [], isBackgroundDeliveryStarted: false }),
+    ),
+  };
 }

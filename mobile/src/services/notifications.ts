@@ -1,5 +1,151 @@
-export type Notifications = object;
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  AndroidVisibility,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event as NotifeeEvent,
+  type Notification as NotifeeNotification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { notificationCopy } from '../i18n/notifications';
+import { createPressEmitter } from '../notifications/pressEmitter';
+import { createTaskQueue } from '../notifications/taskQueue';
+import { lightColors } from '../theme/colors';
+import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTask';
 
+/** The screen that a press on the notification opens. */
+export type NotificationTarget = 'Path' | 'Sessions' | 'Prayer' | 'InviteParent';
+
+export interface SystemNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  channelId: 'messages' | 'practice' | 'sessions' | 'prayers';
+  /** `title` and `body` can appear on the lock screen, so they hold nothing private. */
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+export interface ScheduledNotification extends SystemNotification {
+  /** Epoch milliseconds. */
+  timestamp: number;
+}
+
+export interface Notifications {
+  hasPermission(): Promise<boolean>;
+  /** Resolves to false without a prompt once the system no longer shows one. */
+  requestPermission(): Promise<boolean>;
+  displayNotification(notification: SystemNotification): Promise<void>;
+  /** Cancels every pending trigger and schedules `notifications`. Calls apply in order. */
+  replaceScheduledNotifications(notifications: readonly ScheduledNotification[]): Promise<void>;
+  /** Lets the system run the background task periodically. */
+  startBackgroundDelivery(): Promise<void>;
+  /** Removes the displayed and the scheduled notifications, and stops the background task. */
+  cancelAllNotifications(): Promise<void>;
+  /** Also reports the press that launched the app. Returns the function that stops it. */
+  watchPresses(listener: (target: NotificationTarget) => void): () => void;
+}
+
+/** notifee throws for a past timestamp, so a trigger that is due sooner than this is skipped. */
+const MIN_TRIGGER_DELAY_MS = 1000;
+
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** On Android notifee parses the text as HTML, and it can contain another user's name. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+/** Also creates the Android channel, which has no effect when the channel exists. */
+async function prepareNotification(notification: SystemNotification): Promise<NotifeeNotification> {
+  const { id, channelId, target } = notification;
+  const body = escapeText(notification.body);
+  await notifee.createChannel({
+    id: channelId,
+    name: notificationCopy.channelNames[channelId],
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  return {
+    id,
+    title: escapeText(notification.title),
+    body,
+    data: { target },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: lightColors.primary,
+      visibility: AndroidVisibility.PRIVATE,
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default', threadId: channelId },
+  };
+}
+
+async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  for (const { timestamp, ...notification } of notifications) {
+    const preparedNotification = await prepareNotification(notification);
+    if (timestamp > Date.now() + MIN_TRIGGER_DELAY_MS) {
+      await notifee.createTriggerNotification(preparedNotification, {
+        type: TriggerType.TIMESTAMP,
+        timestamp,
+        // An inexact alarm fires during Doze and needs no exact-alarm permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      });
+    }
+  }
+}
+
+/** Call it at module scope: Android runs notifee's background handler without mounting the app. */
 export function createNativeNotifications(): Notifications {
-  return {};
+  const pressEmitter = createPressEmitter();
+  const enqueueTask = createTaskQueue();
+
+  function emitPress(notification: NotifeeNotification | undefined): void {
+    if (notification?.data?.target) {
+      pressEmitter.emitPress(notification.data.target as NotificationTarget);
+    }
+  }
+
+  function handleEvent({ type, detail }: NotifeeEvent): void {
+    if (type === EventType.PRESS) {
+      emitPress(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
+
+  return {
+    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+    async displayNotification(notification) {
+      await enqueueTask(async () =>
+        notifee.displayNotification(await prepareNotification(notification)),
+      );
+    },
+    replaceScheduledNotifications: notifications =>
+      enqueueTask(() => replaceTriggers(notifications)),
+    startBackgroundDelivery: () => enqueueTask(registerBackgroundTask),
+    cancelAllNotifications: () =>
+      enqueueTask(async () => {
+        await notifee.cancelAllNotifications();
+        await unregisterBackgroundTask();
+      }),
+    watchPresses(listener) {
+      // iOS reports the launching press as an event; reading it here too would repeat it.
+      if (Platform.OS === 'android') {
+        void notifee.getInitialNotification().then(press => emitPress(press?.notification));
+      }
+      return pressEmitter.watchPresses(listener);
+    },
+  };
 }
