@@ -1,9 +1,8 @@
 import type { Server as HttpServer } from 'node:http';
-import { Server } from 'socket.io';
+import { Server, type DefaultEventsMap } from 'socket.io';
 import type { Notification } from '../features/notifications/schemas';
 
 interface EventPayloads {
-  reminder: Notification;
   'session:changed': { sessionId: string };
   'week:published': { weekNumber: number };
 }
@@ -21,6 +20,11 @@ export interface Realtime {
     eventName: EventName,
     payload: EventPayloads[EventName],
   ): void;
+  /** `listener` is called for each authenticated socket, before any event is sent to it. */
+  addConnectionListener(listener: (tokenHash: string) => void): void;
+  /** Subscribes the open sockets of one sign-in to their user's `reminder` events. */
+  subscribeToReminders(tokenHash: string): void;
+  emitReminder(userId: string, payload: Notification): void;
   disconnectToken(tokenHash: string): void;
   disconnectUser(userId: string): void;
   /** Closes the transports without a disconnect packet, so that clients reconnect by themselves. */
@@ -28,16 +32,22 @@ export interface Realtime {
 }
 
 const getUserRoom = (userId: string): string => `user:${userId}`;
+const getReminderRoom = (userId: string): string => `reminders:${userId}`;
 const getTokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
 
 export function createSocketRealtime(): Realtime {
-  const socketServer = new Server({ serveClient: false, maxHttpBufferSize: 4096 });
+  const socketServer = new Server<
+    DefaultEventsMap,
+    DefaultEventsMap,
+    DefaultEventsMap,
+    SocketIdentity
+  >({ serveClient: false, maxHttpBufferSize: 4096 });
   return {
     attachServer(httpServer, authenticateToken) {
       socketServer.use((socket, next) => {
         try {
-          const { userId, tokenHash } = authenticateToken(String(socket.handshake.auth.token));
-          void socket.join([getUserRoom(userId), getTokenRoom(tokenHash)]);
+          socket.data = authenticateToken(String(socket.handshake.auth.token));
+          void socket.join([getUserRoom(socket.data.userId), getTokenRoom(socket.data.tokenHash)]);
           next();
         } catch {
           next(new Error('unauthorized'));
@@ -50,6 +60,19 @@ export function createSocketRealtime(): Realtime {
       if (userIds.length > 0) {
         socketServer.to(userIds.map(getUserRoom)).emit(eventName as string, payload);
       }
+    },
+    addConnectionListener(listener) {
+      socketServer.on('connection', socket => listener(socket.data.tokenHash));
+    },
+    subscribeToReminders(tokenHash) {
+      const { adapter, sockets } = socketServer.of('/');
+      for (const socketId of adapter.rooms.get(getTokenRoom(tokenHash)) ?? []) {
+        const socket = sockets.get(socketId);
+        void socket?.join(getReminderRoom(socket.data.userId));
+      }
+    },
+    emitReminder(userId, payload) {
+      socketServer.to(getReminderRoom(userId)).emit('reminder', payload);
     },
     disconnectToken(tokenHash) {
       socketServer.in(getTokenRoom(tokenHash)).disconnectSockets(true);

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './content';
 export * from './notifications';
 export * from './parents';
+export * from './parentViews';
 export * from './path';
 export * from './practice';
 export * from './recordings';

@@ -1,6 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { timestampSchema } from '../../http/schemas';
 
+export const NOTIFICATION_PAGE_SIZE = 50;
+
 const notificationContentSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('parent_reminder'), parentName: z.string(), presetId: z.int() }),
@@ -18,3 +20,7 @@ export const notificationSchema = z
   .openapi('Notification');
 
 export type Notification = z.infer<typeof notificationSchema>;
+
+export const acknowledgementSchema = z.object({
+  notificationIds: z.array(z.uuid()).max(NOTIFICATION_PAGE_SIZE),
+});

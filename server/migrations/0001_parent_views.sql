@@ -1,0 +1,5 @@
+CREATE VIEW `parent_view_activity` AS select "student_id", "date" from "activity_dates";--> statement-breakpoint
+CREATE VIEW `parent_view_sessions` AS select "student_id", "starts_at" from "sessions" where "sessions"."cancelled_at" is null;--> statement-breakpoint
+CREATE VIEW `parent_view_students` AS select "enrollments"."student_id", "users"."display_name", "users"."timezone", "enrollments"."current_week", 100 * (("enrollments"."current_week" - 1) * 7
+  + iif("week_progress"."closed_at" is null, "week_progress"."days_finished", 7))
+  / 168 as "overall_percent", "trainer_notes"."status" from "enrollments" inner join "users" on "users"."id" = "enrollments"."student_id" inner join "week_progress" on ("week_progress"."student_id" = "enrollments"."student_id" and "week_progress"."week_number" = "enrollments"."current_week") left join "trainer_notes" on ("trainer_notes"."student_id" = "enrollments"."student_id" and "trainer_notes"."trainer_id" = "enrollments"."trainer_id");
