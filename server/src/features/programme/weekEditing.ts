@@ -1,0 +1,66 @@
+import { eq } from 'drizzle-orm';
+import { hadith, seerahChapters, weeks } from '../../db/schema';
+import type { Dependencies } from '../../dependencies';
+import { renewContentVersion } from '../content/contentVersion';
+import { assertPublishable } from './publishing';
+import { getEditableWeek } from './queries';
+import type { EditableWeek, HadithInput, SeerahChapterInput, WeekOverviewInput } from './schemas';
+
+/**
+ * The transaction of every admin edit. `applyChange` receives the week as it was before the edit.
+ * The edit is rolled back when it leaves a published week unpublishable.
+ */
+export function editWeek(
+  { database, clock }: Dependencies,
+  weekNumber: number,
+  applyChange: (week: EditableWeek) => void,
+): EditableWeek {
+  return database.transaction(() => {
+    applyChange(getEditableWeek(database, weekNumber));
+    database.update(weeks).set({ editedAt: clock.now() }).where(eq(weeks.number, weekNumber)).run();
+    renewContentVersion(database);
+    const editedWeek = getEditableWeek(database, weekNumber);
+    if (editedWeek.published) {
+      assertPublishable(editedWeek);
+    }
+    return editedWeek;
+  });
+}
+
+export function saveWeekOverview(
+  dependencies: Dependencies,
+  weekNumber: number,
+  input: WeekOverviewInput,
+): EditableWeek {
+  return editWeek(dependencies, weekNumber, () => {
+    dependencies.database.update(weeks).set(input).where(eq(weeks.number, weekNumber)).run();
+  });
+}
+
+export function saveWeekHadith(
+  dependencies: Dependencies,
+  weekNumber: number,
+  input: HadithInput,
+): EditableWeek {
+  return editWeek(dependencies, weekNumber, () => {
+    dependencies.database
+      .insert(hadith)
+      .values({ ...input, weekNumber })
+      .onConflictDoUpdate({ target: hadith.weekNumber, set: input })
+      .run();
+  });
+}
+
+export function saveSeerahChapter(
+  dependencies: Dependencies,
+  weekNumber: number,
+  input: SeerahChapterInput,
+): EditableWeek {
+  return editWeek(dependencies, weekNumber, () => {
+    dependencies.database
+      .insert(seerahChapters)
+      .values({ ...input, weekNumber })
+      .onConflictDoUpdate({ target: seerahChapters.weekNumber, set: input })
+      .run();
+  });
+}
