@@ -1,0 +1,148 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import type { Surah } from '../../api/generated';
+import { useRevealState } from '../../hooks/useRevealState';
+import { spacing } from '../../theme';
+import {
+  layOutMushafLines,
+  listAyahLineIndexes,
+  listMushafTokens,
+  type MeasuredToken,
+  type MushafLineLayout,
+} from '../../utils/mushafLayout';
+import { MushafLine } from './MushafLine';
+import { calculateQuranLineHeight, QuranText } from './QuranText';
+import { TokenMeasurer } from './TokenMeasurer';
+import { useScrollIntoView } from './useScrollIntoView';
+
+/** Tokens are measured in batches on scroll, so the time to open a surah is independent of its length. */
+const TOKEN_BATCH_SIZE = 60;
+/** Above this size the longest words do not fit a 320-point screen. */
+const MAX_SCALED_FONT_SIZE = 48;
+/** In em. The basmala shrinks where necessary to stay on one line. */
+const BASMALA_WIDTH = 7.5;
+
+interface MushafTextProps {
+  surah: Surah;
+  fontSize: number;
+  /** Masks the words. Pressing a masked ayah reveals it and does not call `onAyahPress`. */
+  isHidden?: boolean;
+  /** Highlighted and scrolled into view. */
+  selectedAyahNumber?: number | null;
+  onAyahPress?: (ayahNumber: number) => void;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The surah in justified right-to-left lines. It fills its parent and scrolls. */
+export function MushafText(props: MushafTextProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const fontSize = Math.min(props.fontSize * fontScale, MAX_SCALED_FONT_SIZE);
+  return <MushafLineList key={props.surah.id} {...props} fontSize={fontSize} />;
+}
+
+function MushafLineList({
+  surah,
+  fontSize,
+  isHidden = false,
+  selectedAyahNumber,
+  onAyahPress,
+  header,
+  footer,
+}: MushafTextProps): ReactNode {
+  const revealState = useRevealState(isHidden);
+  const [headerSize, setHeaderSize] = useState({ width: 0, height: 0 });
+  const [measuredTokens, setMeasuredTokens] = useState<MeasuredToken[]>([]);
+  const [isBatchRequested, setIsBatchRequested] = useState(true);
+  const tokens = useMemo(() => listMushafTokens(surah), [surah]);
+  const lineWidth = headerSize.width / fontSize;
+  const lineHeight = calculateQuranLineHeight(fontSize);
+  const lines = useMemo(
+    () => (lineWidth > 0 ? layOutMushafLines(measuredTokens, lineWidth) : []),
+    [measuredTokens, lineWidth],
+  );
+
+  const nextBatch = tokens.slice(measuredTokens.length, measuredTokens.length + TOKEN_BATCH_SIZE);
+  // The last line of the selected ayah also holds the start of the following ayah.
+  const isSelectionUnmeasured = nextBatch.some(
+    token => selectedAyahNumber && token.ayah.number <= selectedAyahNumber + 1,
+  );
+  const getLineOffset = (lineIndex: number): number => headerSize.height + lineIndex * lineHeight;
+  const selectedLineIndexes = selectedAyahNumber
+    ? listAyahLineIndexes(lines, selectedAyahNumber)
+    : [];
+  const scrollProps = useScrollIntoView<MushafLineLayout>(
+    getLineOffset(selectedLineIndexes[0] ?? 0),
+    selectedLineIndexes.length * lineHeight,
+  );
+
+  function handleHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) {
+      setHeaderSize(layout);
+    }
+  }
+
+  function handleBatchMeasured(batch: MeasuredToken[]): void {
+    setMeasuredTokens([...measuredTokens, ...batch]);
+    setIsBatchRequested(false);
+  }
+
+  return (
+    <View style={styles.container}>
+      {nextBatch.length > 0 && (isBatchRequested || isSelectionUnmeasured) && (
+        <TokenMeasurer
+          key={measuredTokens.length}
+          tokens={nextBatch}
+          onMeasured={handleBatchMeasured}
+        />
+      )}
+      <FlatList
+        {...scrollProps}
+        data={lines}
+        renderItem={({ item }) => (
+          <MushafLine
+            line={item}
+            fontSize={fontSize}
+            revealState={revealState}
+            selectedAyahNumber={selectedAyahNumber}
+            onAyahPress={onAyahPress}
+          />
+        )}
+        getItemLayout={(_lines, index) => ({
+          index,
+          length: lineHeight,
+          offset: getLineOffset(index),
+        })}
+        ListHeaderComponent={
+          <View onLayout={handleHeaderLayout}>
+            {header}
+            {surah.basmala ? (
+              <QuranText
+                fontSize={Math.min(fontSize, headerSize.width / BASMALA_WIDTH || fontSize)}
+              >
+                {surah.basmala}
+              </QuranText>
+            ) : null}
+          </View>
+        }
+        ListFooterComponent={nextBatch.length === 0 ? <View>{footer}</View> : null}
+        onEndReached={() => setIsBatchRequested(true)}
+        onEndReachedThreshold={3}
+        windowSize={7}
+        nestedScrollEnabled
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

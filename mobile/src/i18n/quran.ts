@@ -1,0 +1,27 @@
+import { formatCount } from './plural';
+
+export const quranCopy = {
+  readingHint: 'Tap an ayah to see its meaning',
+  memoriseHint: 'Say each ayah, then tap it to check',
+  markRead: 'I have read this',
+  readConfirmation: 'Read today',
+  recite: 'Recite this surah',
+  hideWords: 'Hide the words to memorise',
+  showWords: 'Show the words',
+  chooseSurah: 'Choose a surah',
+  thisWeek: 'This week',
+  textSize: 'Text size',
+  textSizeNames: { small: 'Small', medium: 'Medium', large: 'Large', largest: 'Largest' },
+  previousAyah: 'Previous ayah',
+  nextAyah: 'Next ayah',
+  closeTranslation: 'Close translation',
+  formatArabicTitle: (arabicName: string): string => `سورة ${arabicName}`,
+  formatAyahPosition: (ayahNumber: number, ayahCount: number): string =>
+    `Ayah ${ayahNumber} of ${ayahCount}`,
+  formatAyahLabel: (ayahNumber: number, arabic: string): string => `Ayah ${ayahNumber}: ${arabic}`,
+  formatHiddenAyahLabel: (ayahNumber: number): string => `Reveal ayah ${ayahNumber}`,
+  formatSurahDetails: (meaning: string, ayahCount: number): string =>
+    `${meaning} · ${formatCount(ayahCount, 'ayah')}`,
+  formatPendingTranslation: (languageName: string): string =>
+    `The ${languageName} translation will download when you are online.`,
+};
