@@ -16,5 +16,6 @@ export async function sendStoredFile(
     throw new ApiError('not_found', `storageKey ${storageKey} has no file`);
   }
   response.headers.set('Content-Type', contentType);
+  response.headers.set('Accept-Ranges', 'bytes');
   return response;
 }

@@ -7,7 +7,7 @@ import type { AppEnv } from './router';
 const FILE_FIELD_NAME = 'file';
 const MAX_FIELD_COUNT = 8;
 const MAX_FIELD_BYTES = 2048;
-/** Allowance for the text fields and part headers when Content-Length is compared with a limit. */
+/** Allowance for the text fields and part headers when the body's size is compared with a limit. */
 const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
 
 export interface Upload extends StoredFile {
@@ -45,21 +45,32 @@ async function streamUpload(c: Context<AppEnv>, maxBytes: number): Promise<Uploa
   const parser = createFormParser(c, maxBytes);
   const fields: Record<string, string> = {};
   const fileWrites: Promise<StoredFile>[] = [];
+  let receivedBytes = 0;
 
   const parsing = new Promise<void>((resolve, reject) => {
     parser.on('field', (name, value) => (fields[name] = value));
     parser.on('file', (_name, stream, fileName) => {
       fields.fileName ??= fileName;
       stream.on('limit', () => reject(createSizeError(maxBytes)));
-      stream.on('error', () => setImmediate(reject, createFormError()));
       const fileWrite = mediaStorage.saveFile(stream);
       fileWrites.push(fileWrite);
       fileWrite.catch(reject);
-      parsing.catch(() => stream.destroy());
+      // pipeline() never settles when a stream with a buffered end is destroyed without an error.
+      parsing.catch((error: Error) => stream.destroy(error));
     });
     parser.on('finish', resolve);
     parser.on('error', () => reject(createFormError()));
+    parser.on('filesLimit', () =>
+      reject(new ApiError('validation_failed', `${FILE_FIELD_NAME}: must be a single part`)),
+    );
     request.on('error', () => reject(createFormError()));
+    // The parser discards surplus text parts without a limit, and Content-Length may be absent.
+    request.on('data', (chunk: Buffer) => {
+      receivedBytes += chunk.length;
+      if (receivedBytes > maxBytes + MAX_FORM_OVERHEAD_BYTES) {
+        reject(createSizeError(maxBytes));
+      }
+    });
     // pipeline() would destroy the socket on a parser error, before the response is sent.
     request.pipe(parser);
   });
