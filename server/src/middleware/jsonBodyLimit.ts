@@ -4,16 +4,26 @@ import { ApiError } from '../http/apiError';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
-const limitBody = bodyLimit({
+const createSizeError = (): ApiError =>
+  new ApiError('payload_too_large', `body: exceeds ${MAX_JSON_BODY_BYTES} bytes`);
+
+// bodyLimit opens the body as a stream, after which the server cannot discard an unread remainder
+// and the connection cannot carry another request. So it handles only a body of unknown length.
+const limitChunkedBody = bodyLimit({
   maxSize: MAX_JSON_BODY_BYTES,
-  onError: () => {
-    throw new ApiError('payload_too_large', `body: exceeds ${MAX_JSON_BODY_BYTES} bytes`);
+  onError: c => {
+    c.header('Connection', 'close');
+    throw createSizeError();
   },
 });
 
 /** Skips multipart bodies: only the upload routes read those, under their own limits. */
 export const limitJsonBody: MiddlewareHandler = (c, next) => {
-  const isExempt =
-    c.req.method === 'GET' || c.req.header('Content-Type')?.startsWith('multipart/form-data');
-  return isExempt ? next() : limitBody(c, next);
+  if (c.req.method === 'GET' || c.req.header('Content-Type')?.startsWith('multipart/form-data')) {
+    return next();
+  }
+  if (Number(c.req.header('Content-Length')) > MAX_JSON_BODY_BYTES) {
+    throw createSizeError();
+  }
+  return c.req.header('Transfer-Encoding') ? limitChunkedBody(c, next) : next();
 };
