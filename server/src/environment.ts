@@ -19,6 +19,8 @@ const environmentSchema = z.object({
 
 export type Environment = z.infer<typeof environmentSchema>;
 
+export type DataPaths = Pick<Environment, 'DATABASE_PATH' | 'MEDIA_DIRECTORY'>;
+
 /** Exits with status 1, naming each variable that is missing or invalid. */
 export function readEnvironment(): Environment {
   const result = environmentSchema.safeParse(process.env);

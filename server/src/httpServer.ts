@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Dependencies } from './dependencies';
@@ -7,6 +7,13 @@ import { authenticateToken } from './features/auth/tokens';
 import type { Router } from './http/router';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+const SERVER_OPTIONS: ServerOptions = {
+  // Longer than a reverse proxy's idle timeout, so that it never reuses a closing connection.
+  keepAliveTimeout: 125_000,
+  // Enough for a 25 MB upload at 250 kbit/s.
+  requestTimeout: 15 * 60_000,
+};
 
 export interface RunningServer {
   port: number;
@@ -20,7 +27,10 @@ export async function startHttpServer(
   address: { host: string; port: number },
 ): Promise<RunningServer> {
   const handleRequest = getRequestListener(app.fetch);
-  const httpServer = createServer((request, response) => void handleRequest(request, response));
+  const httpServer = createServer(
+    SERVER_OPTIONS,
+    (request, response) => void handleRequest(request, response),
+  );
   dependencies.realtime.attachServer(httpServer, token => {
     const { user, tokenHash } = authenticateToken(dependencies, token);
     return { userId: user.id, tokenHash };
@@ -42,6 +52,9 @@ export async function startHttpServer(
   };
 }
 
+/** The listeners stay registered: under npm a signal arrives twice, directly and forwarded. */
 export function stopOnSignal(stopServer: () => Promise<void>): void {
-  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(stopServer);
+  void new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve)).then(
+    stopServer,
+  );
 }

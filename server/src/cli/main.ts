@@ -1,9 +1,14 @@
 import { readEnvironment, type Environment } from '../environment';
 import { runAdminCreate } from './adminCreate';
+import { runBackup, runRestore } from './backup';
 
 type Command = (environment: Environment, commandArguments: string[]) => Promise<string> | string;
 
-const COMMANDS: Record<string, Command> = { 'admin:create': runAdminCreate };
+const COMMANDS: Record<string, Command> = {
+  'admin:create': runAdminCreate,
+  backup: runBackup,
+  restore: runRestore,
+};
 
 const [commandName = '', ...commandArguments] = process.argv.slice(2);
 

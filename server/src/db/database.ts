@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
@@ -13,22 +13,46 @@ export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 /** Relative to the working directory, which the npm scripts set to `server/`. */
 const MIGRATIONS_DIRECTORY = 'migrations';
 
+function connectDatabase(databasePath: string): Database {
+  return drizzle(new Sqlite(databasePath), { casing: 'snake_case' });
+}
+
 /** Opens or creates the database at `databasePath` and applies the pending migrations. */
 export function openDatabase(
   databasePath: string,
   migrationsDirectory = MIGRATIONS_DIRECTORY,
 ): Database {
-  mkdirSync(dirname(databasePath), { recursive: true });
-  const connection = new Sqlite(databasePath);
+  mkdirSync(dirname(databasePath), { recursive: true, mode: 0o700 });
+  const database = connectDatabase(databasePath);
+  const connection = database.$client;
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
-  const database = drizzle(connection, { casing: 'snake_case' });
 
   // A migration that rebuilds a table drops it, which would cascade to its child rows. The pragma
   // has no effect inside the migrator's transaction, so it is set around it.
   connection.pragma('foreign_keys = OFF');
+  // Otherwise the rebuild's final rename fails when a view reads the table. A migration that gives
+  // a table a new name must turn this off first, so that the references to it are rewritten.
+  connection.pragma('legacy_alter_table = ON');
   migrate(database, { migrationsFolder: migrationsDirectory });
+  connection.pragma('legacy_alter_table = OFF');
   connection.pragma('foreign_keys = ON');
   return database;
+}
+
+/** Runs `callback` on the existing database at `databasePath`, without migrating it. */
+export async function runWithDatabase<Result>(
+  databasePath: string,
+  callback: (database: Database) => Promise<Result> | Result,
+): Promise<Result> {
+  if (!existsSync(databasePath)) {
+    throw new Error(`Database ${databasePath} does not exist`);
+  }
+  const database = connectDatabase(databasePath);
+  try {
+    return await callback(database);
+  } finally {
+    database.$client.close();
+  }
 }

@@ -3,7 +3,8 @@ import { HTTPException } from 'hono/http-exception';
 import { ApiError, STATUS_BY_ERROR_CODE } from '../http/apiError';
 import type { AppEnv } from '../http/router';
 
-const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+// SQLite reports an exceeded quota or file size limit as SQLITE_IOERR_WRITE.
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', 'SQLITE_FULL', 'SQLITE_IOERR_WRITE'];
 
 function getSystemErrorCode(error: Error): string | undefined {
   return 'code' in error ? String(error.code) : undefined;
