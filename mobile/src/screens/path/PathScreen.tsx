@@ -16,6 +16,7 @@ export function PathScreen(): ReactNode {
       extendsUnderStatusBar
       isScrollable={!data}
       background="pathBackground"
+      contentStyle={data && styles.list}
       header={<PathHeader />}
       footer={data && <NextStepCard programme={data} />}
     >
@@ -23,9 +24,7 @@ export function PathScreen(): ReactNode {
         query={programmeQuery}
         skeleton={<Skeleton blocks={SKELETON_BLOCKS} style={styles.skeleton} />}
       >
-        {programme => (
-          <PathList key={programme.path.currentWeek} programme={programme} onRefresh={refetch} />
-        )}
+        {programme => <PathList programme={programme} onRefresh={refetch} />}
       </QueryState>
     </Screen>
   );

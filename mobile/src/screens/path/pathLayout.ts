@@ -58,3 +58,20 @@ export function calculatePathX(weekPosition: number, windowWidth: number): numbe
   const angle = ((weekPosition - 0.5) / WEEKS_PER_STAGE) * 2 * Math.PI;
   return windowWidth * (0.5 - AMPLITUDE_RATIO * Math.sin(angle));
 }
+
+/** Starts at the stage card when `weekNumber` is visible from there, and else centres that week. */
+export function findInitialRowIndex(
+  rows: readonly PathRowData[],
+  weekNumber: number,
+  visibleRowCount: number,
+): number {
+  const weekIndex = rows.findIndex(row => row.kind === 'week' && row.weekNumber === weekNumber);
+  const stageIndex = rows.findIndex(
+    row => row.kind === 'stage' && row.stageNumber === getStageNumber(weekNumber),
+  );
+  const rowIndex =
+    weekIndex - stageIndex < visibleRowCount
+      ? stageIndex
+      : weekIndex - Math.floor(visibleRowCount / 2);
+  return Math.min(rowIndex, rows.length - visibleRowCount);
+}

@@ -26,6 +26,9 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
   const programme = programmeQuery.data;
   const week = programme && findWeek(programme.content, weekNumber);
   const openWeek = programme?.openWeek?.week.number === weekNumber ? programme.openWeek : null;
+  // A locked button scrolls with the list, which leaves the screen to the practices.
+  const isReviewLocked = openWeek?.canSubmitReview === false;
+  const reviewButton = week && <ReviewButton weekNumber={weekNumber} openWeek={openWeek} />;
 
   function handleToggle({ id, dayIndex, required }: PracticeItem, completed: boolean): void {
     const { completedPracticeIds } = enqueueAction({
@@ -52,7 +55,7 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
           }
         />
       }
-      footer={week && <ReviewButton weekNumber={weekNumber} openWeek={openWeek} />}
+      footer={isReviewLocked ? null : reviewButton}
       onRefresh={programmeQuery.refetch}
     >
       <QueryState query={programmeQuery} skeleton={<Skeleton blocks={[76, 56, 110, 110, 110]} />}>
@@ -68,6 +71,7 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
           )
         }
       </QueryState>
+      {isReviewLocked && reviewButton}
     </Screen>
   );
 }

@@ -31,10 +31,16 @@ export function PathScenery({
     case 0:
       return <GateArt width={width} />;
     default:
-      return <View style={[styles.dune, { width: width * 0.8 }]} />;
+      return (
+        <View style={styles.dunes}>
+          <View style={[styles.dune, { width }]} />
+          <View style={[styles.dune, { width: width * 0.55 }]} />
+        </View>
+      );
   }
 }
 
 const useStyles = createThemedStyles(colors => ({
-  dune: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.dune },
+  dunes: { gap: spacing.xs },
+  dune: { height: 10, borderRadius: radii.pill, backgroundColor: colors.dune },
 }));

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import type { Programme } from '../../../utils/programme';
-import { calculateRowHeight, listPathRows } from '../pathLayout';
+import { calculateRowHeight, findInitialRowIndex, listPathRows } from '../pathLayout';
+import { styles } from '../PathScreen.styles';
 import { StageRow } from './StageRow';
 import { WeekRow } from './WeekRow';
 
@@ -14,23 +15,18 @@ interface PathListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Opens with the current week in the middle of the visible rows. */
 export function PathList({ programme, onRefresh }: PathListProps): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const rows = listPathRows(programme);
   const rowHeight = calculateRowHeight(fontScale);
   const visibleRowCount = Math.max(Math.floor((height - SURROUNDING_HEIGHT) / rowHeight), 1);
-  const currentIndex = rows.findIndex(
-    row => row.kind === 'week' && row.weekNumber === programme.path.currentWeek,
-  );
-  const initialIndex = Math.min(
-    Math.max(currentIndex - Math.floor(visibleRowCount / 2), 0),
-    rows.length - visibleRowCount,
-  );
+  const initialRowIndex = findInitialRowIndex(rows, programme.path.currentWeek, visibleRowCount);
 
   return (
     <FlatList
+      // The list is mounted again, at the new position, when the current week moves on.
+      key={initialRowIndex}
       data={rows}
       renderItem={({ item }) =>
         item.kind === 'stage' ? (
@@ -40,11 +36,12 @@ export function PathList({ programme, onRefresh }: PathListProps): ReactNode {
         )
       }
       getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={initialRowIndex}
       initialNumToRender={visibleRowCount + 1}
       windowSize={5}
       showsVerticalScrollIndicator={false}
       refreshControl={refreshControl}
+      contentContainerStyle={styles.listContent}
     />
   );
 }

@@ -38,7 +38,7 @@ export const WeekRow = memo(function WeekRow({
         />
       </View>
       <WeekNode {...week} />
-      <View aria-hidden style={styles.label}>
+      <View aria-hidden style={isNodeOnLeft ? styles.rightLabel : styles.leftLabel}>
         <Text variant="label" color="textSecondary" align={align}>
           {commonCopy.formatWeek(weekNumber)}
         </Text>
@@ -58,5 +58,6 @@ export const WeekRow = memo(function WeekRow({
 const styles = StyleSheet.create({
   row: { alignItems: 'center' },
   scenery: { alignItems: 'center' },
-  label: { flex: 1, paddingHorizontal: spacing.sm },
+  leftLabel: { flex: 1, paddingLeft: spacing.gutter, paddingRight: spacing.sm },
+  rightLabel: { flex: 1, paddingLeft: spacing.sm, paddingRight: spacing.gutter },
 });

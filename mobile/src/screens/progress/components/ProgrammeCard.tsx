@@ -46,5 +46,5 @@ export function ProgrammeCard({
 const styles = StyleSheet.create({
   content: { minHeight: 190, gap: spacing.xs, paddingTop: spacing.gutter },
   palm: { position: 'absolute', right: 0, bottom: spacing.xs },
-  progress: { width: 160, gap: spacing.sm },
+  progress: { width: '56%', gap: spacing.sm },
 });
