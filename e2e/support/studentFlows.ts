@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { REVIEW_ANSWERS } from '../../server/testing/seedStudent';
 import type { TestServer } from '../../server/testing/testServer';
-import { getButton } from './device';
+import { getButton, openTab } from './device';
 
 export async function requestSignInCode(
   page: Page,
@@ -44,4 +44,9 @@ export async function writeReview(page: Page): Promise<void> {
     await page.getByLabel('Your answer').fill(answer);
     await getButton(page, /^(Continue|Send review)$/).click();
   }
+}
+
+export async function openTool(page: Page, toolName: string): Promise<void> {
+  await openTab(page, 'Practise');
+  await getButton(page, new RegExp(`^${toolName},`)).click();
 }

@@ -29,3 +29,19 @@ export function formatHijriDate(date: LocalDate, hijriOffset: number): string {
   const { year, month, day } = convertToHijri(date, hijriOffset);
   return `${formatDate(date, 'weekday')}, ${day} ${getHijriMonthName(month)} ${year}`;
 }
+
+/** Returns, for example, "Ramadan – Shawwal 1448". */
+export function formatHijriMonthRange(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+  hijriOffset: number,
+): string {
+  const first = convertToHijri(firstDate, hijriOffset);
+  const last = convertToHijri(lastDate, hijriOffset);
+  const lastMonth = `${getHijriMonthName(last.month)} ${last.year}`;
+  if (first.month === last.month) {
+    return lastMonth;
+  }
+  const firstYear = first.year === last.year ? '' : ` ${first.year}`;
+  return `${getHijriMonthName(first.month)}${firstYear} – ${lastMonth}`;
+}

@@ -1,5 +1,6 @@
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { Account } from '../../account/account';
 import {
   getUser,
   updateAccountSettings,
@@ -8,19 +9,37 @@ import {
   type Profile,
   type User,
 } from '../../api/generated';
-import { useAccount, useAccountEvent } from '../useAccount';
+import { pendingSettingsStore } from '../../store/pendingSettingsStore';
+import { useAccount, useAccountEvent, useUser } from '../useAccount';
 import { useRuntime, useServices } from '../useRuntime';
 import { useSubmission, type Submission } from './useSubmission';
 
 const USER_QUERY_KEY = ['user'];
 
+/** Sends the pending settings, if there are any; either response is the current user. */
+async function fetchUser(account: Account): Promise<User> {
+  const { client } = account;
+  const pendingStore = pendingSettingsStore.getStore(account);
+  const { settings } = pendingStore.getState();
+  if (!settings) {
+    return (await getUser({ client })).data;
+  }
+  const { data: user } = await updateAccountSettings({ client, body: settings });
+  if (pendingStore.getState().settings !== settings) {
+    return fetchUser(account);
+  }
+  pendingStore.setState({ settings: null });
+  return user;
+}
+
 /** Copies the server's user into the auth store, which useUser reads. */
 export function useUserRefresh(): void {
   const { authStore } = useRuntime();
-  const { client, signal } = useAccount();
+  const account = useAccount();
+  const { signal } = account;
   const { data: user, refetch } = useQuery({
     queryKey: USER_QUERY_KEY,
-    queryFn: async () => (await getUser({ client })).data,
+    queryFn: () => fetchUser(account),
     meta: { isMemoryOnly: true },
   });
 
@@ -62,4 +81,17 @@ export function useUpdateAccountSettings(): Submission<AccountSettings> {
   return useSubmission(async (body: AccountSettings) => {
     storeUser((await updateAccountSettings({ client, body })).data);
   });
+}
+
+/** The offset takes effect at once, also offline, and reaches the account with the next refresh. */
+export function useSetHijriOffset(): (hijriOffset: number) => void {
+  const { queryClient } = useAccount();
+  const user = useUser();
+  const storeUser = useStoreUser();
+  const setPendingSettings = pendingSettingsStore.useSetState();
+  return hijriOffset => {
+    setPendingSettings({ settings: { hijriOffset } });
+    storeUser({ ...user, hijriOffset });
+    void queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
+  };
 }

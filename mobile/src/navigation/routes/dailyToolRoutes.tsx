@@ -1,3 +1,7 @@
+import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
+import { SunnahScreen } from '../../screens/sunnah/SunnahScreen';
+import { TasbihScreen } from '../../screens/tasbih/TasbihScreen';
+import { Stack } from '../stack';
 import type { ToolParams } from '../types';
 
 export type DailyToolParamList = {
@@ -6,4 +10,10 @@ export type DailyToolParamList = {
   Calendar: undefined;
 };
 
-export const dailyToolRoutes = <></>;
+export const dailyToolRoutes = (
+  <>
+    <Stack.Screen name="Tasbih" component={TasbihScreen} />
+    <Stack.Screen name="Sunnah" component={SunnahScreen} />
+    <Stack.Screen name="Calendar" component={CalendarScreen} />
+  </>
+);

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
-import { useUpdateAccountSettings } from '../../../hooks/api/useUserAccount';
+import { useSetHijriOffset } from '../../../hooks/api/useUserAccount';
 import { useUser } from '../../../hooks/useAccount';
 import { useToday } from '../../../hooks/useRuntime';
 import { calendarCopy } from '../../../i18n/calendar';
@@ -12,16 +11,15 @@ import { formatHijriDate } from '../../../utils/hijriCalendar';
 export function HijriOffsetControl(): ReactNode {
   const { hijriOffset } = useUser();
   const today = useToday();
-  const settingsUpdate = useUpdateAccountSettings();
+  const setHijriOffset = useSetHijriOffset();
   return (
     <>
       <SegmentedControl
         label={calendarCopy.offsetTitle}
         options={calendarCopy.offsetOptions}
         value={hijriOffset}
-        onChange={value => settingsUpdate.submit({ hijriOffset: value })}
+        onChange={setHijriOffset}
       />
-      <ErrorNotice error={settingsUpdate.error} />
       <Text aria-live="polite" variant="caption" color="textSecondary" align="center">
         {calendarCopy.formatToday(formatHijriDate(today, hijriOffset))}
       </Text>

@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { overlayColors, radii, type ColorToken } from '../theme';
+import { StarShape } from './art/StarShape';
+import { RaisedPressable } from './RaisedPressable';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { surfaceColor: 'primary', edgeColor: 'primaryShadow', textColor: 'onPrimary' },
+  accent: { surfaceColor: 'accent', edgeColor: 'accentShadow', textColor: 'onAccent' },
+  pink: { surfaceColor: 'pink', edgeColor: 'pinkShadow', textColor: 'onPrimary' },
+} as const satisfies Record<string, Record<string, ColorToken>>;
+
+interface CounterButtonProps {
+  size: number;
+  count: number;
+  caption: string;
+  accessibilityLabel: string;
+  variant: keyof typeof VARIANTS;
+  onPress: () => void;
+}
+
+const Ornament = memo(function Ornament({ size }: { size: number }): ReactNode {
+  return <StarShape size={size} color={overlayColors.ornament} style={styles.ornament} />;
+});
+
+/** The large round button of the tasbih and sunnah counters. */
+export function CounterButton({
+  size,
+  count,
+  caption,
+  accessibilityLabel,
+  variant,
+  onPress,
+}: CounterButtonProps): ReactNode {
+  const { textColor, ...surfaceColors } = VARIANTS[variant];
+  return (
+    <RaisedPressable
+      {...surfaceColors}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      borderRadius={radii.pill}
+      edgeHeight={9}
+      surfaceStyle={[styles.surface, { width: size, minHeight: size - 9 }]}
+    >
+      <Ornament size={size * 0.9} />
+      <Text
+        variant="display"
+        color={textColor}
+        align="center"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.32, lineHeight: size * 0.4 }}
+      >
+        {count}
+      </Text>
+      <Text variant="bodyStrong" color={textColor} align="center">
+        {caption}
+      </Text>
+    </RaisedPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { alignItems: 'center', justifyContent: 'center' },
+  ornament: { position: 'absolute' },
+});

@@ -1,0 +1,109 @@
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getIsoWeekStart,
+  listConsecutiveDates,
+  type LocalDate,
+} from '@faseela/domain';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useUser } from '../../../hooks/useAccount';
+import { useToday } from '../../../hooks/useRuntime';
+import { calendarCopy } from '../../../i18n/calendar';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dateFormat';
+import { convertToHijri, formatHijriMonthRange } from '../../../utils/hijriCalendar';
+import type { KeyDayOccurrence } from '../../../utils/keyDayDates';
+import { DayCell } from './DayCell';
+
+/** Well inside the Umm al-Qura table, which covers 1924 to 2077. */
+const FIRST_DATE = '2000-01-01';
+const LAST_DATE = '2075-12-31';
+
+interface MonthCardProps {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+  occurrences: readonly KeyDayOccurrence[];
+  onMoveMonth: (monthCount: number) => void;
+}
+
+export function MonthCard({
+  firstDate,
+  lastDate,
+  occurrences,
+  onMoveMonth,
+}: MonthCardProps): ReactNode {
+  const { hijriOffset } = useUser();
+  const today = useToday();
+  const gridStart = getIsoWeekStart(firstDate);
+  const gridDates = listConsecutiveDates(gridStart, countDaysBetween(gridStart, lastDate) + 1);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon={CaretLeftIcon}
+          label={calendarCopy.previousMonth}
+          disabled={firstDate <= FIRST_DATE}
+          onPress={() => onMoveMonth(-1)}
+        />
+        <View aria-live="polite" style={styles.title}>
+          <Text role="heading" variant="heading" align="center">
+            {formatDate(firstDate, 'monthYear')}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            {formatHijriMonthRange(firstDate, lastDate, hijriOffset)}
+          </Text>
+        </View>
+        <IconButton
+          icon={CaretRightIcon}
+          label={calendarCopy.nextMonth}
+          disabled={lastDate >= LAST_DATE}
+          onPress={() => onMoveMonth(1)}
+        />
+      </View>
+      <View style={styles.grid}>
+        {gridDates.slice(0, DAYS_PER_WEEK).map(date => (
+          <Text
+            key={date}
+            aria-hidden
+            variant="badge"
+            color="textSecondary"
+            align="center"
+            style={styles.column}
+          >
+            {formatDate(date, 'weekdayInitial')}
+          </Text>
+        ))}
+        {gridDates.map(date => (
+          <View key={date} style={styles.column}>
+            {date >= firstDate && (
+              <DayCell
+                date={date}
+                hijriDate={convertToHijri(date, hijriOffset)}
+                keyDays={occurrences
+                  .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
+                  .map(({ keyDay }) => keyDay)}
+                isToday={date === today}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Just under one seventh, so that rounding never wraps a week after six days.
+  column: { width: '14.28%', padding: 2 },
+});

@@ -1,0 +1,18 @@
+import type { LocalDate } from '@faseela/domain';
+import type { Dhikr, PracticeSnapshot } from '../api/generated';
+
+export function getDhikrCount(
+  { dhikrCounts }: PracticeSnapshot,
+  dhikr: Dhikr,
+  date: LocalDate,
+): number {
+  return dhikrCounts.find(entry => entry.date === date && entry.dhikrId === dhikr.id)?.count ?? 0;
+}
+
+export function getDhikrTarget({ dhikrTargets }: PracticeSnapshot, dhikr: Dhikr): number {
+  return dhikrTargets.find(entry => entry.dhikrId === dhikr.id)?.target ?? dhikr.defaultTarget;
+}
+
+export function isDhikrDone(state: PracticeSnapshot, dhikr: Dhikr, date: LocalDate): boolean {
+  return getDhikrCount(state, dhikr, date) >= getDhikrTarget(state, dhikr);
+}
