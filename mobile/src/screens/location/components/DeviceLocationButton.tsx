@@ -1,0 +1,22 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { locationCopy } from '../../../i18n/location';
+import type { LocationPicker } from '../useLocationPicker';
+
+interface DeviceLocationButtonProps {
+  picker: LocationPicker;
+  variant: 'primary' | 'secondary';
+}
+
+export function DeviceLocationButton({ picker, variant }: DeviceLocationButtonProps): ReactNode {
+  return (
+    <Button
+      variant={variant}
+      icon={MapPinIcon}
+      label={picker.isLocating ? locationCopy.locating : locationCopy.useMyLocation}
+      isLoading={picker.isLocating}
+      onPress={picker.requestDeviceLocation}
+    />
+  );
+}
