@@ -25,9 +25,10 @@ export const prayerCopy = {
   names: NAMES,
   statusNames: STATUS_NAMES,
   prayerTimes: 'Prayer times',
+  prayerLog: 'Prayer log',
   now: 'Now',
   logIt: 'Log it',
-  whichPrayer: 'Which prayer',
+  whichPrayer: 'Which prayer?',
   openLog: 'Open my prayer log',
   logPrivacy: 'Only you see your prayer log',
   noLocationTitle: 'Know when to pray',
@@ -37,6 +38,7 @@ export const prayerCopy = {
   oldestDay: 'You can change the last 7 days.',
   intentionPlaceholder: 'Set an intention',
   intentionPrivacy: 'Only you see this',
+  intentionSaved: 'Saved. Only you see this',
   intentionUnsaved: 'Your intention isn’t saved yet',
   summaryTitle: 'Last 7 days',
   summaryEmpty: 'Log a prayer to begin',
@@ -51,21 +53,21 @@ export const prayerCopy = {
   formatNotStarted: (prayer: Prayer, time: string): string =>
     `You can log ${NAMES[prayer]} from ${time}.`,
   formatIntentionLabel: (prayer: Prayer): string => `Intention for ${NAMES[prayer]}`,
+  formatStartTime: (dayName: string, time: string): string => `${dayName}, from ${time}`,
   formatSunrise: (time: string): string => `Sunrise ${time}`,
   formatStatusCount: (status: PrayerStatus, count: number): string =>
     `${count} ${STATUS_NAMES[status].toLowerCase()}`,
-  formatTimezoneWarning: (locationName: string): string =>
-    `${locationName} is far from your phone’s time zone. These times follow your phone’s clock.`,
+  formatTimezoneWarning: (cityName: string | null): string =>
+    `${cityName ?? 'Your saved location'} is far from your phone’s time zone. These times follow your phone’s clock.`,
 };
 
 export const prayerPauseCopy = {
   title: 'Not praying today',
   description: 'For your period. It stays on this phone, and nobody else is told.',
-  activeDescription: 'On until you turn it off. Nobody else is told.',
+  activeDescription: 'Stays on until you turn it off. Your family and trainer aren’t told.',
   pausedDay: 'Not praying',
   alternativesTitle: 'Stay close in other ways',
-  alternativesMessage:
-    'These count on your path just the same. Prayer reminders are silent for now.',
+  alternativesMessage: 'These count on your path too. Prayer reminders are silent.',
   openTasbih: 'Make some dhikr',
   openTasbihDetail: 'As much or as little as you like',
   done: 'Done',
@@ -75,7 +77,6 @@ export const prayerPauseCopy = {
 
 export const prayerSettingsCopy = {
   open: 'Prayer time settings',
-  location: 'Location',
   noLocationTitle: 'Where do you pray?',
   noLocationMessage: 'Prayer times follow the sun, so Faseela needs your city to work them out.',
   method: 'Calculation method',
@@ -87,7 +88,6 @@ export const prayerSettingsCopy = {
   ] as const,
   asrHint: 'Not sure? Ask your family or your trainer which one you follow.',
   adjustments: 'Match your mosque',
-  adjustmentsHint: 'Move a time by a few minutes to match your local timetable.',
   methods: {
     MuslimWorldLeague: { title: 'Muslim World League', subtitle: 'Europe and much of the world' },
     MoonsightingCommittee: { title: 'Moonsighting Committee', subtitle: 'UK and North America' },
@@ -104,8 +104,8 @@ export const prayerSettingsCopy = {
   } satisfies Record<PrayerMethod, { title: string; subtitle?: string }>,
   formatEarlier: (prayer: Prayer): string => `${NAMES[prayer]} one minute earlier`,
   formatLater: (prayer: Prayer): string => `${NAMES[prayer]} one minute later`,
-  formatAdjustmentLimit: (minutes: number): string =>
-    `A time can move by up to ${minutes} minutes.`,
+  formatAdjustmentHint: (minutes: number): string =>
+    `Move a time by up to ${minutes} minutes to match your local timetable.`,
   formatAdjustedTime: (time: string, minutes: number): string =>
     minutes === 0 ? time : `${time} · ${minutes > 0 ? '+' : '−'}${Math.abs(minutes)} min`,
 };

@@ -1,19 +1,29 @@
+const DIRECTION_NAMES = [
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
+];
+
 const formatBearing = (bearing: number): string => `${Math.round(bearing) % 360}°`;
 
 export const qiblaCopy = {
   tilePrompt: 'Find the direction',
-  introTitle: 'Which way is the Kaaba?',
-  introMessage: 'Tell Faseela where you are, and the arrow will show you the way.',
+  introTitle: 'Find the qibla',
+  introMessage: 'Tell Faseela where you are, then follow the arrow.',
   guidance: {
     starting: 'Finding north',
     left: 'Turn left',
     slight_left: 'Turn a little left',
-    aligned: 'You’re facing the qibla',
+    aligned: 'Facing the qibla',
     slight_right: 'Turn a little right',
     right: 'Turn right',
   },
   holdFlat: 'Hold your phone flat',
-  noCompass: 'This phone has no compass, so the arrow won’t move.',
   calibration:
     'Your compass needs calibrating. Move your phone in a figure of 8, away from metal and magnets.',
   nearKaaba: 'This close to the Kaaba the arrow can be wrong. Follow the nearest mosque.',
@@ -21,7 +31,10 @@ export const qiblaCopy = {
   toKaaba: 'to the Kaaba',
   cardinalPoints: ['N', 'E', 'S', 'W'],
   formatBearing,
-  formatFixedBearing: (bearing: number): string => `${formatBearing(bearing)} clockwise from north`,
+  formatDirection: (bearing: number): string =>
+    `Face ${DIRECTION_NAMES[Math.round(bearing / 45) % DIRECTION_NAMES.length]}`,
+  formatNoCompass: (bearing: number): string =>
+    `This phone has no compass.\nFind north, then turn ${formatBearing(bearing)} clockwise.`,
   formatCompassLabel: (bearing: number): string =>
     `Compass. The qibla is ${formatBearing(bearing)} clockwise from true north.`,
   formatDistance: (distanceKm: number): string =>

@@ -1,0 +1,77 @@
+import type { Prayer } from '@faseela/domain';
+import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { usePrayerSchedule } from '../../../hooks/usePrayerSchedule';
+import { useToday } from '../../../hooks/useRuntime';
+import { prayerCopy, prayerSettingsCopy } from '../../../i18n/prayer';
+import { prayerSettingsStore } from '../../../store/prayerSettingsStore';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dateFormat';
+import { PrayerGlyph } from '../art/PrayerGlyph';
+
+const MAX_ADJUSTMENT_MINUTES = 30;
+
+export function TimeAdjustments(): ReactNode {
+  const today = useToday();
+  const { listPrayerTimes } = usePrayerSchedule();
+  const adjustmentMinutes = prayerSettingsStore.useSelector(settings => settings.adjustmentMinutes);
+  const setSettings = prayerSettingsStore.useSetState();
+
+  function adjustTime(prayer: Prayer, stepMinutes: number): void {
+    setSettings({
+      adjustmentMinutes: {
+        ...adjustmentMinutes,
+        [prayer]: adjustmentMinutes[prayer] + stepMinutes,
+      },
+    });
+  }
+
+  return (
+    <>
+      <SectionHeader variant="label" title={prayerSettingsCopy.adjustments} />
+      <ListGroup>
+        {listPrayerTimes(today).map(({ prayer, time }) => (
+          <ListRow
+            key={prayer}
+            leading={<PrayerGlyph prayer={prayer} />}
+            title={prayerCopy.names[prayer]}
+            subtitle={prayerSettingsCopy.formatAdjustedTime(
+              formatDate(time, 'shortTime'),
+              adjustmentMinutes[prayer],
+            )}
+            trailing={
+              <View style={styles.buttons}>
+                <IconButton
+                  icon={MinusIcon}
+                  label={prayerSettingsCopy.formatEarlier(prayer)}
+                  disabled={adjustmentMinutes[prayer] <= -MAX_ADJUSTMENT_MINUTES}
+                  onPress={() => adjustTime(prayer, -1)}
+                />
+                <IconButton
+                  icon={PlusIcon}
+                  label={prayerSettingsCopy.formatLater(prayer)}
+                  disabled={adjustmentMinutes[prayer] >= MAX_ADJUSTMENT_MINUTES}
+                  onPress={() => adjustTime(prayer, 1)}
+                />
+              </View>
+            }
+          />
+        ))}
+      </ListGroup>
+      <Text variant="caption" color="textSecondary">
+        {prayerSettingsCopy.formatAdjustmentHint(MAX_ADJUSTMENT_MINUTES)}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+});
