@@ -53,6 +53,11 @@ export default defineConfig(
         { allowInterfaces: 'with-single-extends' },
       ],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // These are required inline, so that the launch does not evaluate them.
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['^geomagnetism$', '/cities\\.json$'] },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
