@@ -1,6 +1,6 @@
 import { SESSION_DURATION_MINUTES } from '@faseela/domain';
 import { addHours, subHours, subMinutes } from 'date-fns';
-import { and, between, count, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, between, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import {
   activityDates,
@@ -43,9 +43,16 @@ const attentionReason = sql<StudentSummary['attentionReason']>`case
       and ${sessions.cancelledAt} is null) then 'not_booked'
   end`;
 
+// `position` is the order of the enrollments_trainer index, so the scan stops once a page is full.
+// Without the cast SQLite compiles the statement again each time that the limit is bound.
+const pagePositions = sql`(select ${position} from ${enrollments}
+  where ${enrollments.trainerId} = ${trainerId}
+    and ${position} > ${sql.placeholder('afterPosition')}
+    and (${attentionReason} is not null) = ${sql.placeholder('needsAttention')}
+  order by ${position}
+  limit cast(${sql.placeholder('rowCount')} as integer))`;
+
 const getListQueries = definePreparedQueries(database => ({
-  // `position` is the order of the enrollments_trainer index, so the scan stops once a page is
-  // full. Any other order would evaluate attentionReason for all of the trainer's students.
   listStudents: database
     .select({
       position,
@@ -68,15 +75,8 @@ const getListQueries = definePreparedQueries(database => ({
       ),
     )
     .leftJoin(trainerNotes, eq(trainerNotes.studentId, enrollments.studentId))
-    .where(
-      and(
-        eq(enrollments.trainerId, trainerId),
-        gt(position, sql.placeholder('afterPosition')),
-        eq(sql`(${attentionReason} is not null)`, sql.placeholder('needsAttention')),
-      ),
-    )
+    .where(inArray(position, pagePositions))
     .orderBy(position)
-    .limit(sql.placeholder('rowCount'))
     .prepare(),
   countStudents: database
     .select({ studentCount: count() })
