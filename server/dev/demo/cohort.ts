@@ -1,3 +1,5 @@
+import { and, eq } from 'drizzle-orm';
+import { weeklyReviews } from '../../src/db/schema';
 import type { Dependencies } from '../../src/dependencies';
 import { approveTrainer } from '../../src/features/account/trainerAccounts';
 import type { TrainerNoteInput } from '../../src/features/students/schemas';
@@ -10,7 +12,8 @@ interface CohortStudent extends StudentSeed {
   displayName: string;
   /** The demo trainer when omitted; null for the waiting list. */
   assignedTo?: 'admin' | null;
-  hasUnreadReview?: boolean;
+  /** The answers of her latest review, which is left unread. */
+  unreadAnswers?: string[];
   trainerNote?: TrainerNoteInput;
 }
 
@@ -20,7 +23,11 @@ const COHORT: CohortStudent[] = [
     closedWeekCount: 7,
     dayIndex: 2,
     finishedDayCount: 1,
-    hasUnreadReview: true,
+    unreadAnswers: [
+      'I prayed Asr at school twice, in the empty music room.',
+      'Revising until late, and then sleeping through my Fajr alarm.',
+      'Putting my books away by ten so that I can wake up.',
+    ],
     trainerNote: { status: 'steady', note: 'Mock exams this month. Keep her sessions light.' },
   },
   {
@@ -53,11 +60,24 @@ const COHORT: CohortStudent[] = [
   {
     displayName: 'Iman',
     closedWeekCount: 22,
-    hasUnreadReview: true,
+    unreadAnswers: [
+      'I read to my grandmother on the phone and she cried a little.',
+      'Knowing that the programme is nearly over. I don’t want to slip.',
+      'A page of Quran after Maghrib, even with no box to tick.',
+    ],
     trainerNote: { status: 'thriving', note: 'Talk about what she will keep up after week 24.' },
   },
   { displayName: 'Asiya', closedWeekCount: 1, dayIndex: 4, finishedDayCount: 3 },
-  { displayName: 'Juwayriya', assignedTo: 'admin', closedWeekCount: 5, hasUnreadReview: true },
+  {
+    displayName: 'Juwayriya',
+    assignedTo: 'admin',
+    closedWeekCount: 5,
+    unreadAnswers: [
+      'I said the dua for leaving home every day without looking.',
+      'My cousins stayed over and I was shy to get up and pray.',
+      'Asking one of them to pray with me next time.',
+    ],
+  },
   {
     displayName: 'Salma',
     assignedTo: 'admin',
@@ -74,7 +94,7 @@ function seedCohortStudent(
   demoUsers: DemoUsers,
   cohortStudent: CohortStudent,
 ): void {
-  const { assignedTo = 'trainer', hasUnreadReview, trainerNote, ...seed } = cohortStudent;
+  const { assignedTo = 'trainer', unreadAnswers, trainerNote, ...seed } = cohortStudent;
   const trainerId = assignedTo && demoUsers[assignedTo].id;
   const { id: studentId } = seedStudent(dependencies, {
     email: `${seed.displayName.toLowerCase()}@example.com`,
@@ -82,7 +102,17 @@ function seedCohortStudent(
     trainerId,
     ...seed,
   });
-  seedReadReviews(dependencies, studentId, (seed.closedWeekCount ?? 0) - (hasUnreadReview ? 1 : 0));
+  const lastReviewWeek = seed.closedWeekCount ?? 0;
+  seedReadReviews(dependencies, studentId, lastReviewWeek);
+  if (unreadAnswers) {
+    dependencies.database
+      .update(weeklyReviews)
+      .set({ answers: unreadAnswers, readAt: null })
+      .where(
+        and(eq(weeklyReviews.studentId, studentId), eq(weeklyReviews.weekNumber, lastReviewWeek)),
+      )
+      .run();
+  }
   if (trainerId && trainerNote) {
     saveTrainerNote(dependencies, { trainerId, studentId }, trainerNote);
   }

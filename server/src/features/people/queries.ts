@@ -32,9 +32,10 @@ const selectTrainers = (database: Database) =>
     .from(trainerProfiles)
     .innerJoin(users, eq(users.id, trainerProfiles.trainerId));
 
+/** Trainers who have not signed in come last. */
 export function listTrainers(database: Database, offset: number): TrainerPage {
   const rows = selectTrainers(database)
-    .orderBy(nameOrder, users.email)
+    .orderBy(eq(users.displayName, ''), nameOrder, users.email)
     .limit(PAGE_SIZE + 1)
     .offset(offset)
     .all();

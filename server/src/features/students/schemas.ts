@@ -66,7 +66,6 @@ export const studentDetailSchema = z
       daysFinished: true,
     }).shape,
     startDate: localDateSchema,
-    timezone: z.string(),
     overallPercent: z.number(),
     streak: z.int(),
     nextSessionAt: timestampSchema.nullable(),

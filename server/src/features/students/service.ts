@@ -1,7 +1,14 @@
 import { calculateOverallPercent, calculateStreak } from '@faseela/domain';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { checkIns, enrollments, trainerNotes, users, weeklyReviews } from '../../db/schema';
+import {
+  checkIns,
+  enrollments,
+  trainerNotes,
+  users,
+  weeklyReviews,
+  type UserRow,
+} from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
@@ -15,14 +22,14 @@ interface Assignment {
   studentId: string;
 }
 
+type AssignedStudent = Pick<UserRow, 'id' | 'displayName' | 'timezone'> &
+  Pick<StudentDetail, 'startDate' | 'currentWeek' | 'checkInAnswers'>;
+
 /** Throws `not_found` unless the student is assigned to the trainer. */
 function getAssignedStudent(
   database: Database,
   { trainerId, studentId }: Assignment,
-): Pick<
-  StudentDetail,
-  'id' | 'displayName' | 'timezone' | 'startDate' | 'currentWeek' | 'checkInAnswers'
-> {
+): AssignedStudent {
   const student = database
     .select({
       id: users.id,
@@ -81,11 +88,11 @@ export function getStudentDetail(
   assignment: Assignment,
 ): StudentDetail {
   const { database, clock } = dependencies;
-  const student = getAssignedStudent(database, assignment);
+  const { timezone, ...student } = getAssignedStudent(database, assignment);
   const openedWeeks = getPathQueries(database).listOpenedWeeks.all({ studentId: student.id });
   const closedWeekCount = openedWeeks.filter(week => week.closedAt).length;
   const openWeek = openedWeeks.find(week => !week.closedAt);
-  const today = getLocalDate(clock.now(), student.timezone);
+  const today = getLocalDate(clock.now(), timezone);
   return {
     ...student,
     daysFinished: openWeek?.daysFinished ?? null,

@@ -29,7 +29,6 @@ describe('GET /students/{studentId}', () => {
     expect((await trainer.client.get(studentPath)).body).toEqual({
       id: student.id,
       displayName: 'Amina',
-      timezone: 'Europe/London',
       startDate: '2026-12-27',
       currentWeek: 2,
       daysFinished: 2,
