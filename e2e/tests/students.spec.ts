@@ -1,0 +1,36 @@
+import { getButton, getText } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { getField, selectOption } from '../support/trainerFlows';
+
+test('clears "New review" once the trainer has read the review', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const trainer = server.createTrainer();
+  server.createStudent({ closedWeekCount: 1 });
+  await openApp(trainer);
+
+  await getButton(page, /^Amina.*New review/).click();
+  await getButton(page, /^Week 1 review/).click();
+  await expect(getText(page, 'I read the surah every evening')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Amina.*Not booked/)).toBeVisible();
+});
+
+test('saves a status with a private note', async ({ page, server, openApp }) => {
+  const trainer = server.createTrainer();
+  server.createStudent();
+  await openApp(trainer);
+  await getButton(page, /^Amina/).click();
+
+  await getButton(page, 'Set her status').click();
+  await selectOption(page, /^Thriving/);
+  await getField(page, 'Private note').fill('Ready for a longer surah.');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Update her status')).toBeVisible();
+  await expect(getText(page, 'Ready for a longer surah.')).toBeVisible();
+});

@@ -1,0 +1,69 @@
+import { DAYS_PER_WEEK } from '@faseela/domain';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
+import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StudentDetail } from '../../../api/generated';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { useToday } from '../../../hooks/useRuntime';
+import { progressCopy } from '../../../i18n/progress';
+import { studentDetailCopy } from '../../../i18n/students';
+import { spacing } from '../../../theme';
+import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
+import { listWeekStates } from '../../../utils/studentSummary';
+import { ProgrammeCard } from '../../progress/components/ProgrammeCard';
+import { StatCard } from '../../progress/components/StatCard';
+import { WeekGrid } from '../../progress/components/WeekGrid';
+import { SharedRecordings } from '../../recitation/components/SharedRecordings';
+import { ReviewRow } from './ReviewRow';
+import { TrainerNoteCard } from './TrainerNoteCard';
+
+export function OverviewSection({ student }: { student: StudentDetail }): ReactNode {
+  const today = useToday();
+  const { daysFinished, nextSessionAt } = student;
+  const unreadReview = student.reviews.find(review => !review.isRead);
+  return (
+    <>
+      {unreadReview && <ReviewRow variant="card" studentId={student.id} review={unreadReview} />}
+      <ProgrammeCard weekNumber={student.currentWeek} overallPercent={student.overallPercent} />
+      <View style={styles.stats}>
+        {daysFinished !== null && (
+          <StatCard
+            icon={CheckCircleIcon}
+            tone="primary"
+            value={`${daysFinished}/${DAYS_PER_WEEK}`}
+            label={progressCopy.daysThisWeek}
+          />
+        )}
+        <StatCard
+          icon={FireIcon}
+          tone="orange"
+          value={student.streak}
+          label={progressCopy.dayStreak}
+        />
+      </View>
+      <ListRow
+        variant="card"
+        leading={<IconTile icon={VideoCameraIcon} tone="blue" />}
+        overline={studentDetailCopy.nextSession}
+        title={
+          nextSessionAt
+            ? studentDetailCopy.formatSessionTime(
+                formatRelativeDay(nextSessionAt, today),
+                formatDate(nextSessionAt, 'time'),
+              )
+            : studentDetailCopy.noSession
+        }
+      />
+      <TrainerNoteCard student={student} />
+      <WeekGrid weeks={listWeekStates(student)} />
+      <SharedRecordings studentId={student.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});
