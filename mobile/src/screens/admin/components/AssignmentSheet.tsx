@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RosterStudent, Trainer } from '../../../api/generated';
+import { Avatar } from '../../../components/Avatar';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { NextPageButton } from '../../../components/NextPageButton';
+import { Notice } from '../../../components/Notice';
+import { OptionCard } from '../../../components/OptionCard';
+import { QueryState } from '../../../components/QueryState';
+import { Skeleton } from '../../../components/Skeleton';
+import { useAssignStudent, useTrainers } from '../../../hooks/api/usePeople';
+import { useShowToast } from '../../../hooks/useRuntime';
+import { assignmentCopy, peopleCopy } from '../../../i18n/people';
+import { spacing } from '../../../theme';
+
+interface AssignmentSheetProps {
+  student: RosterStudent;
+  /** Omitted for a student on the waiting list. */
+  currentTrainerId?: string;
+  onClose: () => void;
+}
+
+export function AssignmentSheet({
+  student,
+  currentTrainerId,
+  onClose,
+}: AssignmentSheetProps): ReactNode {
+  const showToast = useShowToast();
+  const trainersQuery = useTrainers();
+  const submission = useAssignStudent(student.id);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const candidates = (trainersQuery.data ?? []).filter(
+    trainer => trainer.displayName !== '' && trainer.id !== currentTrainerId,
+  );
+  const selectedTrainer = candidates.find(trainer => trainer.id === selectedId);
+
+  function handleConfirm(trainer: Trainer): void {
+    submission.submit(trainer.id, {
+      onSuccess: () => {
+        onClose();
+        showToast(assignmentCopy.formatAssigned(student.displayName, trainer.displayName));
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={submission.error} />
+      <Button
+        label={selectedTrainer ? assignmentCopy.confirm : assignmentCopy.chooseTrainer}
+        disabled={!selectedTrainer}
+        isLoading={submission.isPending}
+        onPress={() => selectedTrainer && handleConfirm(selectedTrainer)}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      title={assignmentCopy.formatTitle(student.displayName)}
+      footer={candidates.length > 0 && footer}
+      onClose={onClose}
+    >
+      <QueryState query={trainersQuery} skeleton={<Skeleton blocks={[72, 72]} />}>
+        {() =>
+          candidates.length === 0 ? (
+            <EmptyState
+              title={assignmentCopy.noTrainerTitle}
+              message={assignmentCopy.noTrainerMessage}
+            />
+          ) : (
+            <>
+              {currentTrainerId !== undefined && (
+                <Notice variant="warning" message={assignmentCopy.reassignWarning} />
+              )}
+              <View role="radiogroup" aria-label={peopleCopy.trainers} style={styles.options}>
+                {candidates.map(({ id, displayName, activeStudentCount, acceptingStudents }) => (
+                  <OptionCard
+                    key={id}
+                    leading={<Avatar name={displayName} />}
+                    title={displayName}
+                    subtitle={peopleCopy.formatLoad(activeStudentCount, acceptingStudents)}
+                    isSelected={id === selectedId}
+                    onPress={() => setSelectedId(id)}
+                  />
+                ))}
+              </View>
+            </>
+          )
+        }
+      </QueryState>
+      <NextPageButton query={trainersQuery} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});
