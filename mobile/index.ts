@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from './App';
+import { deliverNotificationsInBackground } from './src/notifications/delivery';
+import { defineBackgroundTask } from './src/services/backgroundTask';
 import { createNativeServices } from './src/services/createNativeServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -10,6 +12,7 @@ if (!apiUrl) {
 }
 
 const services = createNativeServices(apiUrl);
+defineBackgroundTask(() => deliverNotificationsInBackground(services));
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -18,7 +18,12 @@ export function createBrowserNotifications(): Notifications {
       localStorage.setItem(PERMISSION_KEY, localStorage.getItem(PERMISSION_KEY) ?? 'granted');
       return Promise.resolve(isPermitted());
     },
-    displayNotification: ({ title, body }) => logEffect(`notification ${title}: ${body}`),
+    displayNotification({ title, body }) {
+      if (isPermitted()) {
+        logDeviceEffect(`notification ${title}: ${body}`);
+      }
+      return Promise.resolve(isPermitted());
+    },
     replaceScheduledNotifications: notifications =>
       logEffect(`schedule notifications [${notifications.map(({ id }) => id).join(', ')}]`),
     startBackgroundDelivery: () => logEffect('start background delivery'),

@@ -42,8 +42,12 @@ export function createFakeNotifications(
       state.permission = state.permission === 'denied' ? 'denied' : 'granted';
       return Promise.resolve(state.permission === 'granted');
     },
-    displayNotification: notification =>
-      updateState({ displayed: [...state.displayed, notification] }),
+    displayNotification(notification) {
+      if (state.permission === 'granted') {
+        state.displayed.push(notification);
+      }
+      return Promise.resolve(state.permission === 'granted');
+    },
     replaceScheduledNotifications: scheduled => updateState({ scheduled }),
     startBackgroundDelivery: () => updateState({ isBackgroundDeliveryStarted: true }),
     cancelAllNotifications: jest.fn(() =>

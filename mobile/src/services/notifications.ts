@@ -39,7 +39,8 @@ export interface Notifications {
   hasPermission(): Promise<boolean>;
   /** Resolves to false without a prompt once the system no longer shows one. */
   requestPermission(): Promise<boolean>;
-  displayNotification(notification: SystemNotification): Promise<void>;
+  /** Resolves to false, and displays nothing, when the app or the channel is not permitted. */
+  displayNotification(notification: SystemNotification): Promise<boolean>;
   /** Cancels every pending trigger and schedules `notifications`. Calls apply in order. */
   replaceScheduledNotifications(notifications: readonly ScheduledNotification[]): Promise<void>;
   /** Lets the system run the background task periodically. */
@@ -89,6 +90,19 @@ async function prepareNotification(notification: SystemNotification): Promise<No
   };
 }
 
+async function hasPermission(): Promise<boolean> {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
+
+async function displayNotification(notification: SystemNotification): Promise<boolean> {
+  const preparedNotification = await prepareNotification(notification);
+  if (!(await hasPermission()) || (await notifee.isChannelBlocked(notification.channelId))) {
+    return false;
+  }
+  await notifee.displayNotification(preparedNotification);
+  return true;
+}
+
 async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
   await notifee.cancelTriggerNotifications();
   for (const { timestamp, ...notification } of notifications) {
@@ -125,13 +139,9 @@ export function createNativeNotifications(): Notifications {
   notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
 
   return {
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    hasPermission,
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
-    async displayNotification(notification) {
-      await enqueueTask(async () =>
-        notifee.displayNotification(await prepareNotification(notification)),
-      );
-    },
+    displayNotification: notification => enqueueTask(() => displayNotification(notification)),
     replaceScheduledNotifications: notifications =>
       enqueueTask(() => replaceTriggers(notifications)),
     startBackgroundDelivery: () => enqueueTask(registerBackgroundTask),

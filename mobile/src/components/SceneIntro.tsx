@@ -1,0 +1,41 @@
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useWidthScale } from '../theme';
+import type { ArtProps } from './art/ArtCanvas';
+import { SceneCard } from './SceneCard';
+import { Text } from './Text';
+
+interface SceneIntroProps {
+  title: string;
+  message: string;
+  art: ComponentType<ArtProps>;
+}
+
+/** Introduces a screen: two lines of text beside a drawing that stands on the dune. */
+export function SceneIntro({ title, message, art: Art }: SceneIntroProps): ReactNode {
+  const widthScale = useWidthScale();
+  return (
+    <SceneCard contentStyle={styles.content}>
+      <View style={styles.text}>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption">{message}</Text>
+      </View>
+      <Art width={132 * widthScale} />
+    </SceneCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  text: {
+    flex: 1,
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    paddingBottom: spacing.xxl + spacing.xs,
+  },
+});

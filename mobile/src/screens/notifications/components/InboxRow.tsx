@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import type { ReactNode } from 'react';
+import { Chip } from '../../../components/Chip';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { useInbox } from '../../../hooks/api/useInbox';
+import { notificationCopy } from '../../../i18n/notifications';
+
+export function InboxRow(): ReactNode {
+  const navigation = useNavigation();
+  const unreadCount = useInbox().data?.filter(entry => entry.status !== 'read').length ?? 0;
+  const copy = notificationCopy.inbox;
+  return (
+    <ListRow
+      title={copy.title}
+      subtitle={copy.subtitle}
+      leading={<IconTile icon={EnvelopeSimpleIcon} tone="pink" />}
+      trailing={
+        unreadCount > 0 ? (
+          <Chip tone="pink" label={copy.formatUnreadCount(unreadCount)} />
+        ) : undefined
+      }
+      onPress={() => navigation.navigate('Inbox', undefined, { pop: true })}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import { useServices } from '../../../hooks/useRuntime';
+import { commonCopy } from '../../../i18n/common';
+import { notificationCopy } from '../../../i18n/notifications';
+
+/** Offers the system prompt, or the system settings after a refusal. Hidden once granted. */
+export function PermissionCard(): ReactNode {
+  const { links } = useServices();
+  const { isGranted, hasRequested, requestPermission } = useNotificationPermission();
+  const copy = notificationCopy.permission;
+  if (isGranted !== false) {
+    return null;
+  }
+  return (
+    <Card tone="accent">
+      <Text variant="subheading">{hasRequested ? copy.deniedTitle : copy.offerTitle}</Text>
+      <Text variant="caption">{hasRequested ? copy.deniedMessage : copy.offerMessage}</Text>
+      <Button
+        label={hasRequested ? commonCopy.openSettings : copy.allow}
+        icon={BellIcon}
+        variant="accent"
+        size="small"
+        onPress={hasRequested ? () => void links.openSystemSettings() : requestPermission}
+      />
+    </Card>
+  );
+}
