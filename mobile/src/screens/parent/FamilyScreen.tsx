@@ -1,3 +1,80 @@
-export function FamilyScreen(): null {
-  return null;
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactNode } from 'react';
+import type { LinkedStudent } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { PrivacyNote } from '../../components/PrivacyNote';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { useLinkedStudents } from '../../hooks/api/useFamily';
+import { useUser } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useRuntime';
+import { familyCopy } from '../../i18n/family';
+import { formatHijriDate } from '../../utils/hijriCalendar';
+import { AddStudentSheet } from './components/AddStudentSheet';
+import { FamilyEmptyState } from './components/FamilyEmptyState';
+import { ParentViewCard } from './components/ParentViewCard';
+import { ReminderSheet } from './components/ReminderSheet';
+
+export function FamilyScreen(): ReactNode {
+  const studentsQuery = useLinkedStudents();
+  const subtitle = formatHijriDate(useToday(), useUser().hijriOffset);
+  const [isAddingStudent, setIsAddingStudent] = useState(false);
+  const [codeText, setCodeText] = useState('');
+  const [recipientId, setRecipientId] = useState<string | null>(null);
+  const recipient = studentsQuery.data?.find(student => student.studentId === recipientId);
+
+  function renderCard(student: LinkedStudent): ReactNode {
+    return (
+      <ParentViewCard
+        key={student.studentId}
+        parentView={student}
+        action={
+          <Button
+            label={familyCopy.sendReminder}
+            accessibilityLabel={familyCopy.formatSendReminder(student.displayName)}
+            icon={HeartIcon}
+            size="small"
+            onPress={() => setRecipientId(student.studentId)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<TabHeader title={familyCopy.title} subtitle={subtitle} />}
+      onRefresh={studentsQuery.refetch}
+    >
+      <QueryState query={studentsQuery} skeleton={<Skeleton blocks={[270, 270, 54]} />}>
+        {students =>
+          students.length === 0 ? (
+            <FamilyEmptyState onAddStudent={() => setIsAddingStudent(true)} />
+          ) : (
+            <>
+              {students.map(renderCard)}
+              <Button
+                label={familyCopy.addStudent}
+                icon={PlusIcon}
+                variant="secondary"
+                onPress={() => setIsAddingStudent(true)}
+              />
+            </>
+          )
+        }
+      </QueryState>
+      <PrivacyNote message={familyCopy.privacyNote} />
+      {isAddingStudent && (
+        <AddStudentSheet
+          codeText={codeText}
+          onChangeCodeText={setCodeText}
+          onClose={() => setIsAddingStudent(false)}
+        />
+      )}
+      {recipient && <ReminderSheet student={recipient} onClose={() => setRecipientId(null)} />}
+    </Screen>
+  );
 }

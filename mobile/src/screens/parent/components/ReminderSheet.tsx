@@ -1,0 +1,97 @@
+import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../../api/apiError';
+import type { LinkedStudent } from '../../../api/generated';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { IconTile } from '../../../components/IconTile';
+import { Notice } from '../../../components/Notice';
+import { OptionCard } from '../../../components/OptionCard';
+import { Text } from '../../../components/Text';
+import { useSendReminder } from '../../../hooks/api/useFamily';
+import { useServices, useShowToast } from '../../../hooks/useRuntime';
+import { familyCopy } from '../../../i18n/family';
+import { REMINDER_PRESETS } from '../../../i18n/notifications';
+import { spacing } from '../../../theme';
+
+const APPEARANCE_BY_PRESET_ID = {
+  1: { icon: PlantIcon, tone: 'teal' },
+  2: { icon: HeartIcon, tone: 'pink' },
+  3: { icon: HandHeartIcon, tone: 'purple' },
+} as const;
+
+interface ReminderSheetProps {
+  student: LinkedStudent;
+  onClose: () => void;
+}
+
+export function ReminderSheet({ student, onClose }: ReminderSheetProps): ReactNode {
+  const { studentId, displayName, remainingReminderCount } = student;
+  const [presetId, setPresetId] = useState<number>(REMINDER_PRESETS[0].id);
+  const sending = useSendReminder(studentId);
+  const { haptics } = useServices();
+  const showToast = useShowToast();
+  const isLimitReached = remainingReminderCount === 0;
+  const copy = familyCopy.reminder;
+
+  function sendReminder(): void {
+    sending.submit(presetId, {
+      onSuccess: () => {
+        haptics.playSuccess();
+        showToast(copy.formatSent(displayName));
+        onClose();
+      },
+      onError: error => {
+        if (hasErrorCode(error, 'not_found')) {
+          showToast(copy.formatUnlinked(displayName), 'info');
+          onClose();
+        }
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      {isLimitReached ? (
+        <Notice message={copy.limitReached} />
+      ) : (
+        <ErrorNotice error={sending.error} />
+      )}
+      <Button
+        label={copy.send}
+        icon={HeartIcon}
+        disabled={isLimitReached}
+        isLoading={sending.isPending}
+        onPress={sendReminder}
+      />
+      <Text variant="captionStrong" color="textSecondary" align="center">
+        {copy.formatRemaining(remainingReminderCount)}
+      </Text>
+    </>
+  );
+
+  return (
+    <BottomSheet title={copy.title} onClose={onClose} footer={footer}>
+      <Text color="textSecondary">{copy.formatPrompt(displayName)}</Text>
+      <View role="radiogroup" aria-label={copy.title} style={styles.presets}>
+        {REMINDER_PRESETS.map(({ id, message }) => (
+          <OptionCard
+            key={id}
+            title={message}
+            leading={<IconTile {...APPEARANCE_BY_PRESET_ID[id]} size={38} />}
+            isSelected={id === presetId}
+            onPress={() => setPresetId(id)}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { gap: spacing.sm },
+});
