@@ -5,7 +5,7 @@ import {
   MAX_ACTIVE_INVITE_CODES,
 } from '@faseela/domain';
 import { addHours } from 'date-fns';
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { enrollments, inviteCodes } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
@@ -29,7 +29,7 @@ function generateUniqueCode(database: Database): string {
   return findInviteCode(database, code) ? generateUniqueCode(database) : code;
 }
 
-/** Returns the unused, unexpired codes, newest first. */
+/** Returns the unused, unexpired codes, oldest first. */
 export function listInviteCodes(
   { database, clock }: Dependencies,
   studentId: string,
@@ -44,7 +44,7 @@ export function listInviteCodes(
         gt(inviteCodes.expiresAt, clock.now()),
       ),
     )
-    .orderBy(desc(inviteCodes.expiresAt))
+    .orderBy(sql`rowid`)
     .all();
   return rows.map(({ code, expiresAt }) => ({ code, expiresAt: expiresAt.toISOString() }));
 }

@@ -15,7 +15,7 @@ invitesRouter.openapi(
     path: '/invite-codes',
     middleware: requireStudent,
     responses: {
-      200: describeJson(z.array(inviteCodeSchema), 'The active codes, newest first'),
+      200: describeJson(z.array(inviteCodeSchema), 'The active codes, oldest first'),
       ...describeErrors(...COMMON_ERROR_CODES),
     },
   }),
