@@ -1,4 +1,3 @@
-import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@faseela/domain';
 import { createRoute, z } from '@hono/zod-openapi';
 import { getClientAddress } from '../../http/clientAddress';
 import { describeErrors, describeJson, describeJsonBody } from '../../http/openApi';
@@ -6,13 +5,9 @@ import { createRouter } from '../../http/router';
 import { emailSchema } from '../../http/schemas';
 import { requireUser } from '../../middleware/authorization';
 import { userSchema } from '../account/schemas';
+import { signInCodeSchema } from './schemas';
 import { sendSignInCode, verifySignInCode } from './service';
 import { revokeToken } from './tokens';
-
-const signInCodeSchema = z
-  .string()
-  .overwrite(normalizeSignInCode)
-  .refine(code => code.length === SIGN_IN_CODE_LENGTH, `must have ${SIGN_IN_CODE_LENGTH} digits`);
 
 export const authRouter = createRouter();
 
@@ -34,7 +29,8 @@ authRouter.openapi(
     },
   }),
   async c => {
-    await sendSignInCode(c.var.dependencies, c.req.valid('json').email, getClientAddress(c));
+    const { email } = c.req.valid('json');
+    await sendSignInCode(c.var.dependencies, 'sign_in', email, getClientAddress(c));
     return c.body(null, 204);
   },
 );

@@ -1,9 +1,9 @@
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../http/apiError';
+import { deliverMail } from '../../utils/mailDelivery';
 import { consumeRateLimit, type RateLimit } from '../../utils/rateLimit';
 import type { User } from '../account/schemas';
 import { findOrCreateUser, serializeUser } from '../account/service';
-import { consumeSignInCode, issueSignInCode } from './signInCodes';
+import { consumeSignInCode, issueSignInCode, type CodePurpose } from './signInCodes';
 import { buildSignInEmail } from './signInEmail';
 import { issueToken } from './tokens';
 
@@ -22,17 +22,14 @@ const ADDRESS_RATE_LIMIT: RateLimit = {
 
 export async function sendSignInCode(
   dependencies: Dependencies,
+  purpose: CodePurpose,
   email: string,
   clientAddress: string,
 ): Promise<void> {
   await consumeRateLimit(dependencies.database, ADDRESS_RATE_LIMIT, clientAddress);
   await consumeRateLimit(dependencies.database, EMAIL_RATE_LIMIT, email);
-  const code = issueSignInCode(dependencies, email);
-  try {
-    await dependencies.mailer.sendMail(buildSignInEmail(email, code));
-  } catch (cause) {
-    throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', { cause });
-  }
+  const code = issueSignInCode(dependencies, purpose, email);
+  await deliverMail(dependencies.mailer, buildSignInEmail(email, code, purpose));
 }
 
 export function verifySignInCode(
@@ -40,7 +37,7 @@ export function verifySignInCode(
   email: string,
   code: string,
 ): { token: string; user: User } {
-  consumeSignInCode(dependencies, email, code);
+  consumeSignInCode(dependencies, 'sign_in', email, code);
   return dependencies.database.transaction(() => {
     const user = findOrCreateUser(dependencies, email);
     return {

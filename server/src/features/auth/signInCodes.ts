@@ -13,7 +13,11 @@ import { hashText } from '../../utils/hash';
 
 const MAX_FAILURE_COUNT = 5;
 
-const hashCode = (email: string, code: string): string => hashText(`${email}:${code}`);
+export type CodePurpose = 'sign_in' | 'account_deletion';
+
+/** The hash includes `purpose`, so a code is valid only for the action that its e-mail names. */
+const hashCode = (purpose: CodePurpose, email: string, code: string): string =>
+  hashText(`${purpose}:${email}:${code}`);
 
 /** Returns the failures since the last lock or success. Throws while `email` is locked. */
 function requireUnlockedEmail(
@@ -35,12 +39,16 @@ function requireUnlockedEmail(
   return { failureCount: 0 };
 }
 
-/** Replaces any earlier code of `email`. */
-export function issueSignInCode(dependencies: Dependencies, email: string): string {
+/** Replaces any earlier code of `email`, whatever its purpose. */
+export function issueSignInCode(
+  dependencies: Dependencies,
+  purpose: CodePurpose,
+  email: string,
+): string {
   requireUnlockedEmail(dependencies, email);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const values = {
-    codeHash: hashCode(email, code),
+    codeHash: hashCode(purpose, email, code),
     expiresAt: addMinutes(dependencies.clock.now(), SIGN_IN_CODE_LIFETIME_MINUTES),
   };
   dependencies.database
@@ -52,7 +60,12 @@ export function issueSignInCode(dependencies: Dependencies, email: string): stri
 }
 
 /** Must run outside a transaction: the throw would roll back the recorded failure. */
-export function consumeSignInCode(dependencies: Dependencies, email: string, code: string): void {
+export function consumeSignInCode(
+  dependencies: Dependencies,
+  purpose: CodePurpose,
+  email: string,
+  code: string,
+): void {
   const { database, clock } = dependencies;
   const { failureCount } = requireUnlockedEmail(dependencies, email);
   const deletion = database
@@ -60,7 +73,7 @@ export function consumeSignInCode(dependencies: Dependencies, email: string, cod
     .where(
       and(
         eq(signInCodes.email, email),
-        eq(signInCodes.codeHash, hashCode(email, code)),
+        eq(signInCodes.codeHash, hashCode(purpose, email, code)),
         gt(signInCodes.expiresAt, clock.now()),
       ),
     )

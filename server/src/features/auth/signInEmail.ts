@@ -1,21 +1,40 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@faseela/domain';
 import type { MailMessage } from '../../adapters/mailer';
+import type { CodePurpose } from './signInCodes';
 
-const INSTRUCTION = `Enter it in Faseela within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. It works once, and nobody from Faseela will ever ask you for it.`;
-const FOOTNOTE = 'If you did not ask for a code, you can ignore this e-mail.';
+const WARNING = 'It works once, and nobody from Faseela will ever ask you for it.';
+
+const COPY_BY_PURPOSE = {
+  sign_in: {
+    subject: 'Your Faseela code',
+    instruction: `Enter it in Faseela within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. ${WARNING}`,
+    footnote: 'If you did not ask for a code, you can ignore this e-mail.',
+  },
+  account_deletion: {
+    subject: 'Your code to delete your Faseela account',
+    instruction: `Entering it on the deletion page within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes deletes your account for good. ${WARNING}`,
+    footnote:
+      'If you did not ask to delete your account, ignore this e-mail and nothing will change.',
+  },
+};
 
 /** `code` is server-generated digits, so the HTML contains no user text. */
-export function buildSignInEmail(email: string, code: string): MailMessage {
+export function buildSignInEmail(
+  email: string,
+  code: string,
+  purpose: CodePurpose = 'sign_in',
+): MailMessage {
+  const { subject, instruction, footnote } = COPY_BY_PURPOSE[purpose];
   return {
     to: email,
-    subject: 'Your Faseela code',
-    text: `Salam,\n\nYour Faseela code is ${code}\n\n${INSTRUCTION}\n\n${FOOTNOTE}\n`,
+    subject,
+    text: `Salam,\n\n${subject} is ${code}\n\n${instruction}\n\n${footnote}\n`,
     html: `<!doctype html>
 <html lang="en">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>Your Faseela code</title>
+    <title>${subject}</title>
   </head>
   <body style="margin:0;padding:32px 16px;background:#FFFBF1;color:#0F1B2A;font-family:Nunito,'Segoe UI',Helvetica,Arial,sans-serif">
     <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:440px">
@@ -24,10 +43,10 @@ export function buildSignInEmail(email: string, code: string): MailMessage {
       </tr>
       <tr>
         <td style="padding:28px;background:#FFFFFF;border:1px solid #EADFC4;border-top:0;border-radius:0 0 20px 20px;font-size:16px;line-height:24px">
-          <p style="margin:0">Salam, your code is</p>
+          <p style="margin:0">Salam. ${subject} is</p>
           <p style="margin:16px 0;padding:16px;background:#E3F2E8;border-radius:16px;color:#25774A;font-size:34px;font-weight:800;letter-spacing:8px;line-height:40px;text-align:center">${code}</p>
-          <p style="margin:0 0 16px">${INSTRUCTION}</p>
-          <p style="margin:0;color:#566070;font-size:14px">${FOOTNOTE}</p>
+          <p style="margin:0 0 16px">${instruction}</p>
+          <p style="margin:0;color:#566070;font-size:14px">${footnote}</p>
         </td>
       </tr>
     </table>

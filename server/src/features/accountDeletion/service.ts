@@ -1,0 +1,105 @@
+import { SESSION_DURATION_MINUTES } from '@faseela/domain';
+import { subMinutes } from 'date-fns';
+import { and, eq, gt, isNull, like, or, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import {
+  materials,
+  rateLimits,
+  recordings,
+  sessions,
+  signInCodes,
+  signInFailures,
+  users,
+  type UserRow,
+} from '../../db/schema';
+import type { Dependencies } from '../../dependencies';
+import { hashText } from '../../utils/hash';
+import { reassignTrainerStudents } from '../assignment/service';
+import { consumeSignInCode } from '../auth/signInCodes';
+import { assertNotLastAdmin } from '../people/service';
+
+/** Independent of the role: a former trainer has none, and still has past sessions. */
+const hasParticipant = (userId: string): SQL | undefined =>
+  or(eq(sessions.studentId, userId), eq(sessions.trainerId, userId));
+
+function listStorageKeys(database: Database, userId: string): string[] {
+  const materialKeys = database
+    .select({ storageKey: materials.storageKey })
+    .from(materials)
+    .innerJoin(sessions, eq(sessions.id, materials.sessionId))
+    .where(hasParticipant(userId));
+  return database
+    .select({ storageKey: recordings.storageKey })
+    .from(recordings)
+    .where(eq(recordings.studentId, userId))
+    .unionAll(materialKeys)
+    .all()
+    .map(row => row.storageKey);
+}
+
+function listScheduledSessions(
+  { database, clock }: Dependencies,
+  userId: string,
+): (typeof sessions.$inferSelect)[] {
+  const earliestStart = subMinutes(clock.now(), SESSION_DURATION_MINUTES);
+  return database
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        hasParticipant(userId),
+        isNull(sessions.cancelledAt),
+        gt(sessions.startsAt, earliestStart),
+      ),
+    )
+    .all();
+}
+
+/** Foreign keys cascade from users. The other three tables are keyed without one. */
+function deleteUserRows(database: Database, { id, email }: UserRow): void {
+  database.delete(users).where(eq(users.id, id)).run();
+  database.delete(signInCodes).where(eq(signInCodes.email, email)).run();
+  database.delete(signInFailures).where(eq(signInFailures.email, email)).run();
+  for (const subject of [id, email]) {
+    database
+      .delete(rateLimits)
+      .where(like(rateLimits.key, `%:${hashText(subject)}`))
+      .run();
+  }
+}
+
+export async function deleteAccount(dependencies: Dependencies, user: UserRow): Promise<void> {
+  const { database, mediaStorage, realtime } = dependencies;
+  const { storageKeys, scheduledSessions } = database.transaction(() => {
+    assertNotLastAdmin(database, user);
+    reassignTrainerStudents(dependencies, user.id);
+    const references = {
+      storageKeys: listStorageKeys(database, user.id),
+      scheduledSessions: listScheduledSessions(dependencies, user.id),
+    };
+    deleteUserRows(database, user);
+    return references;
+  });
+
+  realtime.disconnectUser(user.id);
+  for (const { id, studentId, trainerId } of scheduledSessions) {
+    realtime.emitEvent([studentId, trainerId], 'session:changed', { sessionId: id });
+  }
+  await mediaStorage.deleteFiles(storageKeys);
+  // secure_delete zeroes the rows, but their old pages stay on disk until a checkpoint.
+  database.$client.pragma('wal_checkpoint(TRUNCATE)');
+}
+
+/** Returns false when `code` is valid and `email` has no account. */
+export async function deleteAccountByCode(
+  dependencies: Dependencies,
+  email: string,
+  code: string,
+): Promise<boolean> {
+  consumeSignInCode(dependencies, 'account_deletion', email, code);
+  const user = dependencies.database.select().from(users).where(eq(users.email, email)).get();
+  if (user) {
+    await deleteAccount(dependencies, user);
+  }
+  return user !== undefined;
+}

@@ -1,0 +1,7 @@
+import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@faseela/domain';
+import { z } from '@hono/zod-openapi';
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite(normalizeSignInCode)
+  .refine(code => code.length === SIGN_IN_CODE_LENGTH, `must have ${SIGN_IN_CODE_LENGTH} digits`);
