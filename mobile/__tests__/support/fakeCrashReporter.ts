@@ -1,5 +1,5 @@
 import type { CrashReporter } from '../../src/services/crashReporter';
 
 export function createFakeCrashReporter(): CrashReporter {
-  return {};
+  return { setUserId: jest.fn(), reportError: jest.fn() };
 }

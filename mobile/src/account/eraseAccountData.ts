@@ -7,8 +7,15 @@ export async function eraseAccountData(
   userId: string,
   isDeleted: boolean,
 ): Promise<void> {
-  await Promise.all([
+  const removals = [
     services.tokenStorage.deleteToken(),
     clearAccountStorage(services.storage, userId, { keepRetained: !isDeleted }),
-  ]);
+    services.notifications.cancelAllNotifications(),
+    services.materialFiles.deleteAccountFiles(userId),
+  ];
+  if (isDeleted) {
+    removals.push(services.recordingFiles.deleteAccountFiles(userId));
+  }
+  // The account's screens are already unmounted, so a failure can only be reported.
+  await Promise.all(removals.map(removal => removal.catch(services.crashReporter.reportError)));
 }

@@ -1,26 +1,42 @@
 import { useEffect, useState } from 'react';
 import { startRuntime, type Runtime } from '../runtime/runtime';
 import type { Services } from '../services/types';
+import type { AuthState } from '../store/authStore';
 
-/** Returns null while the splash screen covers the loading of the fonts and the stored account. */
-export function useLaunch(services: Services): Runtime | null {
-  const [result, setResult] = useState<{ runtime: Runtime } | { error: unknown } | null>(null);
+type Launch =
+  | { status: 'pending' }
+  | { status: 'ready'; runtime: Runtime }
+  | { status: 'failed'; retryLaunch: () => void };
+
+async function launchApp(services: Services): Promise<Runtime> {
+  const [runtime] = await Promise.all([startRuntime(services), services.device.loadFonts()]);
+
+  // Set before the first render, so that a crash during it is reported with the user id.
+  const reportUserId = ({ user }: AuthState): void =>
+    services.crashReporter.setUserId(user?.id ?? null);
+  reportUserId(runtime.authStore.getState());
+  runtime.authStore.subscribe(reportUserId);
+  return runtime;
+}
+
+/** Pending while the splash screen covers the loading of the fonts and the stored account. */
+export function useLaunch(services: Services): Launch {
+  const [launch, setLaunch] = useState<Launch>({ status: 'pending' });
+  const isPending = launch.status === 'pending';
 
   useEffect(() => {
-    Promise.all([startRuntime(services), services.device.loadFonts()]).then(
-      ([runtime]) => setResult({ runtime }),
-      (error: unknown) => setResult({ error }),
-    );
-  }, [services]);
-
-  useEffect(() => {
-    if (result) {
+    if (!isPending) {
       services.device.hideSplashScreen();
+      return;
     }
-  }, [services, result]);
+    launchApp(services).then(
+      runtime => setLaunch({ status: 'ready', runtime }),
+      (error: unknown) => {
+        services.crashReporter.reportError(error);
+        setLaunch({ status: 'failed', retryLaunch: () => setLaunch({ status: 'pending' }) });
+      },
+    );
+  }, [services, isPending]);
 
-  if (result && 'error' in result) {
-    throw result.error;
-  }
-  return result?.runtime ?? null;
+  return launch;
 }

@@ -1,3 +1,72 @@
-export function PrivacyScreen(): null {
-  return null;
+import { ROLES, type Role } from '@faseela/domain';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { useState, type ReactNode } from 'react';
+import { GateArt } from '../../components/art/GateArt';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { useAuthState, useServices } from '../../hooks/useRuntime';
+import { privacyCopy } from '../../i18n/privacy';
+import { settingsCopy } from '../../i18n/settings';
+import { BulletCard, type BulletCardProps } from './components/BulletCard';
+import { SummaryBanner } from './components/SummaryBanner';
+import { useOpenLink } from './useOpenLink';
+
+const { groups } = privacyCopy;
+
+const CARDS_BY_ROLE: Record<Role, BulletCardProps[]> = {
+  student: [
+    { icon: LockKeyIcon, tone: 'primary', ...groups.studentOnly },
+    { icon: CloudSlashIcon, tone: 'teal', ...groups.deviceOnly },
+    { icon: PencilSimpleIcon, tone: 'purple', ...groups.studentAndTrainer },
+    { icon: UsersThreeIcon, tone: 'pink', ...groups.studentAndParents },
+    { icon: InfoIcon, tone: 'blue', ...groups.studentNotes },
+  ],
+  parent: [
+    { icon: CheckCircleIcon, tone: 'primary', ...groups.parentVisible },
+    { icon: LockKeyIcon, tone: 'purple', ...groups.parentHidden },
+    { icon: InfoIcon, tone: 'blue', ...groups.parentNotes },
+  ],
+  trainer: [
+    { icon: CheckCircleIcon, tone: 'primary', ...groups.trainerVisible },
+    { icon: LockKeyIcon, tone: 'purple', ...groups.trainerHidden },
+    { icon: InfoIcon, tone: 'blue', ...groups.trainerNotes },
+  ],
+};
+
+/** Also shown while signed out, where useUser and useAccount throw. */
+export function PrivacyScreen(): ReactNode {
+  const { apiUrl } = useServices();
+  const openLink = useOpenLink();
+  const ownRole = useAuthState(state => state.user?.role);
+  const [role, setRole] = useState(ownRole ?? 'student');
+  return (
+    <Screen header={<Header title={privacyCopy.title} />}>
+      <SegmentedControl
+        label={privacyCopy.roleLabel}
+        options={ROLES.map(value => ({ value, label: settingsCopy.roleNames[value] }))}
+        value={role}
+        onChange={setRole}
+      />
+      <SummaryBanner message={privacyCopy.summaries[role]} art={<GateArt width={112} />} />
+      {CARDS_BY_ROLE[role].map(card => (
+        <BulletCard key={card.title} {...card} />
+      ))}
+      <Text variant="caption" color="textSecondary" align="center">
+        {privacyCopy.footnote}
+      </Text>
+      <Button
+        label={privacyCopy.readNotice}
+        variant="secondary"
+        onPress={() => openLink(new URL('/privacy', apiUrl).href)}
+      />
+    </Screen>
+  );
 }

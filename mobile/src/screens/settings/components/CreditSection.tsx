@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import type { Credit } from '../../../i18n/credits';
+import { useOpenLink } from '../useOpenLink';
+
+export function CreditSection({ title, credits }: { title: string; credits: Credit[] }): ReactNode {
+  const openLink = useOpenLink();
+  return (
+    <>
+      <SectionHeader variant="label" title={title} />
+      <ListGroup>
+        {credits.map(({ url, ...content }) => (
+          <ListRow
+            key={content.title}
+            {...content}
+            onPress={url ? () => openLink(url) : undefined}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

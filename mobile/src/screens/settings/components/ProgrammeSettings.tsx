@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
+import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { useState, type ReactNode } from 'react';
+import { ListGroup } from '../../../components/ListGroup';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useUser } from '../../../hooks/useAccount';
+import { settingsCopy } from '../../../i18n/settings';
+import { TRANSLATIONS } from '../../../i18n/sources';
+import { SettingsRow } from './SettingsRow';
+import { TranslationSheet } from './TranslationSheet';
+
+export function ProgrammeSettings(): ReactNode {
+  const navigation = useNavigation();
+  const { role, hasCheckedIn, canChangeRole, translationLanguage } = useUser();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isStudent = role === 'student';
+  const hasChangeableRole = role !== null && canChangeRole;
+  if (!isStudent && !hasChangeableRole) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader variant="label" title={settingsCopy.programmeSection} />
+      <ListGroup>
+        {hasCheckedIn && (
+          <SettingsRow
+            icon={BellIcon}
+            tone="orange"
+            {...settingsCopy.notifications}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
+        {hasCheckedIn && (
+          <SettingsRow
+            icon={UsersThreeIcon}
+            tone="purple"
+            {...settingsCopy.inviteParent}
+            onPress={() => navigation.navigate('InviteParent')}
+          />
+        )}
+        {isStudent && (
+          <SettingsRow
+            icon={BookOpenTextIcon}
+            tone="primary"
+            title={settingsCopy.translation}
+            subtitle={TRANSLATIONS[translationLanguage].languageName}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+        {hasChangeableRole && (
+          <SettingsRow
+            icon={PlantIcon}
+            tone="accent"
+            {...settingsCopy.changeRole}
+            onPress={() => navigation.navigate('ChangeRole')}
+          />
+        )}
+      </ListGroup>
+      {isSheetOpen && <TranslationSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
