@@ -77,7 +77,8 @@ test('safeguarding and deletion', async ({ page, context, server, openApp }) => 
 });
 
 test('recovery after a crash', async ({ page, server, openApp }) => {
-  await page.route('**/path', route => route.fulfill({ json: {} }));
+  // A path without `weeks` makes the Path screen throw while it renders.
+  await page.route('**/path', route => route.fulfill({ json: { contentVersion: '1' } }));
   await openApp(server.createStudent());
   await captureAt(getText(page, 'Something went wrong'), 'recovery');
 });

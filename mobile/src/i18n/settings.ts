@@ -7,8 +7,8 @@ export const settingsCopy = {
   editName: 'Change your name',
   nameSaved: 'Your name is saved.',
   programmeSection: 'Your programme',
-  notifications: { title: 'Notifications', subtitle: 'Practice, sessions and prayers' },
-  inviteParent: { title: 'Invite a parent', subtitle: 'They see your progress only' },
+  notifications: { title: 'Notifications', subtitle: 'Choose your reminders' },
+  inviteParent: { title: 'Invite a parent', subtitle: 'They see progress only' },
   changeRole: { title: 'Change role', subtitle: 'Student or parent' },
   translation: 'Quran translation',
   displaySection: 'Display',
@@ -28,7 +28,7 @@ export const signOutCopy = {
   signOut: 'Sign out',
   title: 'Sign out?',
   message: 'You can sign back in with a code sent to your e-mail.',
-  unsyncedTitle: 'Some work isn’t sent yet',
+  unsyncedTitle: 'Some work is unsent',
   signOutAnyway: 'Sign out anyway',
   staySignedIn: 'Stay signed in',
   formatUnsyncedWork: (actionCount: number, recordingCount: number): string => {
@@ -44,7 +44,7 @@ const EMAIL_DELETED = 'Your name, e-mail and settings';
 
 export const deletionCopy = {
   title: 'Delete account',
-  summary: 'This removes your account everywhere, and can’t be undone.',
+  summary: 'Deleting your account can’t be undone.',
   deletedTitle: 'What is deleted',
   consequencesTitle: 'What happens next',
   effects: {

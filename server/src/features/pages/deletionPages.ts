@@ -80,7 +80,7 @@ export function renderCodeForm({ email, errorCode }: FormState): Html {
     validationMessage: `Enter all ${SIGN_IN_CODE_LENGTH} digits.`,
   });
   return renderPage(
-    'Check your e-mail',
+    'Enter your code',
     `We sent a code to ${email}`,
     html`<section>
       <form method="post" action="${PAGE_PATHS.deletionConfirmation}">
