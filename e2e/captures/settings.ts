@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 import { openSettingsItem } from '../support/settingsFlows';
 import { openWeek, requestSignInCode } from '../support/studentFlows';
 
-const LONG_NAME = 'Ustadha Fatimah az-Zahra bint Abdulrahim';
+const LONG_NAME = 'Fatimah az-Zahra bint Abdulrahman Qasimi';
 const LONG_EMAIL = 'fatimah.az.zahra.bint.abdulrahim@school.example.com';
 
 async function captureAt(locator: Locator, name: string): Promise<void> {
@@ -35,12 +35,15 @@ test('student settings', async ({ page, context, server, openApp }) => {
   await captureAt(getButton(page, 'Sign out anyway'), 'settings-sign-out-unsynced');
 });
 
-test('admin settings', async ({ page, server, openApp }) => {
-  await openApp(server.createTrainer({ displayName: LONG_NAME, email: LONG_EMAIL, isAdmin: true }));
-  await captureAfterPress(page, 'Settings', 'settings-admin');
+test('long name', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ displayName: LONG_NAME, email: LONG_EMAIL }));
+  await captureAfterPress(page, 'Settings', 'settings-long-name');
   await captureAfterPress(page, 'Change your name', 'settings-name');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Delete account').click();
+});
+
+test('last admin', async ({ page, server, openApp }) => {
+  await openApp(server.createTrainer({ displayName: '', email: LONG_EMAIL, isAdmin: true }));
+  await openSettingsItem(page, 'Delete account');
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete for good').click();
   await captureAt(page.getByRole('alert'), 'deletion-last-admin');
