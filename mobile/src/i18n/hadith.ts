@@ -1,12 +1,12 @@
 export const hadithCopy = {
   application: 'Live it this week',
   practised: 'Practised',
-  practisedConfirmation: 'You practised this today. Alhamdulillah.',
+  practisedConfirmation: 'You practised this today',
   archive: 'Past weeks',
-  emptyArchive: 'A new hadith opens with each week. The earlier ones will be kept here.',
+  emptyArchiveTitle: 'This is your first hadith',
+  emptyArchiveMessage: 'A new one opens each week, and the earlier ones are kept here.',
   lockedTitle: 'This hadith is still ahead',
-  formatLockedMessage: (weekNumber: number): string =>
-    `It opens when you reach week ${weekNumber}.`,
+  lockedMessage: 'It opens when you reach its week on your path.',
   formatNarrator: (narrator: string): string => `Narrated by ${narrator}`,
-  formatLastPractised: (date: string): string => `Last practised on ${date}`,
+  formatLastPractised: (date: string): string => `Practised on ${date}`,
 };

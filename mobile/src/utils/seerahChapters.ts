@@ -1,14 +1,12 @@
 import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import type { SeerahChapter, WeeklyEntry } from '../api/generated';
+import { findUnlockedItem } from './weeklyItems';
 
 const WORDS_PER_MINUTE = 160;
 
-export interface TimelineEntry {
-  weekNumber: number;
-  status: 'read' | 'current' | 'unread' | 'locked';
-  /** Null while the chapter is locked. */
-  chapter: SeerahChapter | null;
-}
+export type TimelineEntry =
+  | { weekNumber: number; status: 'read' | 'current' | 'unread'; chapter: SeerahChapter }
+  | { weekNumber: number; status: 'locked'; chapter: null };
 
 export function calculateReadingMinutes({ paragraphs }: SeerahChapter): number {
   return Math.ceil(paragraphs.join(' ').split(/\s+/).length / WORDS_PER_MINUTE);
@@ -22,8 +20,8 @@ export function buildSeerahTimeline(
 ): TimelineEntry[] {
   return Array.from({ length: PROGRAMME_WEEK_COUNT }, (_, index): TimelineEntry => {
     const weekNumber = index + 1;
-    const chapter = chapters.find(entry => entry.weekNumber === weekNumber);
-    if (!chapter || weekNumber > currentWeekNumber) {
+    const chapter = findUnlockedItem(chapters, weekNumber, currentWeekNumber);
+    if (!chapter) {
       return { weekNumber, chapter: null, status: 'locked' };
     }
     if (seerahReads.some(entry => entry.weekNumber === weekNumber)) {

@@ -1,3 +1,10 @@
+import { DuaScreen } from '../../screens/duas/DuaScreen';
+import { DuasScreen } from '../../screens/duas/DuasScreen';
+import { HadithScreen } from '../../screens/hadith/HadithScreen';
+import { QuranScreen } from '../../screens/quran/QuranScreen';
+import { SeerahChapterScreen } from '../../screens/seerah/SeerahChapterScreen';
+import { SeerahScreen } from '../../screens/seerah/SeerahScreen';
+import { Stack } from '../stack';
 import type { ToolParams } from '../types';
 
 export type LibraryParamList = {
@@ -9,4 +16,13 @@ export type LibraryParamList = {
   SeerahChapter: ToolParams & { weekNumber: number };
 };
 
-export const libraryRoutes = <></>;
+export const libraryRoutes = (
+  <>
+    <Stack.Screen name="Quran" component={QuranScreen} />
+    <Stack.Screen name="Duas" component={DuasScreen} />
+    <Stack.Screen name="Dua" component={DuaScreen} />
+    <Stack.Screen name="Hadith" component={HadithScreen} />
+    <Stack.Screen name="Seerah" component={SeerahScreen} />
+    <Stack.Screen name="SeerahChapter" component={SeerahChapterScreen} />
+  </>
+);

@@ -68,6 +68,12 @@ describe('readSurah', () => {
     expect(basmala?.replace(/[^\p{Lo} ]/gu, '')).toBe('بسم ٱلله ٱلرحمن ٱلرحيم');
   });
 
+  it('restores the small waw of 17:7', async () => {
+    const { ayahs } = await readSurah(17, 'en');
+
+    expect(ayahs[6]?.arabic).toContain('\u0633\u064F\u0640\u06E5\u0653\u0640\u0654');
+  });
+
   it('returns 6,236 ayahs across all surahs', async () => {
     expect(await readAllAyahs()).toHaveLength(6236);
   });

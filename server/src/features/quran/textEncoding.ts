@@ -18,6 +18,8 @@ const REPLACEMENTS: [pattern: string | RegExp, replacement: string][] = [
   ['\u06E4', ''],
   // A hamza with fatha between lam and alef, as in 93:4.
   ['\u0623\u0653', '\u0640\u0654\u064E\u0627'],
+  // The source omits the small waw that Tanzil's Uthmani text has in one word of 17:7.
+  [/(?<=\u064A\u064E\u0633\u064F)(?=\u0640\u0654\u064F)/g, '\u0640\u06E5\u0653'],
   // A tatweel carries the alef, which would otherwise collide with the fatha, as in 97:5.
   [MEDIAL_SUPERSCRIPT_ALEF, '\u0640\u0670'],
 ];

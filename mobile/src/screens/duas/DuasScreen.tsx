@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { SectionList, View } from 'react-native';
+import type { Dua } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { useContent } from '../../hooks/api/useContent';
+import { usePracticeState } from '../../hooks/api/usePracticeState';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { commonCopy } from '../../i18n/common';
+import { duaCopy } from '../../i18n/duas';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  isDuaMemorized,
+  listDuaSections,
+  type DuaFilter,
+  type DuaSection,
+} from '../../utils/duaFilter';
+import { DuaFilterChips } from './components/DuaFilterChips';
+import { DuaRow } from './components/DuaRow';
+import { styles } from './DuasScreen.styles';
+
+export function DuasScreen({ navigation, route }: ScreenProps<'Duas'>): ReactNode {
+  const { practiceItemId } = route.params;
+  const contentQuery = useContent();
+  const duaStates = usePracticeState(state => state.duaStates);
+  const refreshControl = useRefreshControl(contentQuery.refetch);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<DuaFilter>('all');
+
+  // A search covers every category, so a query and a filter each clear the other.
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    setFilter('all');
+  }
+
+  function changeFilter(nextFilter: DuaFilter): void {
+    setQuery('');
+    setFilter(nextFilter);
+  }
+
+  return (
+    <Screen header={<Header title={commonCopy.toolNames.dua} />} isScrollable={false}>
+      <View style={styles.gutter}>
+        <SearchField label={duaCopy.search} value={query} onChangeText={changeQuery} />
+      </View>
+      <DuaFilterChips value={filter} onChange={changeFilter} />
+      <QueryState
+        query={contentQuery}
+        skeleton={<Skeleton blocks={[68, 68, 68, 68]} style={styles.gutter} />}
+      >
+        {({ duas }) => (
+          <SectionList<Dua, DuaSection>
+            // Each new result starts at scroll offset 0.
+            key={`${filter}:${query}`}
+            sections={listDuaSections(duas, { filter, query, duaStates })}
+            renderSectionHeader={({ section }) => (
+              <View style={styles.cell}>
+                <SectionHeader title={duaCopy.filterNames[section.category]} />
+              </View>
+            )}
+            renderItem={({ item }) => (
+              <View style={styles.cell}>
+                <DuaRow
+                  dua={item}
+                  isMemorized={isDuaMemorized(duaStates, item.id)}
+                  onPress={() => navigation.navigate('Dua', { duaId: item.id, practiceItemId })}
+                />
+              </View>
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                title={filter === 'memorized' ? duaCopy.noMemorizedTitle : duaCopy.noMatchTitle}
+                message={
+                  filter === 'memorized' ? duaCopy.noMemorizedMessage : duaCopy.noMatchMessage
+                }
+                action={
+                  <Button
+                    label={duaCopy.showAll}
+                    variant="secondary"
+                    onPress={() => changeFilter('all')}
+                  />
+                }
+              />
+            }
+            initialNumToRender={14}
+            stickySectionHeadersEnabled={false}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Ayah, Surah } from '../../../api/generated';
+import { Chip } from '../../../components/Chip';
+import { FadeIn } from '../../../components/FadeIn';
+import { IconButton } from '../../../components/IconButton';
+import { useBackHandler } from '../../../hooks/useBackHandler';
+import { quranCopy } from '../../../i18n/quran';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { TranslationText } from './TranslationText';
+
+interface TranslationPanelProps {
+  surah: Surah;
+  ayah: Ayah;
+  onAyahChange: (ayahNumber: number) => void;
+  onClose: () => void;
+  /** Stands between the previous and next buttons. */
+  action: ReactNode;
+}
+
+/** Not a modal: the page above it stays readable and its ayahs stay pressable. */
+export function TranslationPanel({
+  surah,
+  ayah,
+  onAyahChange,
+  onClose,
+  action,
+}: TranslationPanelProps): ReactNode {
+  const styles = useStyles();
+  useBackHandler(onClose);
+  return (
+    <FadeIn style={styles.panel}>
+      <View style={[styles.row, styles.header]}>
+        <Chip label={quranCopy.formatAyahPosition(ayah.number, surah.ayahCount)} tone="accent" />
+        <IconButton icon={XIcon} label={quranCopy.closeTranslation} onPress={onClose} />
+      </View>
+      <ScrollView key={ayah.number} persistentScrollbar contentContainerStyle={styles.translation}>
+        <TranslationText text={ayah.translation} language={surah.language} />
+      </ScrollView>
+      <View style={styles.row}>
+        <IconButton
+          icon={CaretLeftIcon}
+          label={quranCopy.previousAyah}
+          disabled={ayah.number === 1}
+          onPress={() => onAyahChange(ayah.number - 1)}
+        />
+        <View style={styles.action}>{action}</View>
+        <IconButton
+          icon={CaretRightIcon}
+          label={quranCopy.nextAyah}
+          disabled={ayah.number === surah.ayahCount}
+          onPress={() => onAyahChange(ayah.number + 1)}
+        />
+      </View>
+    </FadeIn>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  panel: {
+    maxHeight: '50%',
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 4px 20px -10px ${colors.backdrop}`,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  header: { justifyContent: 'space-between', paddingLeft: spacing.lg, paddingBottom: 0 },
+  translation: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  action: { flex: 1 },
+}));

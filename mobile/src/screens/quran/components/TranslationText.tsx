@@ -1,0 +1,47 @@
+import type { TranslationLanguage } from '@faseela/domain';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ArabicText } from '../../../components/ArabicText';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useUser } from '../../../hooks/useAccount';
+import { quranCopy } from '../../../i18n/quran';
+import { TRANSLATIONS } from '../../../i18n/sources';
+
+interface TranslationTextProps {
+  text: string;
+  language: TranslationLanguage;
+}
+
+export function TranslationText({ text, language }: TranslationTextProps): ReactNode {
+  const { translationLanguage } = useUser();
+
+  // The screen reader's focus stays on the pressed ayah or button.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  return (
+    <>
+      {language === 'ur' ? (
+        <ArabicText accessibilityLanguage={language} fontSize={19} align="right">
+          {text}
+        </ArabicText>
+      ) : (
+        <Text accessibilityLanguage={language} variant="reading">
+          {text}
+        </Text>
+      )}
+      <Text variant="caption" color="textSecondary">
+        {TRANSLATIONS[language].translator}
+      </Text>
+      {language !== translationLanguage && (
+        <Notice
+          message={quranCopy.formatPendingTranslation(
+            TRANSLATIONS[translationLanguage].languageName,
+          )}
+        />
+      )}
+    </>
+  );
+}
