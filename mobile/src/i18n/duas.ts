@@ -22,7 +22,7 @@ export const duaCopy = {
   practisedToday: 'Practised today',
   practisedConfirmation: 'You practised this today',
   selfTest: 'Test yourself',
-  selfTestHint: 'Hide the words, then reveal them',
+  selfTestHint: 'Hide and reveal the words',
   revealHint: 'Say each word, then tap it to check',
   noMatchTitle: 'No dua matches that',
   noMatchMessage: 'Try one word, in English or Arabic, like “sleep” or “exam”.',

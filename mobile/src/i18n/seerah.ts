@@ -1,5 +1,5 @@
 export const seerahCopy = {
-  title: 'The Prophet’s life',
+  title: 'The life of the Prophet',
   salutation: 'Peace be upon him',
   chapters: 'Chapters',
   chaptersRead: 'Chapters read',

@@ -40,12 +40,15 @@ export const MushafLine = memo(function MushafLine({
         }
         accessibilityLanguage={isMasked ? undefined : 'ar'}
         aria-expanded={onAyahPress && isSelected}
+        accessible={isAyahStart}
         aria-hidden={!isAyahStart}
         tabIndex={isAyahStart ? 0 : -1}
         onPress={() => handlePress?.(ayah.number)}
         style={({ pressed }) => [
           styles.segment,
           gapStyle,
+          isAyahStart && styles.firstSegment,
+          tokens.at(-1)?.isMarker && styles.lastSegment,
           pressed && handlePress && styles.pressedSegment,
           isSelected && styles.selectedSegment,
         ]}
@@ -66,8 +69,9 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row-reverse',
     marginHorizontal: -spacing.xs,
     paddingHorizontal: spacing.xs,
-    borderRadius: spacing.sm,
   },
+  firstSegment: { borderTopRightRadius: spacing.sm, borderBottomRightRadius: spacing.sm },
+  lastSegment: { borderTopLeftRadius: spacing.sm, borderBottomLeftRadius: spacing.sm },
   pressedSegment: { backgroundColor: colors.accentContainer },
   selectedSegment: { backgroundColor: colors.highlight },
 }));

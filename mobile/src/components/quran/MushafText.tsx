@@ -21,8 +21,10 @@ import { calculateQuranLineHeight, QuranText } from './QuranText';
 import { TokenMeasurer } from './TokenMeasurer';
 import { useScrollIntoView } from './useScrollIntoView';
 
-/** Tokens are measured in batches on scroll, so the time to open a surah is independent of its length. */
+/** Tokens are measured in batches on scroll, so a long surah opens after one batch. */
 const TOKEN_BATCH_SIZE = 60;
+/** More than any screen shows, so that a list with unmeasured tokens can always scroll. */
+const MIN_MEASURED_LINE_COUNT = 24;
 /** Above this size the longest words do not fit a 320-point screen. */
 const MAX_SCALED_FONT_SIZE = 48;
 /** In em. The basmala shrinks where necessary to stay on one line. */
@@ -59,12 +61,12 @@ function MushafLineList({
   const revealState = useRevealState(isHidden);
   const [headerSize, setHeaderSize] = useState({ width: 0, height: 0 });
   const [measuredTokens, setMeasuredTokens] = useState<MeasuredToken[]>([]);
-  const [isBatchRequested, setIsBatchRequested] = useState(true);
+  const [isBatchRequested, setIsBatchRequested] = useState(false);
   const tokens = useMemo(() => listMushafTokens(surah), [surah]);
   const lineWidth = headerSize.width / fontSize;
   const lineHeight = calculateQuranLineHeight(fontSize);
   const lines = useMemo(
-    () => (lineWidth > 0 ? layOutMushafLines(measuredTokens, lineWidth) : []),
+    () => layOutMushafLines(measuredTokens, lineWidth),
     [measuredTokens, lineWidth],
   );
 
@@ -73,6 +75,8 @@ function MushafLineList({
   const isSelectionUnmeasured = nextBatch.some(
     token => selectedAyahNumber && token.ayah.number <= selectedAyahNumber + 1,
   );
+  const needsNextBatch =
+    isBatchRequested || isSelectionUnmeasured || lines.length < MIN_MEASURED_LINE_COUNT;
   const getLineOffset = (lineIndex: number): number => headerSize.height + lineIndex * lineHeight;
   const selectedLineIndexes = selectedAyahNumber
     ? listAyahLineIndexes(lines, selectedAyahNumber)
@@ -95,7 +99,7 @@ function MushafLineList({
 
   return (
     <View style={styles.container}>
-      {nextBatch.length > 0 && (isBatchRequested || isSelectionUnmeasured) && (
+      {lineWidth > 0 && nextBatch.length > 0 && needsNextBatch && (
         <TokenMeasurer
           key={measuredTokens.length}
           tokens={nextBatch}
@@ -122,10 +126,8 @@ function MushafLineList({
         ListHeaderComponent={
           <View onLayout={handleHeaderLayout}>
             {header}
-            {surah.basmala ? (
-              <QuranText
-                fontSize={Math.min(fontSize, headerSize.width / BASMALA_WIDTH || fontSize)}
-              >
+            {surah.basmala && lineWidth > 0 ? (
+              <QuranText fontSize={Math.min(fontSize, headerSize.width / BASMALA_WIDTH)}>
                 {surah.basmala}
               </QuranText>
             ) : null}

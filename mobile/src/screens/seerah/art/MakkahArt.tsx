@@ -8,10 +8,10 @@ export function MakkahArt({ width }: ArtProps): ReactNode {
     <ArtCanvas width={width} viewBoxHeight={120}>
       <Circle cx={112} cy={30} r={24} fill="#E9C468" opacity={0.3} />
       <Circle cx={112} cy={30} r={15} fill="#E9C468" />
-      <Path d="M6 106L34 58l10 9l20-41l44 80Z" fill="#D2A56B" />
-      <Path d="M64 26l44 80H74l-6-30l5-14Z" fill="#B57A45" />
-      <Path d="M98 106l46-64l16 27l9-8l25 45Z" fill="#D2A56B" />
-      <Path d="M144 42l16 27l9-8l25 45h-40l-8-26l4-12Z" fill="#B57A45" />
+      <Path d="M6 106q8-30 20-38q8-4 14-2q6-26 18-28q10-1 16 14q12 0 20 20l14 34Z" fill="#D2A56B" />
+      <Path d="M58 38q10-1 16 14q12 0 20 20l14 34H62q8-22 2-36q4-16-6-32Z" fill="#B57A45" />
+      <Path d="M98 106l16-36q8-8 16-8q8-14 18-11q8 3 13 19q12-3 19 8q9 14 14 28Z" fill="#D2A56B" />
+      <Path d="M148 51q8 3 13 19q12-3 19 8q9 14 14 28h-36q2-16-6-26q3-14-4-29Z" fill="#B57A45" />
       <Ellipse cx={100} cy={108} rx={99} ry={10} fill="#E6C892" />
       <Path d="M76 70l28 4v38l-28-5Z" fill="#2B3646" />
       <Path d="M104 74l22-5v37l-22 6Z" fill="#121A26" />

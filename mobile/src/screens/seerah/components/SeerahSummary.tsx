@@ -24,7 +24,7 @@ export function SeerahSummary({ readCount, chapterCount }: SeerahSummaryProps): 
           </Text>
           <Text variant="caption">{seerahCopy.salutation}</Text>
         </View>
-        <MakkahArt width={150 * widthScale} />
+        <MakkahArt width={140 * widthScale} />
       </SceneCard>
       <SectionHeader
         title={seerahCopy.chapters}
