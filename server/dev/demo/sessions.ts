@@ -1,9 +1,87 @@
+import { DAY_INDEXES, DAYS_PER_WEEK, getIsoWeekStart } from '@faseela/domain';
+import { addMinutes, roundToNearestMinutes } from 'date-fns';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { enrollments, users, type UserRow } from '../../src/db/schema';
 import type { Dependencies } from '../../src/dependencies';
+import { addWeeklyTimes } from '../../src/features/availability/service';
+import { loadSlots } from '../../src/features/availability/slots';
+import { setDefaultJoinUrl } from '../../src/features/sessions/agenda';
+import { bookSessions } from '../../src/features/sessions/booking';
+import { findExceededLimit, listBookings } from '../../src/features/sessions/bookingLimits';
+import { loadBookingOptions } from '../../src/features/sessions/bookingOptions';
+import { getLocalDate } from '../../src/utils/timezone';
+import { seedMaterial, seedSession } from '../../testing/seedSessions';
+import { rewindClock } from '../../testing/seedStudent';
 import type { DemoUsers } from './accounts';
 
-export function seedDemoSessions(
-  _dependencies: Dependencies,
-  _demoUsers: DemoUsers,
+const WEEKDAY_START_TIMES = ['16:00', '17:00', '18:00', '19:00'];
+const WEEKEND_START_TIMES = ['10:00', '11:00', '14:00', '15:00'];
+const SATURDAY = 6;
+/** Every fourth student books nothing. */
+const UNBOOKED_STUDENT_INTERVAL = 4;
+
+const MATERIAL_TEXT = `Before our session
+
+1. Read this week's surah aloud twice.
+2. Note one word that you find hard to say.
+3. Bring one question, however small.
+`;
+
+function listTrainerStudents({ database }: Dependencies, trainer: UserRow): UserRow[] {
+  return database
+    .select(getTableColumns(users))
+    .from(enrollments)
+    .innerJoin(users, eq(users.id, enrollments.studentId))
+    .where(eq(enrollments.trainerId, trainer.id))
+    .orderBy(users.displayName)
+    .all();
+}
+
+/** Books the last and the first free slot of the current week, even if past, within her limits. */
+function fillCurrentWeek(dependencies: Dependencies, student: UserRow, trainer: UserRow): void {
+  const weekStart = getIsoWeekStart(getLocalDate(dependencies.clock.now(), student.timezone));
+  const slots = loadSlots(rewindClock(dependencies, trainer, DAYS_PER_WEEK), trainer)
+    .map(slot => ({ ...slot, date: getLocalDate(slot.startsAt, student.timezone) }))
+    .filter(slot => slot.sessionId === null && getIsoWeekStart(slot.date) === weekStart);
+  for (const slot of [slots.at(-1), slots.at(0)]) {
+    if (slot && !findExceededLimit(listBookings(dependencies, student), slot.date)) {
+      seedSession(dependencies, { student, trainer, startsAt: slot.startsAt });
+    }
+  }
+}
+
+function bookSameTimes(dependencies: Dependencies, student: UserRow): void {
+  const slotIds = loadBookingOptions(dependencies, student).repeatSlots.map(slot => slot.id);
+  bookSessions(dependencies, student, slotIds);
+}
+
+/** The demo student can join a session at once, and still has next week to book. */
+export async function seedDemoSessions(
+  dependencies: Dependencies,
+  { trainer, student: demoStudent, advancedStudent }: DemoUsers,
 ): Promise<void> {
-  return Promise.resolve();
+  const weeklyTimes = DAY_INDEXES.flatMap(weekday =>
+    (weekday < SATURDAY ? WEEKDAY_START_TIMES : WEEKEND_START_TIMES).map(startTime => ({
+      weekday,
+      startTime,
+    })),
+  );
+  addWeeklyTimes(dependencies.database, trainer.id, weeklyTimes);
+  setDefaultJoinUrl(dependencies, trainer.id, 'https://meet.example.com/ustadha-maryam');
+
+  const startsAt = roundToNearestMinutes(addMinutes(dependencies.clock.now(), 5), { nearestTo: 5 });
+  const session = seedSession(dependencies, { student: demoStudent, trainer, startsAt });
+  await seedMaterial(dependencies, session, 'Before our session.txt', MATERIAL_TEXT);
+  fillCurrentWeek(dependencies, demoStudent, trainer);
+
+  const bookingStudents = listTrainerStudents(dependencies, trainer)
+    .filter(student => student.id !== demoStudent.id)
+    .filter(
+      (student, index) =>
+        student.id === advancedStudent.id || index % UNBOOKED_STUDENT_INTERVAL !== 0,
+    );
+  for (const student of bookingStudents) {
+    fillCurrentWeek(dependencies, student, trainer);
+    bookSameTimes(dependencies, student);
+  }
 }

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Text } from '../../../components/Text';
+import type { Submission } from '../../../hooks/api/useSubmission';
+import { useShowToast } from '../../../hooks/useRuntime';
+import { availabilityCopy } from '../../../i18n/availability';
+import { spacing } from '../../../theme';
+
+const copy = availabilityCopy.form;
+
+interface AddTimesSheetProps<Input> {
+  title: string;
+  submission: Submission<Input>;
+  /** Null while the selection is incomplete. */
+  input: Input | null;
+  timeCount: number;
+  /** Describes `input`, or what is still missing. */
+  summary: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function AddTimesSheet<Input>({
+  title,
+  submission,
+  input,
+  timeCount,
+  summary,
+  onClose,
+  children,
+}: AddTimesSheetProps<Input>): ReactNode {
+  const showToast = useShowToast();
+
+  function submitTimes(): void {
+    if (input !== null) {
+      submission.submit(input, {
+        onSuccess: () => {
+          onClose();
+          showToast(copy.formatAdded(timeCount));
+        },
+      });
+    }
+  }
+
+  const footer = (
+    <>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={2}
+        style={styles.summary}
+      >
+        {summary}
+      </Text>
+      <ErrorNotice error={submission.error} />
+      <Button
+        label={copy.formatSubmit(timeCount)}
+        disabled={input === null}
+        isLoading={submission.isPending}
+        onPress={submitTimes}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet title={title} onClose={onClose} footer={footer}>
+      {children}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginTop: spacing.sm },
+});

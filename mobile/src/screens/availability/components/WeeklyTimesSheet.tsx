@@ -1,0 +1,45 @@
+import { DAY_INDEXES } from '@faseela/domain';
+import { useState, type ReactNode } from 'react';
+import { useAddWeeklyTimes } from '../../../hooks/api/useAvailability';
+import { availabilityCopy } from '../../../i18n/availability';
+import { formatStartTime, formatWeekday } from '../../../utils/sessionFormat';
+import { EMPTY_TIME_SELECTION, listStartTimes, toggleValue } from '../timeSelection';
+import { AddTimesSheet } from './AddTimesSheet';
+import { ChoiceGrid } from './ChoiceGrid';
+import { TimeChoices } from './TimeChoices';
+
+const copy = availabilityCopy.form;
+
+export function WeeklyTimesSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const submission = useAddWeeklyTimes();
+  const [weekdays, setWeekdays] = useState<number[]>([]);
+  const [selection, setSelection] = useState(EMPTY_TIME_SELECTION);
+  const startTimes = listStartTimes(selection);
+  const weeklyTimes = weekdays.flatMap(weekday =>
+    startTimes.map(startTime => ({ weekday, startTime })),
+  );
+  const isComplete = weeklyTimes.length > 0;
+  return (
+    <AddTimesSheet
+      title={availabilityCopy.addWeekly}
+      submission={submission}
+      input={isComplete ? weeklyTimes : null}
+      timeCount={weeklyTimes.length}
+      summary={isComplete ? startTimes.map(formatStartTime).join(', ') : copy.weeklyHint}
+      onClose={onClose}
+    >
+      <ChoiceGrid
+        label={copy.days}
+        role="checkbox"
+        options={DAY_INDEXES.map(weekday => ({
+          value: weekday,
+          label: formatWeekday(weekday, 'shortWeekday'),
+          accessibilityLabel: formatWeekday(weekday, 'weekday'),
+        }))}
+        selectedValues={weekdays}
+        onPress={weekday => setWeekdays(toggleValue(weekdays, weekday))}
+      />
+      <TimeChoices hourRole="checkbox" selection={selection} onChange={setSelection} />
+    </AddTimesSheet>
+  );
+}

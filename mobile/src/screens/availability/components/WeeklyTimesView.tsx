@@ -1,0 +1,72 @@
+import { DAY_INDEXES } from '@faseela/domain';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { WeeklyTime } from '../../../api/generated';
+import { Chip } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useRemoveWeeklyTime } from '../../../hooks/api/useAvailability';
+import { useUser } from '../../../hooks/useAccount';
+import { availabilityCopy } from '../../../i18n/availability';
+import { formatStartTime, formatTimezoneName, formatWeekday } from '../../../utils/sessionFormat';
+import { SubmissionDialog } from '../../agenda/components/SubmissionDialog';
+import { PlannerArt } from '../../sessions/art/PlannerArt';
+import { RemovableTimes } from './RemovableTimes';
+
+function describeWeeklyTime({ weekday, startTime }: WeeklyTime): string {
+  return `${formatWeekday(weekday, 'weekday')} ${formatStartTime(startTime)}`;
+}
+
+export function WeeklyTimesView({ weeklyTimes }: { weeklyTimes: WeeklyTime[] }): ReactNode {
+  const { timezone } = useUser();
+  const removal = useRemoveWeeklyTime();
+  const [timeToRemove, setTimeToRemove] = useState<WeeklyTime | null>(null);
+  return (
+    <>
+      {weeklyTimes.length === 0 ? (
+        <EmptyState {...availabilityCopy.empty} art={<PlannerArt width={180} />} />
+      ) : (
+        <>
+          <SectionHeader
+            title={availabilityCopy.formatWeeklyCount(weeklyTimes.length)}
+            detail={formatTimezoneName(timezone)}
+          />
+          <ListGroup>
+            {DAY_INDEXES.map(weekday => {
+              const times = weeklyTimes
+                .filter(weeklyTime => weeklyTime.weekday === weekday)
+                .map(weeklyTime => ({
+                  label: formatStartTime(weeklyTime.startTime),
+                  description: describeWeeklyTime(weeklyTime),
+                  onRemove: () => setTimeToRemove(weeklyTime),
+                }));
+              return (
+                <View key={weekday}>
+                  <ListRow
+                    title={formatWeekday(weekday, 'weekday')}
+                    trailing={
+                      times.length === 0 && <Chip label={availabilityCopy.noTimes} tone="neutral" />
+                    }
+                  />
+                  {times.length > 0 && <RemovableTimes times={times} />}
+                </View>
+              );
+            })}
+          </ListGroup>
+        </>
+      )}
+      {timeToRemove && (
+        <SubmissionDialog
+          title={availabilityCopy.removal.formatTitle(describeWeeklyTime(timeToRemove))}
+          message={availabilityCopy.removal.weeklyMessage}
+          confirmLabel={availabilityCopy.remove}
+          submission={removal}
+          input={timeToRemove}
+          onClose={() => setTimeToRemove(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { canJoinSession } from '@faseela/domain';
+import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Session } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { useServices, useShowToast } from '../../../hooks/useRuntime';
+import { sessionsCopy } from '../../../i18n/sessions';
+import { spacing } from '../../../theme';
+import { convertToDate } from '../../../utils/deviceDate';
+import { formatJoinTime } from '../../../utils/sessionFormat';
+
+interface JoinButtonProps {
+  session: Session;
+  now: Date;
+  missingLinkMessage: string;
+}
+
+export function JoinButton({ session, now, missingLinkMessage }: JoinButtonProps): ReactNode {
+  const { links } = useServices();
+  const showToast = useShowToast();
+  const { joinUrl } = session;
+  const startsAt = convertToDate(session.startsAt);
+  const isEnabled = joinUrl !== null && canJoinSession(startsAt, now);
+
+  function openJoinUrl(): void {
+    if (joinUrl) {
+      links.openInAppBrowser(joinUrl).catch(() => showToast(sessionsCopy.linkFailed, 'error'));
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      <Button
+        label={sessionsCopy.join}
+        icon={VideoCameraIcon}
+        variant="accent"
+        disabled={!isEnabled}
+        onPress={openJoinUrl}
+      />
+      {!isEnabled && (
+        <Text variant="caption" align="center">
+          {joinUrl ? formatJoinTime(session.startsAt) : missingLinkMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+});
