@@ -3,7 +3,7 @@ import type { TrainerSeed } from '../../server/testing/seedAccounts';
 import type { TestAccount, TestServer } from '../../server/testing/testServer';
 import { getButton } from './device';
 
-export const JOIN_URL = 'https://meet.example.com/maryam';
+const JOIN_URL = 'https://meet.example.com/maryam';
 
 const WEEKLY_TIMES = [
   { weekday: 2, startTime: '17:00' },

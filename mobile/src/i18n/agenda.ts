@@ -29,6 +29,7 @@ export const agendaCopy = {
   joinLink: {
     title: 'Join link',
     defaultTitle: 'Your usual link',
+    usesDefault: 'Uses your usual link',
     sessionTitle: 'Link for this session',
     add: 'Add a join link',
     missing: 'Students need it to join you.',

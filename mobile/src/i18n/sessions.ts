@@ -20,8 +20,9 @@ export const sessionsCopy = {
   linkFailed: 'We couldn’t open the link. Please try again.',
   materialFailed: 'We couldn’t open that file. Check your connection and try again.',
   changeClosed: `Times can be changed until ${SESSION_NOTICE_HOURS} hours before.`,
-  firstPrompt: 'Pick two one-hour sessions with your trainer, on different days.',
-  secondPrompt: 'There’s room for one more, on a different day.',
+  introTitle: 'Time with your trainer',
+  intro: 'Pick two one-hour sessions a week, on different days.',
+  hasRoom: 'There’s room for a session with your trainer.',
   noFreeTimes: 'No free times here just now. Your path carries on as usual.',
   waiting: {
     title: 'We’re finding your trainer',
@@ -54,6 +55,8 @@ export const sessionsCopy = {
   formatChangeTime: (time: string): string => `Change time of ${time}`,
   formatPickTime: (weekName: string): string => `Pick a time, ${weekName}`,
   formatCancelled: (time: string): string => `Your session on ${time} was cancelled.`,
+  formatFreeTimes: (slotCount: number, dayCount: number): string =>
+    `You can choose from ${formatCount(slotCount, 'free time')} on ${formatCount(dayCount, 'day')}.`,
   formatRepeatTimes: (times: string[]): string =>
     `${times.join(' and ')} ${times.length === 1 ? 'is' : 'are both'} free again.`,
   formatOpenMaterial: (fileName: string): string => `Open ${fileName}`,

@@ -4,6 +4,9 @@ import { shareAsync } from 'expo-sharing';
 import type { Material } from '../api/generated';
 import { createLocalFileName } from '../utils/materialFileName';
 
+/** expo-document-picker copies each picked file into this cache directory. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+
 const PICKER_MEDIA_TYPES = [
   'application/pdf',
   'image/*',
@@ -74,9 +77,11 @@ export function createNativeMaterialFiles(): MaterialFiles {
         dialogTitle: material.fileName,
       }),
     deleteAccountFiles(userId) {
-      const directory = getAccountDirectory(userId);
-      if (directory.exists) {
-        directory.delete();
+      const pickerDirectory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+      for (const directory of [getAccountDirectory(userId), pickerDirectory]) {
+        if (directory.exists) {
+          directory.delete();
+        }
       }
       return Promise.resolve();
     },

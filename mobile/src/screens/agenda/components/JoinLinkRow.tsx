@@ -20,7 +20,8 @@ interface JoinLinkRowProps {
 
 export function JoinLinkRow({ joinUrl, session }: JoinLinkRowProps): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
-  const linkTitle = session?.hasOwnJoinUrl ? copy.sessionTitle : copy.defaultTitle;
+  const sessionLinkTitle = session?.hasOwnJoinUrl ? copy.sessionTitle : copy.usesDefault;
+  const linkTitle = session ? sessionLinkTitle : copy.defaultTitle;
   const editedUrl = !session || session.hasOwnJoinUrl ? joinUrl : null;
   return (
     <>

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@faseela/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AvailabilitySlot } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
 import { Chip } from '../../../components/Chip';
@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { TextButton } from '../../../components/TextButton';
 import { useClearDate, useRemoveSlot } from '../../../hooks/api/useAvailability';
 import { availabilityCopy } from '../../../i18n/availability';
+import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatSessionStart, formatTimeRange } from '../../../utils/sessionFormat';
 import { SubmissionDialog } from '../../agenda/components/SubmissionDialog';
@@ -76,7 +77,11 @@ export function DateSlots({
               )
             }
           />
-          {freeTimes.length > 0 && <RemovableTimes times={freeTimes} />}
+          {freeTimes.length > 0 && (
+            <View style={styles.times}>
+              <RemovableTimes times={freeTimes} />
+            </View>
+          )}
         </View>
         {slots
           .filter(slot => slot.sessionId !== null)
@@ -107,3 +112,7 @@ export function DateSlots({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  times: { padding: spacing.md, paddingTop: 0 },
+});

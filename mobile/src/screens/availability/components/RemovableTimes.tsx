@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { availabilityCopy } from '../../../i18n/availability';
 import { spacing } from '../../../theme';
 
-interface RemovableTime {
+export interface RemovableTime {
   label: string;
   /** Names the day as well as the time. */
   description: string;
@@ -32,12 +32,6 @@ export function RemovableTimes({ times }: { times: RemovableTime[] }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  times: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: 10,
-    paddingBottom: spacing.md,
-  },
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   time: { minWidth: '48%' },
 });

@@ -1,11 +1,8 @@
 import { DAY_INDEXES } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { WeeklyTime } from '../../../api/generated';
-import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useRemoveWeeklyTime } from '../../../hooks/api/useAvailability';
 import { useUser } from '../../../hooks/useAccount';
@@ -13,7 +10,7 @@ import { availabilityCopy } from '../../../i18n/availability';
 import { formatStartTime, formatTimezoneName, formatWeekday } from '../../../utils/sessionFormat';
 import { SubmissionDialog } from '../../agenda/components/SubmissionDialog';
 import { PlannerArt } from '../../sessions/art/PlannerArt';
-import { RemovableTimes } from './RemovableTimes';
+import { WeekdayRow } from './WeekdayRow';
 
 function describeWeeklyTime({ weekday, startTime }: WeeklyTime): string {
   return `${formatWeekday(weekday, 'weekday')} ${formatStartTime(startTime)}`;
@@ -42,17 +39,7 @@ export function WeeklyTimesView({ weeklyTimes }: { weeklyTimes: WeeklyTime[] }):
                   description: describeWeeklyTime(weeklyTime),
                   onRemove: () => setTimeToRemove(weeklyTime),
                 }));
-              return (
-                <View key={weekday}>
-                  <ListRow
-                    title={formatWeekday(weekday, 'weekday')}
-                    trailing={
-                      times.length === 0 && <Chip label={availabilityCopy.noTimes} tone="neutral" />
-                    }
-                  />
-                  {times.length > 0 && <RemovableTimes times={times} />}
-                </View>
-              );
+              return <WeekdayRow key={weekday} weekday={weekday} times={times} />;
             })}
           </ListGroup>
         </>

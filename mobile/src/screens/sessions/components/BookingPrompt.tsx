@@ -1,8 +1,8 @@
-import { getIsoWeekStart } from '@faseela/domain';
+import { getIsoWeekStart, type LocalDate } from '@faseela/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BookingOptions, FreeSlot } from '../../../api/generated';
+import type { BookingDay, BookingOptions, FreeSlot } from '../../../api/generated';
 import { LanternArt } from '../../../components/art/LanternArt';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -14,36 +14,40 @@ import { sessionsCopy } from '../../../i18n/sessions';
 import { spacing } from '../../../theme';
 import { convertToLocalDate, type DateInput } from '../../../utils/deviceDate';
 import { formatWeekdayTime, formatWeekName } from '../../../utils/sessionFormat';
-import type { SessionWeek } from '../../../utils/sessionSchedule';
 
 interface BookingPromptProps {
-  week: SessionWeek;
+  weekStart: LocalDate;
   /** Undefined while it loads and offline; the picker is then still offered. */
   options: BookingOptions | undefined;
 }
 
-function getPromptMessage(week: SessionWeek, repeatSlots: FreeSlot[]): string {
+function getPromptMessage(repeatSlots: FreeSlot[], freeDays: BookingDay[] | undefined): string {
   if (repeatSlots.length > 0) {
     return sessionsCopy.formatRepeatTimes(
       repeatSlots.map(slot => formatWeekdayTime(slot.startsAt)),
     );
   }
-  return week.bookedCount === 0 ? sessionsCopy.firstPrompt : sessionsCopy.secondPrompt;
+  if (!freeDays) {
+    return sessionsCopy.hasRoom;
+  }
+  const slotCount = freeDays.flatMap(day => day.slots).length;
+  return slotCount > 0
+    ? sessionsCopy.formatFreeTimes(slotCount, freeDays.length)
+    : sessionsCopy.noFreeTimes;
 }
 
-export function BookingPrompt({ week, options }: BookingPromptProps): ReactNode {
+export function BookingPrompt({ weekStart, options }: BookingPromptProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const showToast = useShowToast();
   const { haptics } = useServices();
   const booking = useBookSlots();
-  const { weekStart } = week;
   const isInWeek = (date: DateInput): boolean =>
     getIsoWeekStart(convertToLocalDate(date)) === weekStart;
   const repeatSlots = options?.repeatSlots.filter(slot => isInWeek(slot.startsAt)) ?? [];
   const canRepeat = repeatSlots.length > 0;
-  const canBook =
-    options?.days.some(day => isInWeek(day.date) && day.status === 'available') ?? true;
+  const freeDays = options?.days.filter(day => isInWeek(day.date) && day.status === 'available');
+  const canBook = freeDays?.length !== 0;
 
   function bookRepeatSlots(): void {
     const slotIds = repeatSlots.map(slot => slot.id);
@@ -63,7 +67,7 @@ export function BookingPrompt({ week, options }: BookingPromptProps): ReactNode 
       <View style={styles.row}>
         <LanternArt width={64} />
         <Text variant="caption" color="textSecondary" style={styles.fill}>
-          {canBook ? getPromptMessage(week, repeatSlots) : sessionsCopy.noFreeTimes}
+          {getPromptMessage(repeatSlots, freeDays)}
         </Text>
       </View>
       {canRepeat && (

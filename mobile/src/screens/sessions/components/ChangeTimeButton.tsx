@@ -6,10 +6,22 @@ import type { Session } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { sessionsCopy } from '../../../i18n/sessions';
+import { ThemeProvider } from '../../../theme';
 import { convertToDate, convertToLocalDate } from '../../../utils/deviceDate';
 import { formatSessionStart } from '../../../utils/sessionFormat';
 
-export function ChangeTimeButton({ session, now }: { session: Session; now: Date }): ReactNode {
+interface ChangeTimeButtonProps {
+  session: Session;
+  now: Date;
+  /** True inside a FeaturedSessionCard. */
+  isFeatured?: boolean;
+}
+
+export function ChangeTimeButton({
+  session,
+  now,
+  isFeatured = false,
+}: ChangeTimeButtonProps): ReactNode {
   const navigation = useNavigation();
   const startsAt = convertToDate(session.startsAt);
   if (canJoinSession(startsAt, now)) {
@@ -23,7 +35,7 @@ export function ChangeTimeButton({ session, now }: { session: Session; now: Date
     );
   }
   const weekStart = getIsoWeekStart(convertToLocalDate(startsAt));
-  return (
+  const button = (
     <Button
       label={sessionsCopy.changeTime}
       accessibilityLabel={sessionsCopy.formatChangeTime(formatSessionStart(startsAt))}
@@ -33,4 +45,5 @@ export function ChangeTimeButton({ session, now }: { session: Session; now: Date
       onPress={() => navigation.navigate('SlotPicker', { sessionId: session.id, weekStart })}
     />
   );
+  return isFeatured ? <ThemeProvider scheme="light">{button}</ThemeProvider> : button;
 }

@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useServices, useShowToast } from '../../../hooks/useRuntime';
 import { sessionsCopy } from '../../../i18n/sessions';
-import { spacing } from '../../../theme';
+import { spacing, ThemeProvider } from '../../../theme';
 import { convertToDate } from '../../../utils/deviceDate';
 import { formatJoinTime } from '../../../utils/sessionFormat';
 
@@ -32,13 +32,15 @@ export function JoinButton({ session, now, missingLinkMessage }: JoinButtonProps
 
   return (
     <View style={styles.container}>
-      <Button
-        label={sessionsCopy.join}
-        icon={VideoCameraIcon}
-        variant="accent"
-        disabled={!isEnabled}
-        onPress={openJoinUrl}
-      />
+      <ThemeProvider scheme="light">
+        <Button
+          label={sessionsCopy.join}
+          icon={VideoCameraIcon}
+          variant="accent"
+          disabled={!isEnabled}
+          onPress={openJoinUrl}
+        />
+      </ThemeProvider>
       {!isEnabled && (
         <Text variant="caption" align="center">
           {joinUrl ? formatJoinTime(session.startsAt) : missingLinkMessage}

@@ -25,7 +25,7 @@ export function SessionCard({ session, now, isFeatured = false }: SessionCardPro
         session={session}
         now={now}
         missingLinkMessage={sessionsCopy.missingLink}
-        footer={<ChangeTimeButton session={session} now={now} />}
+        footer={<ChangeTimeButton session={session} now={now} isFeatured />}
       >
         {materialButtons}
       </FeaturedSessionCard>

@@ -18,6 +18,7 @@ import {
 } from '../../../utils/sessionSchedule';
 import { BookingPrompt } from './BookingPrompt';
 import { SessionCard } from './SessionCard';
+import { SessionsIntro } from './SessionsIntro';
 
 interface SessionWeeksProps {
   sessions: Session[];
@@ -32,6 +33,7 @@ export function SessionWeeks({ sessions, options }: SessionWeeksProps): ReactNod
   const nextSession = sessions.find(session => isUpcomingSession(session, now));
   return (
     <>
+      {!nextSession && <SessionsIntro />}
       {groupSessionsByWeek(sessions, now).map(week => {
         const isFull = week.bookedCount >= SESSIONS_PER_WEEK;
         return (
@@ -57,7 +59,7 @@ export function SessionWeeks({ sessions, options }: SessionWeeksProps): ReactNod
                 isFeatured={session === nextSession}
               />
             ))}
-            {!isFull && <BookingPrompt week={week} options={options} />}
+            {!isFull && <BookingPrompt weekStart={week.weekStart} options={options} />}
             {week.finishedSessions.map(session => (
               <SessionCard key={session.id} session={session} now={now} />
             ))}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Session } from '../../../api/generated';
-import { LanternArt } from '../../../components/art/LanternArt';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useNow } from '../../../hooks/useNow';
@@ -19,7 +18,6 @@ export function WaitingForTrainer({ sessions = [] }: { sessions?: Session[] }): 
   return (
     <>
       <EmptyState
-        art={<LanternArt width={170} />}
         title={title}
         message={message}
         action={<Button label={action} onPress={openPath} />}

@@ -25,7 +25,7 @@ export function WeekSwitcher({ weekStart, caption, onChange }: WeekSwitcherProps
   const previousWeekStart = weekStarts.filter(date => date < weekStart).at(-1);
   const nextWeekStart = weekStarts.find(date => date > weekStart);
   return (
-    <Card tone="accent" style={styles.switcher}>
+    <Card tone="primary" style={styles.switcher}>
       <IconButton
         icon={CaretLeftIcon}
         label={sessionsCopy.showPreviousWeek}

@@ -1,0 +1,45 @@
+import { createLocalFileName } from '../../src/utils/materialFileName';
+import {
+  formatFileSize,
+  formatTimeRange,
+  formatTimezoneName,
+  formatWeekRange,
+} from '../../src/utils/sessionFormat';
+
+it.each([
+  ['2027-01-08T16:45:00Z', '4:45 – 5:45 pm'],
+  ['2027-01-10T11:00:00Z', '11:00 am – 12:00'],
+  ['2027-03-28T16:00:00Z', '5:00 – 6:00 pm'],
+])('formatTimeRange(%s) in London is %s', (startsAt, expectedText) => {
+  expect(formatTimeRange(startsAt)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-04', '4–10 January'],
+  ['2026-12-28', '28 Dec – 3 Jan'],
+])('formatWeekRange(%s) is %s', (weekStart, expectedText) => {
+  expect(formatWeekRange(weekStart)).toBe(expectedText);
+});
+
+it.each([
+  [1, '1 KB'],
+  [430_000, '420 KB'],
+  [26_214_400, '25.0 MB'],
+])('formatFileSize(%i) is %s', (sizeBytes, expectedText) => {
+  expect(formatFileSize(sizeBytes)).toBe(expectedText);
+});
+
+it.each([
+  ['America/Argentina/Buenos_Aires', 'Buenos Aires time'],
+  ['Etc/GMT-5', 'GMT+5 time'],
+])('formatTimezoneName(%s) is %s', (timezone, expectedText) => {
+  expect(formatTimezoneName(timezone)).toBe(expectedText);
+});
+
+it.each([
+  ['ورقة "1".pdf', 'ورقة "1".pdf'],
+  ['100% [final].pdf', '100_ _final_.pdf'],
+  [`${'و'.repeat(200)}.pdf`, `${'و'.repeat(60)}.pdf`],
+])('createLocalFileName returns a storable name for case %#', (fileName, expectedName) => {
+  expect(createLocalFileName(fileName)).toBe(expectedName);
+});
