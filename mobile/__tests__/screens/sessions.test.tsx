@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { Session } from '../../src/api/generated';
+import type { Path, Session } from '../../src/api/generated';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { createStudentHandlers, createUser } from '../support/fixtures';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -70,10 +70,18 @@ describe('SessionsScreen', () => {
   });
 
   it('explains the wait when the student has no trainer', async () => {
-    const { api } = await openStudentSessions(createSession('2027-01-04T17:00:00Z'));
-    api.handlers['GET /sessions/slots'] = () => ({ data: { days: [], repeatSlots: [] } });
+    const handlers = createStudentHandlers();
+    const services = createFakeServices({
+      ...handlers,
+      'GET /sessions': () => ({ data: [] }),
+      'GET /path': async request => {
+        const path = (await handlers['GET /path']?.(request))?.data as Path;
+        return { data: { ...path, trainerName: null } };
+      },
+    });
+    await renderApp(services, createUser());
 
-    await pressControl('button', 'Book further ahead');
+    await pressControl('tab', 'Sessions');
 
     expect(await screen.findByText('We’re finding your trainer')).toBeOnTheScreen();
   });

@@ -67,7 +67,7 @@ export async function seedDemoSessions(
     })),
   );
   addWeeklyTimes(dependencies.database, trainer.id, weeklyTimes);
-  setDefaultJoinUrl(dependencies, trainer.id, 'https://meet.example.com/ustadha-maryam');
+  setDefaultJoinUrl(dependencies, trainer.id, 'https://meet.example.com/maryam');
 
   const startsAt = roundToNearestMinutes(addMinutes(dependencies.clock.now(), 5), { nearestTo: 5 });
   const session = seedSession(dependencies, { student: demoStudent, trainer, startsAt });

@@ -204,4 +204,15 @@ describe('PUT /availability/accepting-students', () => {
 
     expect((await createStudent().client.get('/path')).body).toMatchObject({ trainerName: null });
   });
+
+  it('still opens week 1 when no trainer is accepting', async () => {
+    const { createStudent, trainer } = await createSessionFixture();
+
+    await trainer.client.put('/availability/accepting-students', { acceptingStudents: false });
+
+    expect((await createStudent().client.get('/path')).body).toHaveProperty(
+      'weeks.0.state',
+      'open',
+    );
+  });
 });
