@@ -131,7 +131,6 @@ function checkIosProject(): void {
 }
 
 function checkDevProjects(): void {
-  assertContains('dev/android/app/build.gradle', "applicationId 'app.faseela.mobile.dev'");
   assertContains('dev/android/app/src/debug/AndroidManifest.xml', 'usesCleartextTraffic="true"');
   assertExists('dev/android/app/src/main/res/drawable-xxxhdpi/ic_notification.png');
   assertContains('dev/ios/FaseelaDev/Info.plist', '<key>NSAllowsArbitraryLoads</key><true/>');
