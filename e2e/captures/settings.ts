@@ -80,8 +80,8 @@ test('safeguarding and deletion', async ({ page, context, server, openApp }) => 
 });
 
 test('recovery after a crash', async ({ page, server, openApp }) => {
-  // A path without `weeks` makes the Path screen throw while it renders.
-  await page.route('**/path', route => route.fulfill({ json: { contentVersion: '1' } }));
+  // An unknown role has no navigator, so rendering throws.
+  await page.route('**/me', route => route.fulfill({ json: { role: 'unknown' } }));
   await openApp(server.createStudent());
   await captureAt(getText(page, 'Something went wrong'), 'recovery');
 });

@@ -10,6 +10,9 @@ import { settingsCopy } from '../../../i18n/settings';
 import { spacing } from '../../../theme';
 import { NameSheet } from './NameSheet';
 
+/** At the heading size, a longer word does not fit one line on a 320-point screen. */
+const MAX_HEADING_NAME_LENGTH = 8;
+
 export function ProfileCard(): ReactNode {
   const { displayName, email, role, isAdmin } = useUser();
   const [isEditing, setIsEditing] = useState(false);
@@ -24,7 +27,9 @@ export function ProfileCard(): ReactNode {
               {isAdmin ? settingsCopy.adminRoleName : settingsCopy.roleNames[role]}
             </Text>
           )}
-          <Text variant="heading">{hasProfile ? displayName : settingsCopy.newAccount}</Text>
+          <Text variant={displayName.length > MAX_HEADING_NAME_LENGTH ? 'subheading' : 'heading'}>
+            {hasProfile ? displayName : settingsCopy.newAccount}
+          </Text>
         </View>
         {hasProfile && (
           <IconButton
