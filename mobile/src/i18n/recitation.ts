@@ -11,30 +11,37 @@ const MAX_RECORDING_MINUTES = MAX_RECORDING_SECONDS / 60;
 export const recitationCopy = {
   introTitle: 'Hear yourself grow',
   introMessage: 'Record a surah, listen back and notice how far you have come.',
-  privacyNote: 'Only you hear a take, unless you share it',
+  privacyNote: 'Private, unless you choose to share',
+  parentNote: 'Never shared with parents',
   thisWeek: 'This week',
   earlierWeeks: 'Earlier weeks',
   emptyTileStatus: 'Record a surah',
   hideText: 'Hide the words',
   showText: 'Show the words',
   textUnavailable: 'We couldn’t load the words. You can still record from memory.',
-  readyTitle: 'Ready when you are',
-  readyMessage: `Tap to record, for up to ${MAX_RECORDING_MINUTES} minutes`,
   recordingStatus: `Recording · up to ${MAX_RECORDING_MINUTES}:00`,
   startRecording: 'Start recording',
   stopRecording: 'Stop recording',
-  permissionTitle: 'The microphone is off',
-  permissionMessage:
-    'Allow the microphone in your phone’s settings to record. Faseela only listens after you tap record.',
-  recorderFailures: {
-    tooShort: 'That was too short to keep. Have another go.',
-    failed:
-      'We couldn’t record that. Check that no other app is using the microphone, and that your phone has space.',
+  recorderStates: {
+    ready: {
+      title: 'Ready when you are',
+      message: `Tap to record, for up to ${MAX_RECORDING_MINUTES} minutes`,
+    },
+    permissionDenied: {
+      title: 'The microphone is off',
+      message: 'Allow it in your phone’s settings. Faseela only listens after you tap record.',
+    },
+    tooShort: { title: 'That was very short', message: 'Tap once to start, then again to stop.' },
+    failed: {
+      title: 'That didn’t record',
+      message: 'Check that your phone has space and that no other app is using the microphone.',
+    },
   },
   draftTitle: 'Listen back',
+  draftWaiting: 'A take is waiting to be saved',
   draftName: 'your new take',
   draftMessages: {
-    manual: 'Save it if you are happy, or have another go.',
+    manual: 'Keep it, or have another go.',
     interruption: 'Recording was interrupted. Everything up to then is here.',
     limit: `That’s the full ${MAX_RECORDING_MINUTES} minutes. It is all here.`,
   },
@@ -49,6 +56,8 @@ export const recitationCopy = {
     confirmLabel: 'Yes, delete it',
     cancelLabel: 'Keep it',
   },
+  deleteSharedOffline:
+    'It will be gone for good, but your trainer can listen until you are back online.',
   discardDialog: {
     title: 'Leave without saving?',
     message: 'This take will be lost.',
@@ -61,7 +70,7 @@ export const recitationCopy = {
   emptyMessage: 'Tap the microphone to make your first. It doesn’t have to be perfect.',
   listIncomplete: 'We couldn’t check for takes from your other phones.',
   uploadStates: {
-    local: 'Uploads when you are online',
+    local: 'Uploads when online',
     uploading: 'Uploading…',
     uploaded: 'Backed up',
     failed: 'Not backed up yet',
@@ -79,7 +88,10 @@ export const recitationCopy = {
   sharedEmptyMessage: 'Her recordings are private. Any that she chooses to share will appear here.',
   formatTitle: (surahName: string): string => `Recite ${surahName}`,
   formatSurahNumber: (surahId: number): string => `Surah ${surahId}`,
-  formatAyahCount: (ayahCount: number): string => formatCount(ayahCount, 'ayah'),
+  formatSurahStatus: (ayahCount: number, recordingCount: number): string =>
+    recordingCount > 0
+      ? `${formatCount(ayahCount, 'ayah')} · ${formatCount(recordingCount, 'take')}`
+      : formatCount(ayahCount, 'ayah'),
   formatSavedCount: (recordingCount: number): string =>
     `${formatCount(recordingCount, 'take')} saved`,
   formatSharedCount: (sharedCount: number): string => `${sharedCount} shared`,
@@ -87,8 +99,9 @@ export const recitationCopy = {
     isShared
       ? `${trainerName} can listen until you turn this off`
       : `Let ${trainerName} listen to this take`,
+  /** The no-break space keeps "pm" on the line of its time. */
   formatRecordedAt: (createdAt: string, today: LocalDate): string =>
-    `${formatRelativeDay(createdAt, today, 'dayMonth')}, ${formatDate(createdAt, 'time')}`,
+    `${formatRelativeDay(createdAt, today, 'dayMonth')}, ${formatDate(createdAt, 'time').replace(' ', '\u00A0')}`,
   formatPosition: (positionSec: number, durationSec: number): string =>
     `${formatAudioTime(positionSec)} of ${formatAudioTime(durationSec)}`,
   formatPlay: (recordingName: string): string => `Play ${recordingName}`,

@@ -3,7 +3,7 @@ import { ApiError, hasErrorCode } from '../api/apiError';
 import { deleteRecording, uploadRecording } from '../api/generated';
 import type { RecordingMetadata, UploadFailureCode } from './uploadQueueStore';
 
-/** Allows a 10-minute recording at 130 kbit/s, and equals the server's request timeout. */
+/** Fits a 10-minute recording on a 130 kbit/s uplink, and equals the server's request timeout. */
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 /** Returns null on success. */

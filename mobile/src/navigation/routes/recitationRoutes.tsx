@@ -1,3 +1,6 @@
+import { RecitationScreen } from '../../screens/recitation/RecitationScreen';
+import { RecitationSurahsScreen } from '../../screens/recitation/RecitationSurahsScreen';
+import { Stack } from '../stack';
 import type { ToolParams } from '../types';
 
 export type RecitationParamList = {
@@ -5,4 +8,9 @@ export type RecitationParamList = {
   Recitation: ToolParams & { surahId: number };
 };
 
-export const recitationRoutes = <></>;
+export const recitationRoutes = (
+  <>
+    <Stack.Screen name="RecitationSurahs" component={RecitationSurahsScreen} />
+    <Stack.Screen name="Recitation" component={RecitationScreen} />
+  </>
+);

@@ -1,0 +1,78 @@
+import { createAudioFile, uploadRecording } from '../../server/testing/recordingUpload';
+import { captureLoadStates, captureScreen } from '../support/capture';
+import { getButton, getText } from '../support/device';
+import { test } from '../support/fixtures';
+import {
+  expectPlaybackProgress,
+  openRecorder,
+  openSurahList,
+  recordAudio,
+  waitForTimer,
+} from '../support/recitationFlows';
+
+const LONG_TRAINER_NAME = 'Ustadha Fatimah az-Zahra bint Abdullah';
+
+test('recording and saved recordings', async ({ page, context, server, openApp }) => {
+  server.createTrainer({ displayName: LONG_TRAINER_NAME });
+  const student = server.createStudent({ closedWeekCount: 6 });
+  for (const createdAt of ['2027-01-07T18:12:00Z', '2026-12-28T12:40:00Z']) {
+    await uploadRecording(student, { createdAt, durationSec: 42, file: createAudioFile(42) });
+  }
+  await context.grantPermissions(['microphone']);
+  await openApp(student);
+  await openSurahList(page);
+  await captureScreen(page, 'recitation-surahs');
+  await getButton(page, /^1 Al-Fatihah/).click();
+  await captureScreen(page, 'recitation-ready');
+  await getButton(page, 'Start recording').click();
+  await waitForTimer(page, 12);
+  await captureScreen(page, 'recitation-recording');
+  await getButton(page, 'Stop recording').click();
+  await captureScreen(page, 'recitation-draft');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'recitation-discard');
+  await getButton(page, 'Stay here').click();
+  await context.setOffline(true);
+  await getButton(page, 'Save take').click();
+  await getButton(page, 'Hide the words').click();
+  await getButton(page, /^Play Today/).click();
+  await expectPlaybackProgress(page);
+  await captureScreen(page, 'recitation-playing-offline');
+  await context.setOffline(false);
+  await getButton(page, /^Options for 28 December/).click();
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'recitation-options');
+  await getButton(page, 'Delete take').click();
+  await captureScreen(page, 'recitation-delete');
+});
+
+test('microphone and upload failures', async ({ page, context, server, openApp }) => {
+  await context.grantPermissions([]);
+  await openApp(server.createStudent());
+  await openRecorder(page);
+  await captureScreen(page, 'recitation-empty');
+  await getButton(page, 'Start recording').click();
+  await getButton(page, 'Open settings').waitFor();
+  await captureScreen(page, 'recitation-denied');
+
+  await page.reload();
+  await openRecorder(page);
+  await recordAudio(page, 2);
+  await page.route('**/recordings', route =>
+    route.fulfill({
+      status: 413,
+      json: { code: 'recording_quota_exceeded', message: 'Simulated failure' },
+    }),
+  );
+  await getButton(page, 'Save take').click();
+  await getText(page, 'Not backed up yet').waitFor();
+  await getButton(page, /^Options for/).click();
+  await captureScreen(page, 'recitation-upload-failed');
+});
+
+test('recitation before data arrives', async ({ page, server, openApp }) => {
+  await captureLoadStates(page, 'recitation', /\/(recordings|surahs)/, async () => {
+    await openApp(server.createStudent());
+    await openRecorder(page);
+  });
+});

@@ -1,0 +1,80 @@
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { useState, type ReactNode } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useAudioSourceResolver } from '../../hooks/api/useRecordings';
+import { useShowToast } from '../../hooks/useRuntime';
+import { recitationCopy } from '../../i18n/recitation';
+import type { ScreenProps } from '../../navigation/types';
+import { DraftCard } from './components/DraftCard';
+import { RecorderCard } from './components/RecorderCard';
+import { RecordingList } from './components/RecordingList';
+import { SurahTextCard } from './components/SurahTextCard';
+import { usePlayer, type Player } from './usePlayer';
+import { useRecorder } from './useRecorder';
+import { useSurahNames } from './useSurahNames';
+
+export function RecitationScreen({ route }: ScreenProps<'Recitation'>): ReactNode {
+  const { surahId, practiceItemId } = route.params;
+  const showToast = useShowToast();
+  const getSurahName = useSurahNames();
+  const recorder = useRecorder(surahId);
+  const player = usePlayer(useAudioSourceResolver());
+  const [isTextHidden, setIsTextHidden] = useState(false);
+  const blockedPlayer: Player = {
+    ...player,
+    togglePlayback: () => showToast(recitationCopy.playbackBlocked, 'info'),
+  };
+
+  function handleStart(): void {
+    player.stopPlayback();
+    recorder.startRecording();
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title={recitationCopy.formatTitle(getSurahName(surahId))}
+          action={
+            <IconButton
+              icon={isTextHidden ? EyeIcon : EyeSlashIcon}
+              label={isTextHidden ? recitationCopy.showText : recitationCopy.hideText}
+              onPress={() => setIsTextHidden(!isTextHidden)}
+            />
+          }
+        />
+      }
+    >
+      <SurahTextCard
+        surahId={surahId}
+        isHidden={isTextHidden}
+        isExpanded={recorder.activeRecording !== null}
+      />
+      <RecordingList
+        surahId={surahId}
+        player={recorder.isBusy ? blockedPlayer : player}
+        header={
+          recorder.draft ? (
+            <DraftCard
+              draft={recorder.draft}
+              stopReason={recorder.stopReason}
+              practiceItemId={practiceItemId}
+              player={player}
+            />
+          ) : (
+            <RecorderCard recorder={recorder} onStart={handleStart} />
+          )
+        }
+      />
+      <DiscardGuard
+        hasUnsavedChanges={recorder.isBusy || recorder.draft !== undefined}
+        copy={recitationCopy.discardDialog}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,126 @@
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { screenContentStyle } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Skeleton } from '../../../components/Skeleton';
+import { TextButton } from '../../../components/TextButton';
+import { useRecordings, useUploadQueue } from '../../../hooks/api/useRecordings';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useShowToast, useToday } from '../../../hooks/useRuntime';
+import { commonCopy } from '../../../i18n/common';
+import { recitationCopy } from '../../../i18n/recitation';
+import { spacing } from '../../../theme';
+import type { SavedRecording } from '../../../utils/recordings';
+import type { Player } from '../usePlayer';
+import { IllustratedMessage } from './IllustratedMessage';
+import { RecordingRow } from './RecordingRow';
+import { RecordingSheet } from './RecordingSheet';
+
+interface RecordingListProps {
+  surahId: number;
+  player: Player;
+  /** Scrolls with the list, above its title. */
+  header: ReactNode;
+}
+
+export function RecordingList({ surahId, player, header }: RecordingListProps): ReactNode {
+  const { recordings, serverQuery } = useRecordings();
+  const uploadQueue = useUploadQueue();
+  const showToast = useShowToast();
+  const today = useToday();
+  const refreshControl = useRefreshControl(() => {
+    uploadQueue.resumeQueue();
+    return serverQuery.refetch();
+  });
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const surahRecordings = recordings.filter(recording => recording.surahId === surahId);
+  const selectedRecording = surahRecordings.find(({ id }) => id === selectedId);
+  const sharedCount = surahRecordings.filter(recording => recording.isShared).length;
+
+  function deleteRecording(recordingId: string): void {
+    player.stopPlayback();
+    uploadQueue.deleteRecording(recordingId);
+    showToast(recitationCopy.deletedToast);
+  }
+
+  function renderRecording(recording: SavedRecording): ReactElement {
+    const title = recitationCopy.formatRecordedAt(recording.createdAt, today);
+    return (
+      <RecordingRow
+        recording={recording}
+        title={title}
+        detail={
+          recording.isShared
+            ? recitationCopy.shared
+            : recitationCopy.uploadStates[recording.uploadState]
+        }
+        player={player}
+        trailing={
+          <IconButton
+            icon={DotsThreeIcon}
+            label={recitationCopy.formatOptions(title)}
+            onPress={() => setSelectedId(recording.id)}
+          />
+        }
+      />
+    );
+  }
+
+  const privacyChip =
+    sharedCount > 0 ? (
+      <Chip
+        tone="purple"
+        icon={UsersThreeIcon}
+        label={recitationCopy.formatSharedCount(sharedCount)}
+      />
+    ) : (
+      <Chip icon={LockKeyIcon} label={recitationCopy.onlyYou} />
+    );
+  const loadState = serverQuery.error ? (
+    <Notice
+      message={recitationCopy.listIncomplete}
+      action={<TextButton label={commonCopy.retry} onPress={() => void serverQuery.refetch()} />}
+    />
+  ) : (
+    <Skeleton blocks={[68, 68]} />
+  );
+  const emptyState = (
+    <IllustratedMessage title={recitationCopy.emptyTitle} message={recitationCopy.emptyMessage} />
+  );
+
+  return (
+    <>
+      <FlatList
+        data={surahRecordings}
+        renderItem={({ item }) => renderRecording(item)}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <SectionHeader title={recitationCopy.listTitle} trailing={privacyChip} />
+          </View>
+        }
+        ListEmptyComponent={serverQuery.data ? emptyState : null}
+        ListFooterComponent={serverQuery.data ? null : loadState}
+        refreshControl={refreshControl}
+        contentContainerStyle={screenContentStyle}
+      />
+      {selectedRecording && (
+        <RecordingSheet
+          recording={selectedRecording}
+          onDelete={() => deleteRecording(selectedRecording.id)}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});
