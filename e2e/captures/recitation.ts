@@ -76,3 +76,24 @@ test('recitation before data arrives', async ({ page, server, openApp }) => {
     await openRecorder(page);
   });
 });
+
+test('shared recordings', async ({ page, server, openApp }) => {
+  const trainer = server.createTrainer();
+  const student = server.createStudent({ displayName: 'Amina' });
+  for (const surahId of [1, 112, 113, 114]) {
+    const { body } = await uploadRecording(student, {
+      surahId,
+      durationSec: 20,
+      file: createAudioFile(20),
+    });
+    await student.client.put(`/recordings/${body.id}/share`);
+  }
+  await openApp(trainer);
+  await getButton(page, /Amina/).click();
+  await getButton(page, /^Play /)
+    .first()
+    .click();
+  await expectPlaybackProgress(page);
+  await getButton(page, 'Show all 4 recordings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recitation-shared');
+});

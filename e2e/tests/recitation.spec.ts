@@ -75,6 +75,28 @@ test('sends a deletion that was made offline', async ({ page, context, server, o
   await expect.poll(() => server.dependencies.mediaStorage.listStorageKeys()).toEqual([]);
 });
 
+test('plays a shared recording for her trainer', async ({
+  page,
+  server,
+  openApp,
+  openSecondDevice,
+}) => {
+  const trainer = server.createTrainer();
+  const student = server.createStudent({ displayName: 'Amina', trainerId: trainer.id });
+  await uploadRecording(student, { durationSec: 20, file: createAudioFile(20) });
+  await openApp(student);
+  await openRecorder(page);
+
+  await getButton(page, /^Options for/).click();
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  const trainerPage = await openSecondDevice(trainer);
+  await getButton(trainerPage, /Amina/).click();
+  await getButton(trainerPage, 'Play Al-Fatihah').click();
+
+  await expectPlaybackProgress(trainerPage);
+});
+
 test('seeks to the pressed position', async ({ page, server, openApp }) => {
   const student = server.createStudent();
   await uploadRecording(student, { durationSec: 250, file: createAudioFile(250) });
