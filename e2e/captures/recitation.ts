@@ -24,9 +24,12 @@ test('recording and saved recordings', async ({ page, context, server, openApp }
   await captureScreen(page, 'recitation-surahs');
   await getButton(page, /^1 Al-Fatihah/).click();
   await captureScreen(page, 'recitation-ready');
+  // With reduced motion the meter polls at the fake microphone's beep interval and looks flat.
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await getButton(page, 'Start recording').click();
   await waitForTimer(page, 12);
   await captureScreen(page, 'recitation-recording');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await getButton(page, 'Stop recording').click();
   await captureScreen(page, 'recitation-draft');
   await getButton(page, 'Back').click();
