@@ -1,5 +1,5 @@
 import type { PracticeType } from '@faseela/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../support/fakeServices';
 import {
   createContent,
@@ -8,7 +8,7 @@ import {
   createUser,
 } from '../support/fixtures';
 import { createChapter, createDua, createHadith, createSurah } from '../support/libraryFixtures';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 /** Days 1 and 2 have the same practice. This opens the tool from day 1. */
 async function openPractice(type: PracticeType, refId: string): Promise<void> {
@@ -25,9 +25,7 @@ async function openPractice(type: PracticeType, refId: string): Promise<void> {
   });
   await renderApp(services, createUser());
   await pressControl('button', 'Continue');
-  // With fireEvent, the surah query settles inside the act scope of advanceTime.
-  fireEvent.press(screen.getByRole('button', { name: /Practice 1/ }));
-  await advanceTime(0);
+  await pressControl('button', /Practice 1/);
 }
 
 describe('CompletionButton', () => {

@@ -40,11 +40,6 @@ function createPage(pageIndex: number): StudentPage {
   };
 }
 
-/** userEvent.press advances the timers outside act, where a response's render is not flushed. */
-async function pressRequestButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openStudentsScreen(): Promise<FakeServices> {
   const services = createFakeServices({
     'GET /students': ({ config }) => ({
@@ -58,7 +53,7 @@ async function openStudentsScreen(): Promise<FakeServices> {
 
 async function openNoteEditor(): Promise<void> {
   await openStudentsScreen();
-  await pressRequestButton(/Amina/);
+  await pressControl('button', /Amina/);
   await pressControl('button', 'Set her status');
 }
 
@@ -81,12 +76,12 @@ describe('StudentsScreen', () => {
 describe('StudentDetailScreen', () => {
   it('replaces the cached detail when the server answers 404', async () => {
     const { api } = await openStudentsScreen();
-    await pressRequestButton(/Amina/);
+    await pressControl('button', /Amina/);
     await screen.findByText('Week 1 of 24');
     await pressControl('button', 'Back');
     api.handlers['GET /students/student-0'] = () => ({ status: 404, data: { code: 'not_found' } });
 
-    await pressRequestButton(/Amina/);
+    await pressControl('button', /Amina/);
 
     expect(await screen.findByText('She is no longer your student')).toBeOnTheScreen();
   });
@@ -107,7 +102,7 @@ describe('TrainerNoteScreen', () => {
     await openNoteEditor();
     fireEvent.changeText(screen.getByLabelText('Private note'), 'Ask about school');
 
-    await pressRequestButton('Save');
+    await pressControl('button', 'Save');
 
     expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Private note')).toHaveDisplayValue('Ask about school');

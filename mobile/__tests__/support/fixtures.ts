@@ -83,6 +83,7 @@ export function createStudentHandlers(content = createContent()): FakeHandlers {
   return {
     'GET /path': () => ({ data: PATH }),
     'GET /content': () => ({ data: content }),
+    'GET /sessions': () => ({ data: [] }),
     'POST /sync': createSyncHandler(),
   };
 }

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { User } from '../../src/api/generated';
@@ -31,5 +31,7 @@ export async function pressControl(
   role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
   name: string | RegExp,
 ): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  // userEvent.press advances the timers outside act, where a response's render is not flushed.
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
 }

@@ -26,6 +26,7 @@ export const studentsCopy = {
 };
 
 export const studentDetailCopy = {
+  weeksTitle: 'Her 24 weeks',
   title: 'Student',
   sectionsLabel: 'Show',
   sections: { overview: 'Overview', reviews: 'Reviews', checkIn: 'Check-in' },

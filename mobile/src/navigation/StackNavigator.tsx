@@ -6,6 +6,14 @@ import type { StackParamList } from './types';
 /** Tasks rise from the bottom and celebrations fade in. Every other screen slides in. */
 const ANIMATION_BY_ROUTE: Partial<Record<keyof StackParamList, 'slide_from_bottom' | 'fade'>> = {
   Review: 'slide_from_bottom',
+  SlotPicker: 'slide_from_bottom',
+  Safeguarding: 'slide_from_bottom',
+  TrainerNote: 'slide_from_bottom',
+  TrainerApproval: 'slide_from_bottom',
+  OverviewEditor: 'slide_from_bottom',
+  HadithEditor: 'slide_from_bottom',
+  ChapterEditor: 'slide_from_bottom',
+  PracticeEditor: 'slide_from_bottom',
   Celebration: 'fade',
 };
 

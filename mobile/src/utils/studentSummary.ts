@@ -42,11 +42,11 @@ function getWeekState(
   return weekNumber === currentWeek && daysFinished !== null ? 'open' : 'closed';
 }
 
-export function listWeekStates(student: StudentProgress): WeekProgress[] {
+export function listWeekStates(
+  student: StudentProgress,
+): Pick<WeekProgress, 'weekNumber' | 'state'>[] {
   return Array.from({ length: PROGRAMME_WEEK_COUNT }, (_, weekIndex) => ({
     weekNumber: weekIndex + 1,
     state: getWeekState(student, weekIndex + 1),
-    openedOn: null,
-    daysFinished: 0,
   }));
 }

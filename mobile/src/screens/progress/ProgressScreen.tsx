@@ -64,7 +64,7 @@ export function ProgressScreen(): ReactNode {
                 label={progressCopy.formatDuasPractised(duaCount)}
               />
             </View>
-            <WeekGrid weeks={path.weeks} />
+            <WeekGrid title={progressCopy.weeksTitle} weeks={path.weeks} />
             <LinkedParentsCard />
           </>
         )}

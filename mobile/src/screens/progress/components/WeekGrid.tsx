@@ -7,7 +7,6 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { commonCopy } from '../../../i18n/common';
 import { pathCopy } from '../../../i18n/path';
-import { progressCopy } from '../../../i18n/progress';
 import { spacing, useTheme, useWidthScale } from '../../../theme';
 
 const STAGE_NUMBERS = [1, 2, 3, 4] as const;
@@ -18,13 +17,18 @@ const COLORS_BY_STATE = {
   locked: { fill: 'disabled', text: 'textSecondary' },
 } as const;
 
-export function WeekGrid({ weeks }: { weeks: readonly WeekProgress[] }): ReactNode {
+interface WeekGridProps {
+  title: string;
+  weeks: readonly Pick<WeekProgress, 'weekNumber' | 'state'>[];
+}
+
+export function WeekGrid({ title, weeks }: WeekGridProps): ReactNode {
   const { colors } = useTheme();
   const starSize = 36 * useWidthScale();
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="subheading">
-        {progressCopy.weeksTitle}
+        {title}
       </Text>
       {STAGE_NUMBERS.map(stageNumber => (
         <View key={stageNumber} style={styles.stage}>

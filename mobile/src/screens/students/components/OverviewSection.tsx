@@ -58,7 +58,7 @@ export function OverviewSection({ student }: { student: StudentDetail }): ReactN
         }
       />
       <TrainerNoteCard student={student} />
-      <WeekGrid weeks={listWeekStates(student)} />
+      <WeekGrid title={studentDetailCopy.weeksTitle} weeks={listWeekStates(student)} />
       <SharedRecordings studentId={student.id} />
     </>
   );
