@@ -56,3 +56,14 @@ export async function runWithDatabase<Result>(
     database.$client.close();
   }
 }
+
+/** Does not wait for a reader, such as a running backup; a later checkpoint then does the work. */
+export function truncateWriteAheadLog({ $client: connection }: Database): void {
+  const busyTimeoutMs = Number(connection.pragma('busy_timeout', { simple: true }));
+  connection.pragma('busy_timeout = 0');
+  try {
+    connection.pragma('wal_checkpoint(TRUNCATE)');
+  } finally {
+    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
+  }
+}

@@ -1,7 +1,7 @@
 import { SESSION_DURATION_MINUTES } from '@faseela/domain';
 import { subMinutes } from 'date-fns';
 import { and, eq, gt, isNull, like, or, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/database';
+import { truncateWriteAheadLog, type Database } from '../../db/database';
 import {
   materials,
   rateLimits,
@@ -87,7 +87,7 @@ export async function deleteAccount(dependencies: Dependencies, user: UserRow): 
   }
   await mediaStorage.deleteFiles(storageKeys);
   // secure_delete zeroes the rows, but their old pages stay on disk until a checkpoint.
-  database.$client.pragma('wal_checkpoint(TRUNCATE)');
+  truncateWriteAheadLog(database);
 }
 
 /** Returns false when `code` is valid and `email` has no account. */

@@ -30,7 +30,7 @@ export function issueToken({ database, clock }: Dependencies, userId: string): s
 }
 
 export function authenticateToken(
-  { database, clock }: Dependencies,
+  { database, clock, logger }: Dependencies,
   token: string,
 ): { user: UserRow; tokenHash: string } {
   const now = clock.now();
@@ -46,7 +46,16 @@ export function authenticateToken(
   // The expiry moves at most once an hour, so that most requests perform no write.
   const expiresAt = addHours(now, TOKEN_IDLE_LIFETIME_HOURS);
   if (differenceInHours(expiresAt, row.expiresAt) >= 1) {
-    database.update(authTokens).set({ expiresAt }).where(eq(authTokens.tokenHash, tokenHash)).run();
+    try {
+      database
+        .update(authTokens)
+        .set({ expiresAt })
+        .where(eq(authTokens.tokenHash, tokenHash))
+        .run();
+    } catch (error) {
+      // A full disk must not fail a read. The next request tries again.
+      logger.warn(error, 'token renewal failed');
+    }
   }
   return { user: row.user, tokenHash };
 }
