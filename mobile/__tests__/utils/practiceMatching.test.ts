@@ -16,10 +16,11 @@ function findIds(
   result: ToolResult,
   sourcePracticeId?: number,
   completedIds: number[] = [],
+  dayIndex = 1,
 ): number[] {
   const week = { number: 3, title: '', introduction: '', surahIds: [113], practices };
   return findPracticesToComplete(result, {
-    openWeek: { week, dayIndex: 1 },
+    openWeek: { week, openedOn: '2027-03-01', dayIndex },
     completedPracticeIds: new Set(completedIds),
     sourcePracticeId,
   }).map(practice => practice.id);
@@ -52,5 +53,15 @@ describe('findPracticesToComplete', () => {
     expect(findIds({ type: 'tasbih', dhikrId: 'subhanallah', count: 33, target: 33 }, 4)).toEqual([
       4,
     ]);
+  });
+
+  it.each([
+    ['2027-03-01', [3]],
+    ['2027-03-02', []],
+    ['2027-02-28', []],
+  ])('matches a prayer of the past date %s to the practices %j', (pastDate, expectedIds) => {
+    const result: ToolResult = { type: 'prayer', prayer: 'asr', prayedCount: 1, pastDate };
+
+    expect(findIds(result, undefined, [], 3)).toEqual(expectedIds);
   });
 });

@@ -1,11 +1,10 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
-import { useProgramme } from '../hooks/api/useProgramme';
-import { usePracticeCompletion } from '../hooks/usePracticeCompletion';
+import { usePracticeCompletion, usePracticeMatcher } from '../hooks/usePracticeCompletion';
 import { useServices } from '../hooks/useRuntime';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import { findPracticesToComplete, type ToolResult } from '../utils/practiceMatching';
+import type { ToolResult } from '../utils/practiceMatching';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
@@ -37,15 +36,8 @@ export function CompletionButton({
 }: CompletionButtonProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
-  const programme = useProgramme().data;
+  const listMatchingPractices = usePracticeMatcher(practiceItemId);
   const completePractices = usePracticeCompletion(practiceItemId);
-  const incompletePractices = programme?.openWeek
-    ? findPracticesToComplete(result, {
-        openWeek: programme.openWeek,
-        completedPracticeIds: programme.completedPracticeIds,
-        sourcePracticeId: practiceItemId,
-      })
-    : [];
 
   function handlePress(): void {
     onRecord();
@@ -53,7 +45,7 @@ export function CompletionButton({
     haptics.playSuccess();
   }
 
-  if (!isRecorded || incompletePractices.length > 0) {
+  if (!isRecorded || listMatchingPractices(result).length > 0) {
     return <Button label={label} icon={hasIcon ? CheckIcon : undefined} onPress={handlePress} />;
   }
   return (

@@ -1,46 +1,54 @@
-import { isDayFinished } from '@faseela/domain';
 import type { PracticeItem } from '../api/generated';
 import { weekCopy } from '../i18n/week';
 import { findPracticesToComplete, type ToolResult } from '../utils/practiceMatching';
+import { isDayFinishedBy } from '../utils/programme';
+import { useEnqueueAction } from './api/usePracticeState';
 import { useProgramme } from './api/useProgramme';
 import { useAccount } from './useAccount';
 import { useShowToast } from './useRuntime';
 
-/**
- * Returns the function that a tool calls when she finishes something in it. That ticks the
- * practice `sourcePracticeId`, or else today's matching one, and says so in a toast.
- */
-export function usePracticeCompletion(
+/** Returns a function that lists the incomplete practices that `result` would complete. */
+export function usePracticeMatcher(
   sourcePracticeId?: number,
 ): (result: ToolResult) => PracticeItem[] {
   const { syncEngine } = useAccount();
   const openWeek = useProgramme().data?.openWeek;
-  const showToast = useShowToast();
-
-  // Read from the store, because several taps can arrive before the next render.
-  const getCompletedIds = (): Set<number> =>
-    new Set(syncEngine.store.getState().practiceState.completedPracticeIds);
 
   return result => {
-    if (!openWeek) {
-      return [];
-    }
-    const practices = findPracticesToComplete(result, {
-      openWeek,
-      sourcePracticeId,
-      completedPracticeIds: getCompletedIds(),
-    });
-    for (const { id, label, dayIndex } of practices) {
-      syncEngine.enqueueAction({
+    // Read from the store, because several taps can arrive before the next render.
+    const completedPracticeIds = new Set(
+      syncEngine.store.getState().practiceState.completedPracticeIds,
+    );
+    return openWeek
+      ? findPracticesToComplete(result, { openWeek, sourcePracticeId, completedPracticeIds })
+      : [];
+  };
+}
+
+/**
+ * Returns the function that a tool calls with a finished item. It completes the practice
+ * `sourcePracticeId`, or else today's matching one, and shows a toast.
+ */
+export function usePracticeCompletion(
+  sourcePracticeId?: number,
+): (result: ToolResult) => PracticeItem[] {
+  const week = useProgramme().data?.currentWeek;
+  const listMatchingPractices = usePracticeMatcher(sourcePracticeId);
+  const enqueueAction = useEnqueueAction();
+  const showToast = useShowToast();
+
+  return result => {
+    const practices = listMatchingPractices(result);
+    for (const practice of practices) {
+      const { completedPracticeIds } = enqueueAction({
         type: 'practice_completion',
-        practiceItemId: id,
+        practiceItemId: practice.id,
         completed: true,
       });
-      const finishesDay = isDayFinished(openWeek.week.practices, getCompletedIds(), dayIndex);
       showToast(
-        finishesDay
-          ? weekCopy.formatDayFinishedToast(dayIndex)
-          : weekCopy.formatPracticeTicked(label),
+        week && isDayFinishedBy(practice, week, completedPracticeIds)
+          ? weekCopy.formatDayFinishedToast(practice.dayIndex)
+          : weekCopy.formatPracticeTicked(practice.label),
       );
     }
     return practices;

@@ -3,6 +3,7 @@ import type { CHECK_IN_OPTIONS, CheckInChoiceQuestionId, CheckInQuestionId } fro
 export const profileCopy = {
   title: 'Salam, and welcome',
   subtitle: 'Tell us a little about you.',
+  editTitle: 'About you',
   trainerSubtitle: 'You have been approved as a trainer.',
   nameLabel: 'Your name',
   nameRequired: 'Tell us what to call you.',

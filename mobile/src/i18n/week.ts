@@ -33,6 +33,7 @@ export const reviewCopy = {
   draftSaved: 'Saved as you type',
   lengthHint: `At least ${MIN_REVIEW_ANSWER_LENGTH} characters`,
   submit: 'Send review',
+  alreadySent: 'This week is closed. Its review has already been sent, perhaps from another phone.',
   earlyDialog: {
     title: 'Close this week early?',
     message: 'You have finished all 7 days. Once a week is closed, it can’t be opened again.',

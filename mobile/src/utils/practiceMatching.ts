@@ -1,15 +1,15 @@
-import type { PracticeType, Prayer } from '@faseela/domain';
+import { calculateDayIndex, type LocalDate, type PracticeType, type Prayer } from '@faseela/domain';
 import type { PracticeItem, Week } from '../api/generated';
 import { listDayPractices, type OpenWeek } from './programme';
 
-/** What she has just finished in a tool. */
+/** An item that was just finished in a tool. */
 export type ToolResult =
   | { type: 'quran' | 'recite'; surahId: number }
   | { type: 'hadith' | 'seerah'; weekNumber: number }
   | { type: 'dua'; duaId: string }
   | { type: 'tasbih'; dhikrId: string; count: number; target: number }
-  /** `prayedCount` is the number of prayers that are on time or late on that date. */
-  | { type: 'prayer'; prayer: Prayer; prayedCount: number }
+  /** `prayedCount` counts the prayers that are on time or late on `pastDate`, or else today. */
+  | { type: 'prayer'; prayer: Prayer; prayedCount: number; pastDate?: LocalDate }
   | { type: 'sunnah' };
 
 export type PracticeGoal = Pick<PracticeItem, 'type' | 'refId' | 'targetCount'>;
@@ -53,21 +53,35 @@ function isGoalReached(
 }
 
 interface MatchingContext {
-  openWeek: Pick<OpenWeek, 'week' | 'dayIndex'>;
+  openWeek: Pick<OpenWeek, 'week' | 'openedOn' | 'dayIndex'>;
   completedPracticeIds: ReadonlySet<number>;
-  /** The practice from which she opened the tool. */
+  /** The practice from which the tool was opened. */
   sourcePracticeId?: number;
 }
 
-/** Returns the source practice if `result` completes it, or else today's matching practices. */
+/**
+ * Returns the source practice if `result` completes it, or else today's matching practices.
+ * A prayer with a `pastDate`, such as an Isha after midnight, matches only that date's practices.
+ */
 export function findPracticesToComplete(
   result: ToolResult,
-  { openWeek: { week, dayIndex }, completedPracticeIds, sourcePracticeId }: MatchingContext,
+  {
+    openWeek: { week, openedOn, dayIndex },
+    completedPracticeIds,
+    sourcePracticeId,
+  }: MatchingContext,
 ): PracticeItem[] {
   const isIncomplete = (practice: PracticeItem): boolean => !completedPracticeIds.has(practice.id);
-  const todayMatches = listDayPractices(week, dayIndex).filter(practice =>
-    isGoalReached(practice, result, week),
-  );
+  const listDayMatches = (matchDayIndex: number): PracticeItem[] =>
+    listDayPractices(week, matchDayIndex).filter(practice => isGoalReached(practice, result, week));
+
+  if (result.type === 'prayer' && result.pastDate) {
+    return result.pastDate < openedOn
+      ? []
+      : listDayMatches(calculateDayIndex(openedOn, result.pastDate)).filter(isIncomplete);
+  }
+
+  const todayMatches = listDayMatches(dayIndex);
   const sourcePractice = week.practices.find(practice => practice.id === sourcePracticeId);
   const sourceGoals = sourcePractice
     ? [sourcePractice, PRACTICE_ALTERNATIVES[sourcePractice.type]]

@@ -1,8 +1,10 @@
 import {
+  addDaysToDate,
   calculateDayIndex,
   calculateOverallPercent,
   canSubmitReview,
   countFinishedDays,
+  isDayFinished,
   type LocalDate,
 } from '@faseela/domain';
 import type { Content, Path, PracticeItem, Week } from '../api/generated';
@@ -34,6 +36,28 @@ export function findWeek(content: Content, weekNumber: number): Week | undefined
 
 export function listDayPractices(week: Week, dayIndex: number): PracticeItem[] {
   return week.practices.filter(practice => practice.dayIndex === dayIndex);
+}
+
+/** Returns null unless `practiceItemId` belongs to a day of `openWeek` before today. */
+export function findPastPracticeDate(
+  { week, openedOn, dayIndex }: OpenWeek,
+  practiceItemId: number | undefined,
+): LocalDate | null {
+  const practice = week.practices.find(({ id }) => id === practiceItemId);
+  return practice && practice.dayIndex < dayIndex
+    ? addDaysToDate(openedOn, practice.dayIndex - 1)
+    : null;
+}
+
+/** `completedIds` is the state after `practice` was toggled. */
+export function isDayFinishedBy(
+  practice: PracticeItem,
+  week: Week,
+  completedIds: readonly number[],
+): boolean {
+  return (
+    practice.required && isDayFinished(week.practices, new Set(completedIds), practice.dayIndex)
+  );
 }
 
 /** Returns undefined while `content` is older than `path` and lacks the current week. */

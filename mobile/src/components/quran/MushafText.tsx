@@ -21,7 +21,8 @@ import { calculateQuranLineHeight, QuranText } from './QuranText';
 import { TokenMeasurer } from './TokenMeasurer';
 import { useScrollIntoView } from './useScrollIntoView';
 
-/** Tokens are measured in batches on scroll, so a long surah opens after one batch. */
+/** Tokens are measured in batches. A small first batch makes every surah open equally fast. */
+const FIRST_TOKEN_BATCH_SIZE = 20;
 const TOKEN_BATCH_SIZE = 60;
 /** More than any screen shows, so that a list with unmeasured tokens can always scroll. */
 const MIN_MEASURED_LINE_COUNT = 24;
@@ -70,7 +71,8 @@ function MushafLineList({
     [measuredTokens, lineWidth],
   );
 
-  const nextBatch = tokens.slice(measuredTokens.length, measuredTokens.length + TOKEN_BATCH_SIZE);
+  const batchSize = measuredTokens.length === 0 ? FIRST_TOKEN_BATCH_SIZE : TOKEN_BATCH_SIZE;
+  const nextBatch = tokens.slice(measuredTokens.length, measuredTokens.length + batchSize);
   // The last line of the selected ayah also holds the start of the following ayah.
   const isSelectionUnmeasured = nextBatch.some(
     token => selectedAyahNumber && token.ayah.number <= selectedAyahNumber + 1,

@@ -21,7 +21,12 @@ export const libraryRoutes = (
     <Stack.Screen name="Quran" component={QuranScreen} />
     <Stack.Screen name="Duas" component={DuasScreen} />
     <Stack.Screen name="Dua" component={DuaScreen} />
-    <Stack.Screen name="Hadith" component={HadithScreen} />
+    {/* With getId, navigate pushes another week's hadith once, also on a double tap. */}
+    <Stack.Screen
+      name="Hadith"
+      component={HadithScreen}
+      getId={({ params }) => String(params.weekNumber)}
+    />
     <Stack.Screen name="Seerah" component={SeerahScreen} />
     <Stack.Screen name="SeerahChapter" component={SeerahChapterScreen} />
   </>

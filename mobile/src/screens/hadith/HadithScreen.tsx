@@ -62,7 +62,7 @@ export function HadithScreen({ navigation, route }: ScreenProps<'Hadith'>): Reac
                     .filter(entry => entry.weekNumber < currentWeek.number)
                     .reverse()}
                   hadithPractices={hadithPractices}
-                  onOpen={weekNumber => navigation.push('Hadith', { weekNumber })}
+                  onOpen={weekNumber => navigation.navigate('Hadith', { weekNumber })}
                 />
               )}
             </>

@@ -17,13 +17,14 @@ import { Screen } from '../../components/Screen';
 import { StepHeader } from '../../components/StepHeader';
 import { TextField } from '../../components/TextField';
 import { useSubmitCheckIn } from '../../hooks/api/usePath';
+import { useFormSteps } from '../../hooks/useFormSteps';
 import { commonCopy } from '../../i18n/common';
 import { checkInCopy, formatCheckInAnswer } from '../../i18n/onboarding';
 import type { ScreenProps } from '../../navigation/types';
 import { draftStore } from '../../store/draftStore';
 import { ART_BY_QUESTION } from './components/questionArt';
 
-const LAST_STEP_INDEX = CHECK_IN_QUESTION_IDS.length - 1;
+const STEP_COUNT = CHECK_IN_QUESTION_IDS.length;
 
 function isValidAnswer(answer = ''): boolean {
   const length = countCharacters(answer);
@@ -33,41 +34,28 @@ function isValidAnswer(answer = ''): boolean {
 export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>): ReactNode {
   const answers = draftStore.useSelector(state => state.checkInAnswers);
   const setDrafts = draftStore.useSetState();
-  const [stepIndex, setStepIndex] = useState(() =>
-    CHECK_IN_QUESTION_IDS.findIndex(
-      (id, index) => index === LAST_STEP_INDEX || !isValidAnswer(answers[id]),
-    ),
-  );
-  const [isAnswerMissing, setIsAnswerMissing] = useState(false);
+  const { stepIndex, isLastStep, isErrorVisible, submitStep, goToPreviousStep, markEdited } =
+    useFormSteps(
+      STEP_COUNT,
+      CHECK_IN_QUESTION_IDS.findIndex(
+        (id, index) => index === STEP_COUNT - 1 || !isValidAnswer(answers[id]),
+      ),
+    );
   const checkIn = useSubmitCheckIn();
   const questionId = CHECK_IN_QUESTION_IDS[stepIndex] ?? CHECK_IN_QUESTION_IDS[0];
   const answer = answers[questionId] ?? '';
+  const isAnswerMissing = isErrorVisible && countCharacters(answer) === 0;
 
   function handleAnswer(newAnswer: string): void {
-    setIsAnswerMissing(false);
+    markEdited();
     setDrafts({ checkInAnswers: { ...answers, [questionId]: newAnswer } });
   }
 
-  function handleBack(): void {
-    setIsAnswerMissing(false);
-    if (stepIndex === 0) {
-      navigation.navigate('ChangeRole');
-    } else {
-      setStepIndex(stepIndex - 1);
-    }
-  }
-
-  function handleContinue(): void {
-    if (!isValidAnswer(answer)) {
-      setIsAnswerMissing(true);
-    } else if (stepIndex < LAST_STEP_INDEX) {
-      setStepIndex(stepIndex + 1);
-    } else {
-      // Each earlier step was validated before she could leave it.
-      checkIn.submit(answers as CheckInAnswers, {
-        onSuccess: () => setDrafts({ checkInAnswers: {} }),
-      });
-    }
+  function submitCheckIn(): void {
+    // submitStep has validated every step.
+    checkIn.submit(answers as CheckInAnswers, {
+      onSuccess: () => setDrafts({ checkInAnswers: {} }),
+    });
   }
 
   return (
@@ -76,8 +64,8 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>): ReactNode
       header={
         <StepHeader
           stepIndex={stepIndex}
-          stepCount={CHECK_IN_QUESTION_IDS.length}
-          onBack={handleBack}
+          stepCount={STEP_COUNT}
+          onBack={stepIndex === 0 ? () => navigation.navigate('ChangeRole') : goToPreviousStep}
         />
       }
       footer={
@@ -88,9 +76,9 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>): ReactNode
           <ErrorNotice error={checkIn.error} />
           <PrivacyNote message={commonCopy.visibleToTrainer} />
           <Button
-            label={stepIndex === LAST_STEP_INDEX ? checkInCopy.submit : commonCopy.continue}
+            label={isLastStep ? checkInCopy.submit : commonCopy.continue}
             isLoading={checkIn.isPending}
-            onPress={handleContinue}
+            onPress={() => submitStep(isValidAnswer(answer), submitCheckIn)}
           />
         </>
       }

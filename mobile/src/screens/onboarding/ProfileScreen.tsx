@@ -7,13 +7,13 @@ import { Notice } from '../../components/Notice';
 import { OptionCard } from '../../components/OptionCard';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { TabHeader } from '../../components/TabHeader';
 import { TextField } from '../../components/TextField';
 import { useUpdateProfile } from '../../hooks/api/useUserAccount';
 import { useUser } from '../../hooks/useAccount';
 import { commonCopy } from '../../i18n/common';
 import { profileCopy } from '../../i18n/onboarding';
 import type { ScreenProps } from '../../navigation/types';
+import { ProfileHeader } from './components/ProfileHeader';
 import { WelcomeBanner } from './components/WelcomeBanner';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile' | 'ChangeRole'>): ReactNode {
@@ -39,12 +39,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile' | 'ChangeRol
 
   return (
     <Screen
-      header={
-        <TabHeader
-          title={profileCopy.title}
-          subtitle={isTrainer ? profileCopy.trainerSubtitle : profileCopy.subtitle}
-        />
-      }
+      header={<ProfileHeader />}
       footer={
         <>
           {hasSubmitted && !role && <Notice variant="error" message={profileCopy.roleRequired} />}

@@ -7,6 +7,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { usePrayerLogs } from '../../hooks/api/usePrayerLogs';
+import { useProgramme } from '../../hooks/api/useProgramme';
 import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { useToday } from '../../hooks/useRuntime';
 import { locationCopy } from '../../i18n/location';
@@ -14,6 +15,7 @@ import { prayerCopy } from '../../i18n/prayer';
 import type { ScreenProps } from '../../navigation/types';
 import { listEditablePrayerDates } from '../../utils/prayerLog';
 import { isOutsideDeviceTimezone } from '../../utils/prayerTimes';
+import { findPastPracticeDate } from '../../utils/programme';
 import { CityPicker } from '../location/components/CityPicker';
 import { useLocationPicker } from '../location/useLocationPicker';
 import { AlternativePractices } from './components/AlternativePractices';
@@ -28,17 +30,21 @@ import { useCurrentPrayer } from './useCurrentPrayer';
 import { useSetPrayerStatus } from './useSetPrayerStatus';
 
 export function PrayerScreen({ route }: ScreenProps<'Prayer'>): ReactNode {
+  const { practiceItemId } = route.params;
   const styles = useStyles();
   const today = useToday();
   const picker = useLocationPicker();
   const logsQuery = usePrayerLogs();
   const currentPrayer = useCurrentPrayer();
-  const setPrayerStatus = useSetPrayerStatus(currentPrayer.date, route.params.practiceItemId);
+  const openWeek = useProgramme().data?.openWeek;
+  const setPrayerStatus = useSetPrayerStatus(practiceItemId);
   const { isPaused } = usePrayerSchedule();
   // Fixed at mount, so that the switch does not move when she toggles it.
   const [isPauseSectionFirst] = useState(isPaused);
   // Null follows the current prayer date.
-  const [requestedDate, setRequestedDate] = useState<LocalDate | null>(null);
+  const [requestedDate, setRequestedDate] = useState<LocalDate | null>(
+    openWeek ? findPastPracticeDate(openWeek, practiceItemId) : null,
+  );
 
   const dates = listEditablePrayerDates(today);
   const selectedDate = dates.find(date => date === requestedDate) ?? currentPrayer.date;

@@ -18,25 +18,33 @@ import { StepHeader } from '../../components/StepHeader';
 import { TextField } from '../../components/TextField';
 import { useSubmitReview } from '../../hooks/api/usePath';
 import { useProgramme } from '../../hooks/api/useProgramme';
+import { useFormSteps } from '../../hooks/useFormSteps';
 import { commonCopy } from '../../i18n/common';
-import { reviewCopy } from '../../i18n/week';
+import { reviewCopy, weekCopy } from '../../i18n/week';
 import type { ScreenProps } from '../../navigation/types';
 import { useReviewDraft } from './useReviewDraft';
 
 export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactNode {
   const { weekNumber } = route.params;
   const { answers, saveAnswer, clearDraft } = useReviewDraft(weekNumber);
-  const [stepIndex, setStepIndex] = useState(0);
-  const [invalidStepIndex, setInvalidStepIndex] = useState<number | null>(null);
+  const { stepIndex, isLastStep, isErrorVisible, submitStep, goToPreviousStep, markEdited } =
+    useFormSteps(REVIEW_ANSWER_COUNT);
   const [isConfirming, setIsConfirming] = useState(false);
-  const openWeek = useProgramme().data?.openWeek;
+  const { data: programme, refetch } = useProgramme();
   const review = useSubmitReview(weekNumber);
   const prompt = reviewCopy.prompts[stepIndex];
   const answer = answers[stepIndex] ?? '';
   const missingCount = MIN_REVIEW_ANSWER_LENGTH - countCharacters(answer);
-  const isLastStep = stepIndex === REVIEW_ANSWER_COUNT - 1;
-  const unfinishedDayCount =
-    openWeek?.week.number === weekNumber ? DAYS_PER_WEEK - openWeek.daysFinished : 0;
+  const isAnswerValid = missingCount <= 0 && countCharacters(answer) <= MAX_REVIEW_ANSWER_LENGTH;
+  const openWeek = programme?.openWeek?.week.number === weekNumber ? programme.openWeek : null;
+  const isEarly = openWeek !== null && openWeek.dayIndex < DAYS_PER_WEEK;
+  const unfinishedDayCount = openWeek ? DAYS_PER_WEEK - openWeek.daysFinished : 0;
+  const isAlreadySent = programme !== undefined && openWeek === null && !review.isPending;
+
+  function handleAnswer(newAnswer: string): void {
+    markEdited();
+    saveAnswer(stepIndex, newAnswer);
+  }
 
   function submitReview(): void {
     setIsConfirming(false);
@@ -46,20 +54,32 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
         navigation.popTo('StudentTabs');
         navigation.navigate('Celebration', { weekNumber });
       },
+      // Another phone, or a request whose response was lost, may have closed the week.
+      onError: () => void refetch(),
     });
   }
 
-  function handleContinue(): void {
-    if (missingCount > 0 || countCharacters(answer) > MAX_REVIEW_ANSWER_LENGTH) {
-      setInvalidStepIndex(stepIndex);
-    } else if (!isLastStep) {
-      setStepIndex(stepIndex + 1);
-    } else if (openWeek?.week.number === weekNumber && openWeek.dayIndex < DAYS_PER_WEEK) {
-      setIsConfirming(true);
-    } else {
-      submitReview();
-    }
-  }
+  const footer = isAlreadySent ? (
+    <>
+      <Notice message={reviewCopy.alreadySent} />
+      <Button
+        label={weekCopy.readReview}
+        onPress={() => navigation.replace('PastReview', { weekNumber })}
+      />
+    </>
+  ) : (
+    <>
+      <ErrorNotice error={review.error} />
+      <PrivacyNote message={commonCopy.visibleToTrainer} />
+      <Button
+        label={isLastStep ? reviewCopy.submit : commonCopy.continue}
+        isLoading={review.isPending}
+        onPress={() =>
+          submitStep(isAnswerValid, isEarly ? () => setIsConfirming(true) : submitReview)
+        }
+      />
+    </>
+  );
 
   return (
     <Screen
@@ -67,20 +87,10 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
         <StepHeader
           stepIndex={stepIndex}
           stepCount={REVIEW_ANSWER_COUNT}
-          onBack={() => (stepIndex === 0 ? navigation.goBack() : setStepIndex(stepIndex - 1))}
+          onBack={stepIndex === 0 ? () => navigation.goBack() : goToPreviousStep}
         />
       }
-      footer={
-        <>
-          <ErrorNotice error={review.error} />
-          <PrivacyNote message={commonCopy.visibleToTrainer} />
-          <Button
-            label={isLastStep ? reviewCopy.submit : commonCopy.continue}
-            isLoading={review.isPending}
-            onPress={handleContinue}
-          />
-        </>
-      }
+      footer={footer}
     >
       {prompt && (
         <Prompt
@@ -94,13 +104,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
         label={reviewCopy.answerLabel}
         multiline
         value={answer}
-        onChangeText={text => saveAnswer(stepIndex, text)}
+        onChangeText={handleAnswer}
         hint={missingCount > 0 ? reviewCopy.lengthHint : reviewCopy.draftSaved}
-        error={
-          invalidStepIndex === stepIndex && missingCount > 0
-            ? reviewCopy.formatTooShort(missingCount)
-            : null
-        }
+        error={isErrorVisible && missingCount > 0 ? reviewCopy.formatTooShort(missingCount) : null}
         maxCharacters={MAX_REVIEW_ANSWER_LENGTH}
       />
       {isLastStep && unfinishedDayCount > 0 && (

@@ -1,4 +1,3 @@
-import { isDayFinished } from '@faseela/domain';
 import type { ReactNode } from 'react';
 import type { PracticeItem } from '../../api/generated';
 import { Header } from '../../components/Header';
@@ -12,7 +11,7 @@ import { useServices, useShowToast } from '../../hooks/useRuntime';
 import { commonCopy } from '../../i18n/common';
 import { weekCopy } from '../../i18n/week';
 import type { ScreenProps } from '../../navigation/types';
-import { findWeek } from '../../utils/programme';
+import { findWeek, isDayFinishedBy } from '../../utils/programme';
 import { ReviewButton } from './components/ReviewButton';
 import { WeekPlan } from './components/WeekPlan';
 
@@ -30,15 +29,15 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
   const isReviewLocked = openWeek?.canSubmitReview === false;
   const reviewButton = week && <ReviewButton weekNumber={weekNumber} openWeek={openWeek} />;
 
-  function handleToggle({ id, dayIndex, required }: PracticeItem, completed: boolean): void {
+  function handleToggle(practice: PracticeItem, completed: boolean): void {
     const { completedPracticeIds } = enqueueAction({
       type: 'practice_completion',
-      practiceItemId: id,
+      practiceItemId: practice.id,
       completed,
     });
-    if (required && isDayFinished(week?.practices ?? [], new Set(completedPracticeIds), dayIndex)) {
+    if (week && isDayFinishedBy(practice, week, completedPracticeIds)) {
       haptics.playSuccess();
-      showToast(weekCopy.formatDayFinishedToast(dayIndex));
+      showToast(weekCopy.formatDayFinishedToast(practice.dayIndex));
     } else {
       haptics.playTap();
     }

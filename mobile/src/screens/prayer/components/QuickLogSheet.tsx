@@ -32,7 +32,7 @@ export function QuickLogSheet({
 }: QuickLogSheetProps): ReactNode {
   const today = useToday();
   const showToast = useShowToast();
-  const setPrayerStatus = useSetPrayerStatus(date);
+  const setPrayerStatus = useSetPrayerStatus();
   const { listPrayerTimes } = usePrayerSchedule();
   const [prayer, setPrayer] = useState(initialPrayer);
   const startTime = listPrayerTimes(date).find(entry => entry.prayer === prayer)?.time;

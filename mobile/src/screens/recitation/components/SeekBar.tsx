@@ -69,7 +69,7 @@ export function SeekBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   touchArea: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
   // locationX is relative to the touched view, so the track must not receive touches.
   track: {
