@@ -28,6 +28,29 @@ describe('launch', () => {
 
     expect(await services.tokenStorage.readToken()).toBeNull();
   });
+
+  it('signs out when the keychain cannot be read', async () => {
+    const services = createFakeServices();
+    await startSignedInRuntime(services);
+    jest.spyOn(services.tokenStorage, 'readToken').mockRejectedValue(new Error('E_CRYPTO_FAILED'));
+
+    const { authStore } = await startRuntime(services);
+
+    expect(authStore.getState().user).toBeNull();
+  });
+
+  it('keeps only unsynced work when the token is missing', async () => {
+    const services = createFakeServices();
+    const { account } = await startSignedInRuntime(services);
+    await account.storage.cache.setItem('surah:1', '{}');
+    account.syncEngine.enqueueAction({ type: 'sunnah_tap' });
+    await account.closeAccount();
+    await services.tokenStorage.deleteToken();
+
+    await startRuntime(services);
+
+    expect(await listAccountKeys(services)).toEqual(['account:user-1:retained:actions:0']);
+  });
 });
 
 describe('signOut', () => {
@@ -50,6 +73,19 @@ describe('signOut', () => {
     await runtime.authentication.signOut();
 
     expect(await listAccountKeys(services)).toEqual(['account:user-1:retained:actions:0']);
+  });
+
+  it('stores the write of a close task', async () => {
+    const services = createFakeServices();
+    const { runtime, account } = await startSignedInRuntime(services);
+    account.addCloseTask(async () => {
+      await services.recordingFiles.storeFile('user-1', 'a', 'file:///output.m4a');
+      account.storage.retained.setItem('draft', 'a');
+    });
+
+    await runtime.authentication.signOut();
+
+    expect(await listAccountKeys(services)).toEqual(['account:user-1:retained:draft']);
   });
 
   it('drops a response that arrives afterwards', async () => {

@@ -14,15 +14,41 @@ describe('openJsonStorage', () => {
     expect(await storage.getAllKeys()).toEqual(['account:user-1:retained:actions:0']);
   });
 
-  it('reports a write that still fails after the eviction', async () => {
+  it('reports a write that keeps failing once', async () => {
     const storage = createFakeStorage();
     const onWriteError = jest.fn();
     const jsonStorage = await openJsonStorage(storage, 'device:', onWriteError);
     jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 
     jsonStorage.setItem('auth', {});
-    await jsonStorage.waitForWrites();
+    await jest.advanceTimersByTimeAsync(60_000);
 
     expect(onWriteError).toHaveBeenCalledTimes(1);
+  });
+
+  it('repeats a failed write until the storage accepts it', async () => {
+    const storage = createFakeStorage();
+    const jsonStorage = await openJsonStorage(storage, 'device:', jest.fn());
+    const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+    jsonStorage.setItem('auth', {});
+    await jest.advanceTimersByTimeAsync(12_000);
+
+    setItem.mockRestore();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await storage.getItem('device:auth')).toBe('{}');
+  });
+
+  it('repeats a failed write when it is closed', async () => {
+    const storage = createFakeStorage();
+    const jsonStorage = await openJsonStorage(storage, 'device:', jest.fn());
+    const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+    jsonStorage.setItem('auth', {});
+    await jsonStorage.waitForWrites();
+
+    setItem.mockRestore();
+    await jsonStorage.closeStorage();
+
+    expect(await storage.getItem('device:auth')).toBe('{}');
   });
 });

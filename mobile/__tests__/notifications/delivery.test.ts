@@ -103,4 +103,14 @@ describe('notification delivery', () => {
 
     expect(await readInbox(services, account)).toEqual([]);
   });
+
+  it('skips a notification type that a newer server has added', async () => {
+    const unknownContent = { type: 'future_type' } as unknown as typeof PARENT_REMINDER;
+    const services = createNotificationServices([unknownContent, PARENT_REMINDER]);
+    const { account } = await startSignedInRuntime(services);
+
+    await deliverNotifications(services, account);
+
+    expect(services.notifications.state.displayed).toMatchObject([{ id: 'notification-1' }]);
+  });
 });

@@ -168,4 +168,14 @@ describe('the upload queue', () => {
 
     expect(await services.recordingFiles.findFileUri('user-1', 'a')).toBeNull();
   });
+
+  it("does not repeat an upload after a reverse proxy's 413 page", async () => {
+    const { services } = await createQueueFixture({
+      [UPLOAD_ROUTE]: () => ({ status: 413, data: '<h1>Request Entity Too Large</h1>' }),
+    });
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(countRequests(services, UPLOAD_ROUTE)).toBe(1);
+  });
 });

@@ -20,6 +20,11 @@ export interface Account {
   storage: AccountStorage;
   syncEngine: SyncEngine;
   events: AccountEvents;
+  /**
+   * closeAccount runs `task` and keeps the storage open until it settles, so that work in progress
+   * survives an expired sign-in. Returns the function that removes the task.
+   */
+  addCloseTask: (task: () => Promise<void>) => () => void;
   closeAccount(): Promise<void>;
 }
 
@@ -42,6 +47,7 @@ export async function openAccount(
     signal,
     onWriteError: () => showError(commonCopy.storageFailed),
   });
+  const closeTasks = new Set<() => Promise<void>>();
   return {
     userId,
     token,
@@ -58,8 +64,13 @@ export async function openAccount(
       onRejected: (reason, rejectedCount) => showError(getRejectionMessage(reason, rejectedCount)),
     }),
     events: createAccountEvents(),
+    addCloseTask: task => {
+      closeTasks.add(task);
+      return () => void closeTasks.delete(task);
+    },
     async closeAccount() {
       abortController.abort();
+      await Promise.allSettled([...closeTasks].map(runTask => runTask()));
       await Promise.all([storage.retained.closeStorage(), storage.state.closeStorage()]);
     },
   };

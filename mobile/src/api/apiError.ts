@@ -26,7 +26,7 @@ export function convertToApiError(error: AxiosError<Partial<ErrorResponse> | nul
   if (response) {
     // A reverse proxy answers with its own page, which has no code.
     return new ApiError(
-      response.data?.code ?? 'internal_error',
+      response.data?.code ?? (response.status === 413 ? 'payload_too_large' : 'internal_error'),
       response.status,
       response.data?.message ?? message,
     );

@@ -22,21 +22,34 @@ async function launchApp(services: Services): Promise<Runtime> {
 /** Pending while the splash screen covers the loading of the fonts and the stored account. */
 export function useLaunch(services: Services): Launch {
   const [launch, setLaunch] = useState<Launch>({ status: 'pending' });
-  const isPending = launch.status === 'pending';
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    if (!isPending) {
-      services.device.hideSplashScreen();
-      return;
+    let launchedRuntime: Runtime | undefined;
+    function retryLaunch(): void {
+      setLaunch({ status: 'pending' });
+      setRetryCount(retryCount + 1);
     }
     launchApp(services).then(
-      runtime => setLaunch({ status: 'ready', runtime }),
+      runtime => {
+        launchedRuntime = runtime;
+        setLaunch({ status: 'ready', runtime });
+      },
       (error: unknown) => {
         services.crashReporter.reportError(error);
-        setLaunch({ status: 'failed', retryLaunch: () => setLaunch({ status: 'pending' }) });
+        setLaunch({ status: 'failed', retryLaunch });
       },
     );
-  }, [services, isPending]);
+    // Android unmounts the app with its activity and keeps the JavaScript runtime. An account that
+    // stayed open would overwrite the queues of the next launch.
+    return () => void launchedRuntime?.authStore.getState().account?.closeAccount();
+  }, [services, retryCount]);
+
+  useEffect(() => {
+    if (launch.status !== 'pending') {
+      services.device.hideSplashScreen();
+    }
+  }, [services, launch.status]);
 
   return launch;
 }

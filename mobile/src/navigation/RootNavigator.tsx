@@ -8,7 +8,7 @@ import { useTheme } from '../theme';
 import { getFlowName, SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
-/** A change of screen refetches older data, which covers events missed while the socket is down. */
+/** Tabs stay mounted, so showing one refetches older data. A pushed screen fetches on mount. */
 const FOCUS_REFRESH_AGE_MS = 10_000;
 
 export function RootNavigator(): ReactNode {
@@ -40,9 +40,11 @@ export function RootNavigator(): ReactNode {
     >
       <NavigationContainer
         theme={navigationTheme}
-        onStateChange={() =>
-          refreshActiveQueries(signedInState.account.queryClient, FOCUS_REFRESH_AGE_MS)
-        }
+        onStateChange={stackState => {
+          if (stackState?.index === 0) {
+            refreshActiveQueries(signedInState.account.queryClient, FOCUS_REFRESH_AGE_MS);
+          }
+        }}
       >
         <QueryClientProvider client={signedInState.account.queryClient}>
           <SignedInNavigator />

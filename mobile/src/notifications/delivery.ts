@@ -6,7 +6,7 @@ import { createAuthStore } from '../store/authStore';
 import { openJsonStorage } from '../store/jsonStorage';
 import { DEVICE_KEY_PREFIX } from '../store/storageKeys';
 import { addInboxEntry, isSignedIn, readInbox } from './inbox';
-import { formatNotification } from './notificationText';
+import { canFormatNotification, formatNotification } from './notificationText';
 import { createTaskQueue } from './taskQueue';
 
 type Recipient = Pick<Account, 'userId' | 'token' | 'client'>;
@@ -21,7 +21,7 @@ async function receiveNotification(
 ): Promise<void> {
   const { id, content } = notification;
   const isDuplicate = (await readInbox(services, recipient)).some(entry => entry.id === id);
-  if (isDuplicate || !(await isSignedIn(services, recipient))) {
+  if (isDuplicate || !canFormatNotification(content) || !(await isSignedIn(services, recipient))) {
     return;
   }
   const isDisplayed = await services.notifications

@@ -2,6 +2,8 @@ import type { Account } from '../account/account';
 import type { Notification } from '../api/generated';
 import type { Services } from '../services/types';
 import { getAccountKeyPrefix } from '../store/storageKeys';
+import { matchesShape } from '../store/storedShape';
+import { canFormatNotification } from './notificationText';
 import { createTaskQueue } from './taskQueue';
 
 // The inbox is not a zustand store: the background task writes it too, with or without a running
@@ -21,6 +23,8 @@ type InboxOwner = Pick<Account, 'userId' | 'token'>;
 /** At least the server's page size, so that every unacknowledged id is still recognised. */
 const RECENT_ENTRY_COUNT = 50;
 
+const ENTRY_TEMPLATE = { id: '', status: '', content: { type: '' } };
+
 const enqueueUpdate = createTaskQueue();
 
 const getInboxKey = (userId: string): string => `${getAccountKeyPrefix(userId, 'state')}inbox.v1`;
@@ -29,9 +33,16 @@ export async function isSignedIn(services: Services, { token }: InboxOwner): Pro
   return (await services.tokenStorage.readToken()) === token;
 }
 
-/** Newest first. */
+/** Newest first. An absent or corrupt inbox is empty, and a malformed entry is skipped. */
 export async function readInbox(services: Services, { userId }: InboxOwner): Promise<InboxEntry[]> {
-  return JSON.parse((await services.storage.getItem(getInboxKey(userId))) ?? '[]') as InboxEntry[];
+  const text = await services.storage.getItem(getInboxKey(userId));
+  try {
+    return (JSON.parse(text ?? '[]') as InboxEntry[]).filter(
+      entry => matchesShape(entry, ENTRY_TEMPLATE) && canFormatNotification(entry.content),
+    );
+  } catch {
+    return [];
+  }
 }
 
 function updateInbox(

@@ -3,6 +3,19 @@ import { notificationCopy, REMINDER_PRESETS } from '../i18n/notifications';
 import type { SystemNotification } from '../services/notifications';
 import { formatDate } from '../utils/dateFormat';
 
+const CONTENT_TYPES: Record<NotificationContent['type'], true> = {
+  parent_reminder: true,
+  parent_linked: true,
+  session_cancelled: true,
+  trainer_changed: true,
+  week_published: true,
+};
+
+/** A newer server can send a type that this version of the app has no text for. */
+export function canFormatNotification(content: NotificationContent): boolean {
+  return content.type in CONTENT_TYPES;
+}
+
 export function formatNotification(
   content: NotificationContent,
 ): Pick<SystemNotification, 'title' | 'body' | 'target'> {

@@ -67,12 +67,18 @@ export function createAuthentication({
   return {
     restoreSignIn: async () => {
       const { user } = authStore.getState();
-      const token = user && (await services.tokenStorage.readToken());
-      if (user && token) {
+      const { tokenStorage, crashReporter } = services;
+      if (!user) {
+        // The iOS keychain survives a reinstall, so a token without a stored user is obsolete.
+        await tokenStorage.deleteToken().catch(crashReporter.reportError);
+        return;
+      }
+      // Once Android's keystore has lost its key, every read fails until a new token is written.
+      const token = await tokenStorage.readToken().catch(crashReporter.reportError);
+      if (token) {
         await activateAccount({ user, token });
       } else {
-        // The iOS keychain survives a reinstall, so a token without a stored user is a leftover.
-        await services.tokenStorage.deleteToken();
+        await eraseAccountData(services, user.id, false);
         authStore.setState({ user: null });
       }
     },

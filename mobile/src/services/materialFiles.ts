@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Material } from '../api/generated';
 import { createLocalFileName } from '../utils/materialFileName';
+import { convertToFormPart, deleteIfPresent, runAsync } from './fileSystem';
 
 /** expo-document-picker copies each picked file into this cache directory. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
@@ -59,8 +60,7 @@ export function createNativeMaterialFiles(): MaterialFiles {
         return null;
       }
       const { uri, name, mimeType = 'application/octet-stream' } = asset;
-      // React Native's FormData streams a `{ uri }` part from disk; the DOM types do not know it.
-      const formPart = { uri, name, type: mimeType } as unknown as Blob;
+      const formPart = convertToFormPart({ uri, name, type: mimeType });
       return { fileName: name, sizeBytes: asset.size ?? new File(uri).size, formPart };
     },
     async downloadFile(userId, material, { url, headers, signal }) {
@@ -76,14 +76,10 @@ export function createNativeMaterialFiles(): MaterialFiles {
         mimeType: material.contentType,
         dialogTitle: material.fileName,
       }),
-    deleteAccountFiles(userId) {
-      const pickerDirectory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
-      for (const directory of [getAccountDirectory(userId), pickerDirectory]) {
-        if (directory.exists) {
-          directory.delete();
-        }
-      }
-      return Promise.resolve();
-    },
+    deleteAccountFiles: userId =>
+      runAsync(() => {
+        deleteIfPresent(getAccountDirectory(userId));
+        deleteIfPresent(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
+      }),
   };
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { convertToFormPart, deleteIfPresent, runAsync } from './fileSystem';
 
 /** Files are addressed by id, because the iOS container path changes when the app is updated. */
 export interface RecordingFiles {
@@ -20,17 +21,6 @@ function getFile(userId: string, recordingId: string): File {
   return new File(getDirectory(userId), `${recordingId}.m4a`);
 }
 
-/** Turns an exception of expo-file-system's synchronous calls into a rejection. */
-function runAsync<Result>(operation: () => Result): Promise<Result> {
-  return Promise.resolve().then(operation);
-}
-
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
-}
-
 export function createNativeRecordingFiles(): RecordingFiles {
   return {
     async storeFile(userId, recordingId, sourceUri) {
@@ -47,8 +37,7 @@ export function createNativeRecordingFiles(): RecordingFiles {
     createFormPart: (userId, recordingId) =>
       runAsync(() => {
         const { exists, uri, name } = getFile(userId, recordingId);
-        // React Native's FormData streams a { uri } part from disk; the DOM types lack that form.
-        return exists ? ({ uri, name, type: 'audio/mp4' } as unknown as Blob) : null;
+        return exists ? convertToFormPart({ uri, name, type: 'audio/mp4' }) : null;
       }),
     deleteFile: (userId, recordingId) =>
       runAsync(() => deleteIfPresent(getFile(userId, recordingId))),

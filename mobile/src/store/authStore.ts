@@ -3,6 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account } from '../account/account';
 import type { User } from '../api/generated';
 import type { JsonStorage } from './jsonStorage';
+import { matchesShape } from './storedShape';
+
+const STORED_STATE_TEMPLATE = { user: { id: '', displayName: '' } };
 
 export interface AuthState {
   /** Persisted, so that an offline launch stays signed in. The token is in the keychain. */
@@ -17,6 +20,10 @@ export function createAuthStore(storage: JsonStorage): StoreApi<AuthState> {
       version: 1,
       storage: storage as PersistStorage<Pick<AuthState, 'user'>>,
       partialize: ({ user }) => ({ user }),
+      merge: (storedState, initialState) =>
+        matchesShape(storedState, STORED_STATE_TEMPLATE)
+          ? { ...initialState, user: (storedState as AuthState).user }
+          : initialState,
     }),
   );
 }

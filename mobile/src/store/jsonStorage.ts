@@ -1,7 +1,9 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { isCacheKey, removeStorageKeys } from './storageKeys';
 
-/** Reads from memory and writes through to the device, in order. */
+const RETRY_DELAY_MS = 5000;
+
+/** Reads from memory and writes through to the device, in order. A failed write is retried. */
 export interface JsonStorage {
   getItem(name: string): unknown;
   setItem(name: string, value: unknown): void;
@@ -20,6 +22,8 @@ export async function openJsonStorage(
 ): Promise<JsonStorage> {
   const values = new Map<string, unknown>();
   const unwrittenNames = new Set<string>();
+  const failedNames = new Set<string>();
+  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
   let pendingWrites = Promise.resolve();
   let isClosed = false;
 
@@ -48,12 +52,24 @@ export async function openJsonStorage(
       await removeStorageKeys(storage, isCacheKey);
       await writeEntry(name);
     }
+    failedNames.delete(name);
+  }
+
+  function handleFailedWrite(name: string, error: unknown): void {
+    if (failedNames.size === 0) {
+      onWriteError(error);
+    }
+    failedNames.add(name);
+    clearTimeout(retryTimeout);
+    retryTimeout = setTimeout(() => failedNames.forEach(scheduleWrite), RETRY_DELAY_MS);
   }
 
   function scheduleWrite(name: string): void {
     if (!isClosed && !unwrittenNames.has(name)) {
       unwrittenNames.add(name);
-      pendingWrites = pendingWrites.then(() => writeEntryWithEviction(name)).catch(onWriteError);
+      pendingWrites = pendingWrites
+        .then(() => writeEntryWithEviction(name))
+        .catch((error: unknown) => handleFailedWrite(name, error));
     }
   }
 
@@ -73,6 +89,7 @@ export async function openJsonStorage(
     listNames: () => [...values.keys()],
     waitForWrites: () => pendingWrites,
     closeStorage() {
+      failedNames.forEach(scheduleWrite);
       isClosed = true;
       return pendingWrites;
     },

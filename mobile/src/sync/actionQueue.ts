@@ -1,5 +1,8 @@
 import type { AccountStorage } from '../account/accountStorage';
 import type { PracticeAction, PracticeSnapshot } from '../api/generated';
+import type { JsonStorage } from '../store/jsonStorage';
+import { isRecord, matchesShape } from '../store/storedShape';
+import { EMPTY_SNAPSHOT } from './reducer';
 
 const FORMAT_VERSION = 1;
 const SNAPSHOT_NAME = 'snapshot';
@@ -36,13 +39,26 @@ export interface ActionQueue {
 const getChunkName = ({ sequence }: QueuedAction): string =>
   `${CHUNK_NAME_PREFIX}${Math.floor(sequence / ACTIONS_PER_CHUNK)}`;
 
-export function loadActionQueue(storage: Pick<AccountStorage, 'retained' | 'state'>): ActionQueue {
-  let storedSnapshot = storage.state.getItem(SNAPSHOT_NAME) as StoredSnapshot | null;
-  let entries = storage.retained
+function readSnapshot(storage: JsonStorage): StoredSnapshot | null {
+  const value = storage.getItem(SNAPSHOT_NAME);
+  const isValid = matchesShape(value, { snapshot: EMPTY_SNAPSHOT, acknowledgedSequence: 0 });
+  return isValid ? (value as StoredSnapshot) : null;
+}
+
+/** Skips a malformed chunk or entry, and keeps the others. */
+function readEntries(storage: JsonStorage): QueuedAction[] {
+  return storage
     .listNames()
     .filter(name => name.startsWith(CHUNK_NAME_PREFIX))
-    .flatMap(name => (storage.retained.getItem(name) as StoredChunk).entries)
+    .map(name => storage.getItem(name))
+    .flatMap(chunk => (isRecord(chunk) ? chunk.entries : []))
+    .filter((entry): entry is QueuedAction => matchesShape(entry, { sequence: 0, action: {} }))
     .sort((first, second) => first.sequence - second.sequence);
+}
+
+export function loadActionQueue(storage: Pick<AccountStorage, 'retained' | 'state'>): ActionQueue {
+  let storedSnapshot = readSnapshot(storage.state);
+  let entries = readEntries(storage.retained);
   let acknowledgedSequence = storedSnapshot?.acknowledgedSequence ?? 0;
 
   function writeChunk(chunkName: string): void {

@@ -143,6 +143,10 @@ function applyAction(state: PracticeSnapshot, action: PracticeAction): PracticeS
         ...state,
         seerahReads: upsertWeeklyEntry(state.seerahReads, action.weekNumber, date),
       };
+    default:
+      // A stored action of an unknown type stays in the queue until the server rejects it.
+      action satisfies never;
+      return state;
   }
 }
 

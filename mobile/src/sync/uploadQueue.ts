@@ -28,6 +28,7 @@ export interface UploadQueue {
   /** Removes a draft or a local recording, with its file, without telling the server. */
   removeLocalCopy: (recordingId: string) => void;
   deleteRecording: (recordingId: string) => void;
+  /** Also for an uploaded recording that the server lacks: it is stored again, or removed on 410. */
   retryUpload: (recordingId: string) => void;
   resumeQueue: () => void;
 }
