@@ -8,12 +8,13 @@ import { ErrorNotice } from './ErrorNotice';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-interface ConfirmationDialogProps {
+export interface ConfirmationDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A request that was sent cannot be withdrawn, so the dialog then ignores cancellation. */
   isLoading?: boolean;
   error?: Error | null;
   onConfirm: () => void;
@@ -34,8 +35,15 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactNode {
   const styles = useStyles();
   const { progress } = useEntryAnimation();
+
+  function handleDismiss(): void {
+    if (!isLoading) {
+      onCancel();
+    }
+  }
+
   return (
-    <Overlay progress={progress} justifyContent="center" onDismiss={onCancel}>
+    <Overlay progress={progress} justifyContent="center" onDismiss={handleDismiss}>
       <Animated.View
         role="alertdialog"
         aria-label={title}
@@ -56,7 +64,12 @@ export function ConfirmationDialog({
               isLoading={isLoading}
               onPress={onConfirm}
             />
-            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              disabled={isLoading}
+              onPress={onCancel}
+            />
           </View>
         </ScrollView>
       </Animated.View>

@@ -9,16 +9,19 @@ interface SceneIntroProps {
   title: string;
   message: string;
   art: ComponentType<ArtProps>;
+  /** Shown below `message`. */
+  children?: ReactNode;
 }
 
 /** Introduces a screen: two lines of text beside a drawing that stands on the dune. */
-export function SceneIntro({ title, message, art: Art }: SceneIntroProps): ReactNode {
+export function SceneIntro({ title, message, art: Art, children }: SceneIntroProps): ReactNode {
   const widthScale = useWidthScale();
   return (
     <SceneCard contentStyle={styles.content}>
       <View style={styles.text}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption">{message}</Text>
+        {children}
       </View>
       <Art width={132 * widthScale} />
     </SceneCard>
