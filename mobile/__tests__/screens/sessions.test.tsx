@@ -130,7 +130,7 @@ describe('AvailabilityScreen', () => {
 
     await pressControl('radio', 'Tomorrow');
     await pressControl('radio', '12 pm');
-    await pressControl('radio', ':30');
+    await pressControl('radio', '30 minutes past');
     await pressControl('button', 'Add time');
 
     expect(api.requests.find(({ route }) => route === 'POST /availability/slots')?.body).toEqual({

@@ -24,7 +24,6 @@ export const agendaCopy = {
   missingSession: {
     title: 'This session isn’t here',
     message: 'It was cancelled, or it finished more than a week ago.',
-    action: 'Go back',
   },
   joinLink: {
     title: 'Join link',

@@ -22,11 +22,6 @@ export const availabilityCopy = {
   form: {
     days: 'Days',
     day: 'Day',
-    hours: 'Starting hour',
-    minutes: 'Minutes past',
-    period: 'Before or after noon',
-    am: 'am',
-    pm: 'pm',
     weeklyHint: 'Choose at least one day and one hour.',
     extraHint: 'Choose a day and an hour.',
     formatSubmit: (count: number): string => (count > 1 ? `Add ${count} times` : 'Add time'),

@@ -8,7 +8,7 @@ const SIL_LICENCE = 'SIL Open Font License 1.1';
 
 export const creditsCopy = {
   title: 'Credits',
-  thanks: 'Faseela grows from other people’s generous work.',
+  intro: { title: 'With thanks', message: 'Faseela grows from other people’s generous work.' },
   modelWritten:
     'The lessons, the seerah chapters and the English of the hadith, duas and adhkar were written by an AI model, and are waiting for a teacher to read them. If something seems wrong, ask a teacher you trust.',
   quranSection: 'Quran',

@@ -2,8 +2,10 @@ import { INVITE_CODE_LIFETIME_HOURS, MAX_ACTIVE_INVITE_CODES } from '@faseela/do
 
 export const inviteCopy = {
   title: 'Invite a parent',
-  heroTitle: 'Grow together',
-  heroMessage: 'A parent can follow your progress and cheer you on.',
+  intro: {
+    title: 'Grow together',
+    message: 'A parent can follow your progress and cheer you on.',
+  },
   createCode: 'Make a code',
   createAnotherCode: 'Make another code',
   codeHint: `Each code links one parent and lasts ${INVITE_CODE_LIFETIME_HOURS} hours.`,

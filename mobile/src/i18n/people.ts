@@ -32,6 +32,10 @@ export const trainerDetailCopy = {
   adminRoleHint: 'Publishes weeks and manages people',
   removeAccess: 'Remove access',
   accessRemoved: 'Access removed',
+  missingTrainer: {
+    title: 'She is no longer a trainer',
+    message: 'Her access was removed, or she deleted her account.',
+  },
   grantDialog: {
     title: 'Make her an admin?',
     message:

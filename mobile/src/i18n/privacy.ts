@@ -11,10 +11,13 @@ const PRIVATE_PRACTICE_ITEMS = [
 export const privacyCopy = {
   title: 'Who sees what',
   roleLabel: 'Show it for a',
-  summaries: {
-    student: 'Your prayers and intentions stay yours.',
-    parent: 'You see how she’s growing, never what she writes.',
-    trainer: 'You see what you need to guide her.',
+  intros: {
+    student: { title: 'Just for you', message: 'Your prayers and intentions stay yours.' },
+    parent: {
+      title: 'Progress only',
+      message: 'You see how she’s growing, never what she writes.',
+    },
+    trainer: { title: 'Held in trust', message: 'You see what you need to guide her.' },
   },
   groups: {
     studentOnly: {

@@ -21,7 +21,8 @@ export const programmeCopy = {
   allPublished: 'Every week is ready for your students.',
   formatPublishedCount: (weekCount: number): string =>
     `${weekCount} of ${PROGRAMME_WEEK_COUNT} weeks`,
-  formatDraftCount: (draftCount: number): string => `${formatCount(draftCount, 'draft')} to read`,
+  formatDraftCount: (draftCount: number): string =>
+    `published, with ${formatCount(draftCount, 'draft')} to read`,
   formatShortWaitingCount: (studentCount: number): string => `${studentCount} waiting`,
   formatWaitingCount: (studentCount: number): string =>
     `${formatCount(studentCount, 'student')} waiting`,

@@ -17,11 +17,12 @@ export const sessionsCopy = {
   pickTime: 'Pick a time',
   bookLaterWeek: 'Book further ahead',
   missingLink: 'Your trainer hasn’t added the link yet.',
-  linkFailed: 'We couldn’t open the link. Please try again.',
   materialFailed: 'We couldn’t open that file. Check your connection and try again.',
   changeClosed: `Times can be changed until ${SESSION_NOTICE_HOURS} hours before.`,
-  introTitle: 'Time with your trainer',
-  intro: 'Pick two one-hour sessions a week, on different days.',
+  intro: {
+    title: 'Time with your trainer',
+    message: 'Pick two one-hour sessions a week, on different days.',
+  },
   hasRoom: 'There’s room for a session with your trainer.',
   noFreeTimes: 'No free times here just now. Your path carries on as usual.',
   waiting: {
@@ -35,6 +36,8 @@ export const sessionsCopy = {
     move: 'Move to this time',
     hint: 'Choose a time. Each session lasts an hour.',
     moved: 'Session moved',
+    movedSessionUnavailable:
+      'That session was cancelled or has ended. You can book a new time instead.',
     dayReasons: {
       same_day: 'You already have a session that day',
       week_full: 'You already have two sessions that week',

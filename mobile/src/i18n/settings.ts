@@ -20,7 +20,7 @@ export const settingsCopy = {
   ] as const,
   privacySection: 'Privacy and help',
   safeguardingSubtitle: 'Not your trainer or parents',
-  linkFailed: 'We couldn’t open that page.',
+  linkFailed: 'We couldn’t open the link. Please try again.',
   formatVersion: (version: string): string => `Faseela ${version}`,
 };
 
@@ -44,7 +44,7 @@ const EMAIL_DELETED = 'Your name, e-mail and settings';
 
 export const deletionCopy = {
   title: 'Delete account',
-  summary: 'Deleting your account can’t be undone.',
+  intro: { title: 'Before you go', message: 'Deleting your account can’t be undone.' },
   deletedTitle: 'What is deleted',
   consequencesTitle: 'What happens next',
   effects: {

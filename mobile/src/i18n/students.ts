@@ -39,7 +39,6 @@ export const studentDetailCopy = {
   unassignedTitle: 'She is no longer your student',
   unassignedMessage: 'She has moved to another trainer, or has left the programme.',
   backToStudents: 'Back to your students',
-  formatSessionTime: (day: string, time: string): string => `${day}, ${time}`,
 };
 
 export const trainerNoteCopy = {

@@ -10,8 +10,12 @@ export function validateOptionalText(text: string, maxLength: number): string | 
   return excessCount > 0 ? commonCopy.formatTooLong(excessCount) : undefined;
 }
 
-export function validateRequiredText(text: string, maxLength: number): string | undefined {
-  return text.trim() === '' ? editorCopy.required : validateOptionalText(text, maxLength);
+export function validateRequiredText(
+  text: string,
+  maxLength: number,
+  emptyMessage = editorCopy.required,
+): string | undefined {
+  return countCharacters(text) === 0 ? emptyMessage : validateOptionalText(text, maxLength);
 }
 
 /** Accepts the digits of any script. Returns null when `text` is not a whole number. */

@@ -36,6 +36,14 @@ export function formatSessionStart(startsAt: DateInput): string {
   return `${formatDate(startsAt, 'longWeekdayDayMonth')}, ${formatDate(startsAt, 'time')}`;
 }
 
+/** "Tomorrow, 10:00 am", "Sun, 11:00 am" within the next six days, or else "27 Jan, 12:30 pm". */
+export function formatNextSession(startsAt: string, today: LocalDate): string {
+  const dayOffset = countDaysBetween(today, convertToLocalDate(startsAt));
+  const isWithinWeek = dayOffset >= 0 && dayOffset < DAYS_PER_WEEK;
+  const day = formatRelativeDay(startsAt, today, isWithinWeek ? 'shortWeekday' : 'shortDayMonth');
+  return `${day}, ${formatDate(startsAt, 'time')}`;
+}
+
 /** "Friday 4:45 pm" */
 export function formatWeekdayTime(startsAt: DateInput): string {
   return `${formatDate(startsAt, 'weekday')} ${formatDate(startsAt, 'time')}`;

@@ -11,6 +11,7 @@ import {
   type Trainer,
 } from '../../api/generated';
 import { useAccount, useUser } from '../useAccount';
+import { readNullableResponse } from './nullableResponse';
 import { mergePages, type PagedQueryResult } from './pagedQueryResult';
 import type { QueryResult } from './queryResult';
 import { STUDENT_LIST_QUERY_KEY } from './useStudents';
@@ -31,11 +32,12 @@ export function useTrainers(): PagedQueryResult<Trainer[]> {
   });
 }
 
-export function useTrainer(trainerId: string): QueryResult<Trainer> {
+/** `data` is null once the trainer has lost her access. */
+export function useTrainer(trainerId: string): QueryResult<Trainer | null> {
   const { client } = useAccount();
   return useQuery({
     queryKey: [...PEOPLE_QUERY_KEY, 'trainer', trainerId],
-    queryFn: async () => (await getTrainer({ client, path: { trainerId } })).data,
+    queryFn: () => readNullableResponse(getTrainer({ client, path: { trainerId } })),
     meta: { isMemoryOnly: true },
   });
 }

@@ -1,6 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { hasErrorCode } from '../../api/apiError';
 import {
   getStudentDetail,
   listStudents,
@@ -11,6 +10,7 @@ import {
   type TrainerNoteInput,
 } from '../../api/generated';
 import { useAccount, useAccountEvent } from '../useAccount';
+import { readNullableResponse } from './nullableResponse';
 import { mergePages, type PagedQueryResult } from './pagedQueryResult';
 import type { QueryResult } from './queryResult';
 import { useSubmission, type Submission } from './useSubmission';
@@ -53,16 +53,7 @@ export function useStudentDetail(studentId: string): QueryResult<StudentDetail |
   const { client } = useAccount();
   const query = useQuery({
     queryKey: getDetailQueryKey(studentId),
-    queryFn: async () => {
-      try {
-        return (await getStudentDetail({ client, path: { studentId } })).data;
-      } catch (error) {
-        if (hasErrorCode(error, 'not_found')) {
-          return null;
-        }
-        throw error;
-      }
-    },
+    queryFn: () => readNullableResponse(getStudentDetail({ client, path: { studentId } })),
     // Written answers are not stored on the phone, where they would outlast a reassignment.
     meta: { isMemoryOnly: true },
   });

@@ -23,11 +23,7 @@ export function InviteParentScreen(): ReactNode {
       <QueryState query={overviewQuery} skeleton={<Skeleton blocks={[140, 54, 64, 210]} />}>
         {({ inviteCodes, parentLinks, parentView }) => (
           <>
-            <SceneIntro
-              title={inviteCopy.heroTitle}
-              message={inviteCopy.heroMessage}
-              art={FamilyPalmsArt}
-            />
+            <SceneIntro {...inviteCopy.intro} art={FamilyPalmsArt} />
             <InviteCodeList inviteCodes={inviteCodes} />
             {parentLinks.length > 0 && (
               <>

@@ -44,11 +44,7 @@ export function NotificationSettingsScreen({
 
   return (
     <Screen header={<Header title={copy.title} />}>
-      {isDenied ? (
-        <PermissionCard />
-      ) : (
-        <SceneIntro title={copy.heroTitle} message={copy.heroMessage} art={LanternArt} />
-      )}
+      {isDenied ? <PermissionCard /> : <SceneIntro {...copy.intro} art={LanternArt} />}
       <SectionHeader variant="label" title={copy.reminders} />
       <ListGroup>
         <SwitchRow

@@ -1,7 +1,5 @@
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
-import type { LinkedStudent } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { PrivacyNote } from '../../components/PrivacyNote';
 import { QueryState } from '../../components/QueryState';
@@ -16,34 +14,13 @@ import { formatHijriDate } from '../../utils/hijriCalendar';
 import { AddStudentSheet } from './components/AddStudentSheet';
 import { FamilyEmptyState } from './components/FamilyEmptyState';
 import { ParentViewCard } from './components/ParentViewCard';
-import { ReminderSheet } from './components/ReminderSheet';
+import { ReminderButton } from './components/ReminderButton';
 
 export function FamilyScreen(): ReactNode {
   const studentsQuery = useLinkedStudents();
   const subtitle = formatHijriDate(useToday(), useUser().hijriOffset);
   const [isAddingStudent, setIsAddingStudent] = useState(false);
   const [codeText, setCodeText] = useState('');
-  const [recipientId, setRecipientId] = useState<string | null>(null);
-  const recipient = studentsQuery.data?.find(student => student.studentId === recipientId);
-
-  function renderCard(student: LinkedStudent): ReactNode {
-    return (
-      <ParentViewCard
-        key={student.studentId}
-        parentView={student}
-        action={
-          <Button
-            label={familyCopy.sendReminder}
-            accessibilityLabel={familyCopy.formatSendReminder(student.displayName)}
-            icon={HeartIcon}
-            size="small"
-            onPress={() => setRecipientId(student.studentId)}
-          />
-        }
-      />
-    );
-  }
-
   return (
     <Screen
       header={<TabHeader title={familyCopy.title} subtitle={subtitle} />}
@@ -55,7 +32,13 @@ export function FamilyScreen(): ReactNode {
             <FamilyEmptyState onAddStudent={() => setIsAddingStudent(true)} />
           ) : (
             <>
-              {students.map(renderCard)}
+              {students.map(student => (
+                <ParentViewCard
+                  key={student.studentId}
+                  parentView={student}
+                  action={<ReminderButton student={student} />}
+                />
+              ))}
               <Button
                 label={familyCopy.addStudent}
                 icon={PlusIcon}
@@ -74,7 +57,6 @@ export function FamilyScreen(): ReactNode {
           onClose={() => setIsAddingStudent(false)}
         />
       )}
-      {recipient && <ReminderSheet student={recipient} onClose={() => setRecipientId(null)} />}
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { usePath } from '../../hooks/api/usePath';
 import { useBookingOptions, useSessions } from '../../hooks/api/useSessions';
-import { useAccountEvent } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useRuntime';
 import { sessionsCopy } from '../../i18n/sessions';
 import { formatWeekRange } from '../../utils/sessionFormat';
@@ -22,9 +21,6 @@ export function SessionsScreen(): ReactNode {
   const subtitle = trainerName ? sessionsCopy.formatSubtitle(weekRange, trainerName) : weekRange;
   const refetchQueries = (): Promise<unknown> =>
     Promise.all([sessionsQuery.refetch(), optionsQuery.refetch(), pathQuery.refetch()]);
-
-  // A change of trainer arrives as a notification, also when she had no session to cancel.
-  useAccountEvent('reminder', () => void refetchQueries());
 
   return (
     <Screen

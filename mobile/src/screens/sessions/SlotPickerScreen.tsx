@@ -28,9 +28,13 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
   const now = useNow();
   const showToast = useShowToast();
   const { haptics } = useServices();
-  const optionsQuery = useBookingOptions(sessionId);
   const { data: sessions = [] } = useSessions();
-  const booking = useBookSlot(sessionId);
+  // Undefined once the session is cancelled or has ended; the screen then books a new one.
+  const movedSession = sessions.find(
+    session => session.id === sessionId && isUpcomingSession(session, now),
+  );
+  const optionsQuery = useBookingOptions(movedSession?.id);
+  const booking = useBookSlot(movedSession?.id);
   const [weekStart, setWeekStart] = useState(
     route.params.weekStart ?? getIsoWeekStart(convertToLocalDate(now)),
   );
@@ -39,9 +43,6 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
   const selectedSlot = optionsQuery.data?.days
     .flatMap(day => day.slots)
     .find(slot => slot.id === selectedSlotId);
-  const movedSession = sessions.find(
-    session => session.id === sessionId && isUpcomingSession(session, now),
-  );
   const shownWeek = groupSessionsByWeek(sessions, now).find(week => week.weekStart === weekStart);
 
   function selectSlot(slotId: string): void {
@@ -54,7 +55,7 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
       booking.submit(selectedSlot.id, {
         onSuccess: () => {
           haptics.playSuccess();
-          showToast(sessionId ? copy.moved : sessionsCopy.formatBooked(1));
+          showToast(movedSession ? copy.moved : sessionsCopy.formatBooked(1));
           navigation.popTo('StudentTabs', { screen: 'Sessions' });
         },
         onError: () => haptics.playWarning(),
@@ -69,7 +70,7 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
         {selectedSlot ? formatSessionStart(selectedSlot.startsAt) : copy.hint}
       </Text>
       <Button
-        label={sessionId ? copy.move : copy.book}
+        label={movedSession ? copy.move : copy.book}
         disabled={!selectedSlot}
         isLoading={booking.isPending}
         onPress={submitBooking}
@@ -79,7 +80,7 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
 
   return (
     <Screen
-      header={<Header title={sessionId ? sessionsCopy.changeTime : sessionsCopy.pickTime} />}
+      header={<Header title={movedSession ? sessionsCopy.changeTime : sessionsCopy.pickTime} />}
       footer={optionsQuery.data?.days.length ? footer : null}
       onRefresh={optionsQuery.refetch}
     >
@@ -93,6 +94,9 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
                 <Notice
                   message={copy.formatCurrentTime(formatSessionStart(movedSession.startsAt))}
                 />
+              )}
+              {sessionId !== undefined && !movedSession && (
+                <Notice variant="warning" message={copy.movedSessionUnavailable} />
               )}
               <WeekSwitcher
                 weekStart={weekStart}

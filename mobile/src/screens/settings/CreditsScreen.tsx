@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { QuranStandArt } from '../../components/art/QuranStandArt';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
+import { SceneIntro } from '../../components/SceneIntro';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { creditsCopy } from '../../i18n/credits';
 import { COLLECTION_NAMES, TRANSLATIONS } from '../../i18n/sources';
 import { BulletCard } from './components/BulletCard';
 import { CreditSection } from './components/CreditSection';
-import { SummaryBanner } from './components/SummaryBanner';
 
 export function CreditsScreen(): ReactNode {
   const translatorCredits = Object.values(TRANSLATIONS).map(({ translator, languageName }) => ({
@@ -18,7 +18,7 @@ export function CreditsScreen(): ReactNode {
   }));
   return (
     <Screen header={<Header title={creditsCopy.title} />}>
-      <SummaryBanner message={creditsCopy.thanks} art={<QuranStandArt width={104} />} />
+      <SceneIntro {...creditsCopy.intro} art={QuranStandArt} />
       <Notice message={creditsCopy.modelWritten} />
       <CreditSection title={creditsCopy.quranSection} credits={creditsCopy.quran} />
       <CreditSection title={creditsCopy.translatorsSection} credits={translatorCredits} />

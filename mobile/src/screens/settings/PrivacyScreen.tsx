@@ -9,15 +9,15 @@ import { useState, type ReactNode } from 'react';
 import { GateArt } from '../../components/art/GateArt';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
+import { SceneIntro } from '../../components/SceneIntro';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useAuthState, useServices } from '../../hooks/useRuntime';
 import { privacyCopy } from '../../i18n/privacy';
 import { settingsCopy } from '../../i18n/settings';
 import { BulletCard, type BulletCardProps } from './components/BulletCard';
-import { SummaryBanner } from './components/SummaryBanner';
-import { useOpenLink } from './useOpenLink';
 
 const { groups } = privacyCopy;
 
@@ -55,7 +55,7 @@ export function PrivacyScreen(): ReactNode {
         value={role}
         onChange={setRole}
       />
-      <SummaryBanner message={privacyCopy.summaries[role]} art={<GateArt width={112} />} />
+      <SceneIntro {...privacyCopy.intros[role]} art={GateArt} />
       {CARDS_BY_ROLE[role].map(card => (
         <BulletCard key={card.title} {...card} />
       ))}

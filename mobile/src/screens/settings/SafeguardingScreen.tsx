@@ -1,4 +1,4 @@
-import { countCharacters, MAX_SAFEGUARDING_MESSAGE_LENGTH } from '@faseela/domain';
+import { MAX_SAFEGUARDING_MESSAGE_LENGTH } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
 import { LanternArt } from '../../components/art/LanternArt';
 import { Button } from '../../components/Button';
@@ -14,6 +14,7 @@ import { TextField } from '../../components/TextField';
 import { useSendSafeguardingMessage } from '../../hooks/api/useSafeguarding';
 import { safeguardingCopy } from '../../i18n/settings';
 import type { ScreenProps } from '../../navigation/types';
+import { validateRequiredText } from '../../utils/editorValidation';
 import { EnvelopeArt } from '../auth/art/EnvelopeArt';
 
 export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>): ReactNode {
@@ -22,13 +23,17 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSent, setIsSent] = useState(false);
   const delivery = useSendSafeguardingMessage();
-  const messageLength = countCharacters(message);
+  const messageError = validateRequiredText(
+    message,
+    MAX_SAFEGUARDING_MESSAGE_LENGTH,
+    safeguardingCopy.messageRequired,
+  );
   const header = <Header title={safeguardingCopy.title} />;
   const emergencyNotice = <Notice variant="warning" message={safeguardingCopy.emergency} />;
 
   function sendMessage(): void {
     setHasSubmitted(true);
-    if (messageLength > 0 && messageLength <= MAX_SAFEGUARDING_MESSAGE_LENGTH) {
+    if (!messageError) {
       delivery.submit(message, { onSuccess: () => setIsSent(true) });
     }
   }
@@ -49,9 +54,7 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
       header={header}
       footer={
         <>
-          {hasSubmitted && messageLength === 0 && (
-            <Notice variant="error" message={safeguardingCopy.messageRequired} />
-          )}
+          {hasSubmitted && messageError && <Notice variant="error" message={messageError} />}
           <ErrorNotice error={delivery.error} />
           <Button
             label={safeguardingCopy.send}
@@ -78,7 +81,10 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
         maxCharacters={MAX_SAFEGUARDING_MESSAGE_LENGTH}
       />
       <PrivacyNote message={safeguardingCopy.privacyNote} />
-      <DiscardGuard hasUnsavedChanges={messageLength > 0} copy={safeguardingCopy.discardDialog} />
+      <DiscardGuard
+        hasUnsavedChanges={message.trim() !== ''}
+        copy={safeguardingCopy.discardDialog}
+      />
     </Screen>
   );
 }

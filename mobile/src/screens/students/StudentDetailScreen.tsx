@@ -11,7 +11,7 @@ import { formatDate } from '../../utils/dateFormat';
 import { CheckInSection } from './components/CheckInSection';
 import { OverviewSection } from './components/OverviewSection';
 import { ReviewsSection } from './components/ReviewsSection';
-import { StudentLoader } from './components/StudentLoader';
+import { StudentQueryScreen } from './components/StudentQueryScreen';
 
 const SECTION_NAMES = ['overview', 'reviews', 'checkIn'] as const;
 
@@ -26,7 +26,7 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
   const [sectionName, setSectionName] = useState<(typeof SECTION_NAMES)[number]>('overview');
   const Section = COMPONENT_BY_SECTION[sectionName];
   return (
-    <StudentLoader query={studentQuery}>
+    <StudentQueryScreen query={studentQuery}>
       {student => (
         <Screen
           header={<Header title={studentDetailCopy.title} />}
@@ -48,6 +48,6 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
           <Section student={student} />
         </Screen>
       )}
-    </StudentLoader>
+    </StudentQueryScreen>
   );
 }

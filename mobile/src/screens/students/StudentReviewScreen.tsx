@@ -10,7 +10,7 @@ import { reviewCopy } from '../../i18n/week';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dateFormat';
 import { ReviewAnswers } from '../review/components/ReviewAnswers';
-import { StudentLoader } from './components/StudentLoader';
+import { StudentQueryScreen } from './components/StudentQueryScreen';
 
 export function StudentReviewScreen({
   navigation,
@@ -31,7 +31,7 @@ export function StudentReviewScreen({
   }, [isUnread]);
 
   return (
-    <StudentLoader query={studentQuery}>
+    <StudentQueryScreen query={studentQuery}>
       {student => (
         <Screen
           header={<Header title={reviewCopy.formatTitle(weekNumber)} />}
@@ -57,6 +57,6 @@ export function StudentReviewScreen({
           )}
         </Screen>
       )}
-    </StudentLoader>
+    </StudentQueryScreen>
   );
 }

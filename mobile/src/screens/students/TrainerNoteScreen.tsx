@@ -1,9 +1,9 @@
 import { MAX_TRAINER_NOTE_LENGTH, TRAINER_NOTE_STATUSES } from '@faseela/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { StudentDetail, TrainerNoteInput } from '../../api/generated';
 import { EditorScreen } from '../../components/EditorScreen';
 import { OptionCard } from '../../components/OptionCard';
+import { OptionGroup } from '../../components/OptionGroup';
 import { PersonHeading } from '../../components/PersonHeading';
 import { TextField } from '../../components/TextField';
 import { useSaveTrainerNote, useStudentDetail } from '../../hooks/api/useStudents';
@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { validateOptionalText } from '../../utils/editorValidation';
 import { formatStudentProgress } from '../../utils/studentSummary';
 import { ParentPreview } from './components/ParentPreview';
-import { StudentLoader } from './components/StudentLoader';
+import { StudentQueryScreen } from './components/StudentQueryScreen';
 import { styles } from './TrainerNoteScreen.styles';
 
 function TrainerNoteEditor({ student }: { student: StudentDetail }): ReactNode {
@@ -32,7 +32,7 @@ function TrainerNoteEditor({ student }: { student: StudentDetail }): ReactNode {
       savedMessage={trainerNoteCopy.saved}
     >
       <PersonHeading name={student.displayName} detail={formatStudentProgress(student)} />
-      <View role="radiogroup" aria-label={trainerNoteCopy.statusLabel} style={styles.options}>
+      <OptionGroup label={trainerNoteCopy.statusLabel}>
         {TRAINER_NOTE_STATUSES.map(status => (
           <OptionCard
             key={status}
@@ -42,7 +42,7 @@ function TrainerNoteEditor({ student }: { student: StudentDetail }): ReactNode {
             onPress={() => form.updateValues({ status })}
           />
         ))}
-      </View>
+      </OptionGroup>
       <ParentPreview status={form.values.status} />
       <TextField
         {...form.getFieldProps('note')}
@@ -60,8 +60,8 @@ function TrainerNoteEditor({ student }: { student: StudentDetail }): ReactNode {
 export function TrainerNoteScreen({ route }: ScreenProps<'TrainerNote'>): ReactNode {
   const studentQuery = useStudentDetail(route.params.studentId);
   return (
-    <StudentLoader query={studentQuery}>
+    <StudentQueryScreen query={studentQuery}>
       {student => <TrainerNoteEditor student={student} />}
-    </StudentLoader>
+    </StudentQueryScreen>
   );
 }

@@ -1,19 +1,17 @@
 import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Trainer } from '../../../api/generated';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useSetAdminRole } from '../../../hooks/api/usePeople';
-import { useConfirmedSubmission } from '../../../hooks/useConfirmedSubmission';
 import { trainerDetailCopy } from '../../../i18n/people';
 
 export function AdminRoleSwitch({ trainer }: { trainer: Trainer }): ReactNode {
-  const confirmation = useConfirmedSubmission(useSetAdminRole(trainer.id), !trainer.isAdmin);
-  const dialogCopy = trainer.isAdmin
-    ? trainerDetailCopy.revokeDialog
-    : trainerDetailCopy.grantDialog;
+  const roleUpdate = useSetAdminRole(trainer.id);
+  // Not derived from trainer.isAdmin, so that a refetch cannot invert the open dialog.
+  const [requestedIsAdmin, setRequestedIsAdmin] = useState<boolean | null>(null);
   return (
     <>
       <ListGroup>
@@ -22,14 +20,16 @@ export function AdminRoleSwitch({ trainer }: { trainer: Trainer }): ReactNode {
           title={trainerDetailCopy.adminRole}
           subtitle={trainerDetailCopy.adminRoleHint}
           value={trainer.isAdmin}
-          onChange={confirmation.openDialog}
+          onChange={setRequestedIsAdmin}
         />
       </ListGroup>
-      {confirmation.isOpen && (
-        <ConfirmationDialog
-          {...dialogCopy}
-          {...confirmation.dialogProps}
-          isDestructive={trainer.isAdmin}
+      {requestedIsAdmin !== null && (
+        <SubmissionDialog
+          {...(requestedIsAdmin ? trainerDetailCopy.grantDialog : trainerDetailCopy.revokeDialog)}
+          isDestructive={!requestedIsAdmin}
+          submission={roleUpdate}
+          input={requestedIsAdmin}
+          onClose={() => setRequestedIsAdmin(null)}
         />
       )}
     </>

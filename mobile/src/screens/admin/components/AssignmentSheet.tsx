@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { RosterStudent, Trainer } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -9,12 +8,12 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { NextPageButton } from '../../../components/NextPageButton';
 import { Notice } from '../../../components/Notice';
 import { OptionCard } from '../../../components/OptionCard';
+import { OptionGroup } from '../../../components/OptionGroup';
 import { QueryState } from '../../../components/QueryState';
 import { Skeleton } from '../../../components/Skeleton';
 import { useAssignStudent, useTrainers } from '../../../hooks/api/usePeople';
 import { useShowToast } from '../../../hooks/useRuntime';
 import { assignmentCopy, peopleCopy } from '../../../i18n/people';
-import { spacing } from '../../../theme';
 
 interface AssignmentSheetProps {
   student: RosterStudent;
@@ -76,7 +75,7 @@ export function AssignmentSheet({
               {currentTrainerId !== undefined && (
                 <Notice variant="warning" message={assignmentCopy.reassignWarning} />
               )}
-              <View role="radiogroup" aria-label={peopleCopy.trainers} style={styles.options}>
+              <OptionGroup label={peopleCopy.trainers}>
                 {candidates.map(({ id, displayName, activeStudentCount, acceptingStudents }) => (
                   <OptionCard
                     key={id}
@@ -87,7 +86,7 @@ export function AssignmentSheet({
                     onPress={() => setSelectedId(id)}
                   />
                 ))}
-              </View>
+              </OptionGroup>
             </>
           )
         }
@@ -96,7 +95,3 @@ export function AssignmentSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
-});

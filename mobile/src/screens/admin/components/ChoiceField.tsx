@@ -1,24 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChoiceChip } from '../../../components/ChoiceChip';
-import { spacing } from '../../../theme';
-import { FieldGroup } from './FieldGroup';
+import { ChoiceGrid } from '../../../components/ChoiceGrid';
 
 interface ChoiceFieldProps<Value> {
   label: string;
   options: readonly Value[];
   formatOption: (option: Value) => string;
-  hasThreeColumns?: boolean;
+  columnCount?: number;
   value: Value;
   /** Not called for the option that is already selected. */
   onChange: (value: Value) => void;
 }
 
+/** A ChoiceGrid with exactly one selected option. */
 export function ChoiceField<Value extends string | number>({
   label,
   options,
   formatOption,
-  hasThreeColumns = false,
+  columnCount,
   value,
   onChange,
 }: ChoiceFieldProps<Value>): ReactNode {
@@ -29,24 +27,13 @@ export function ChoiceField<Value extends string | number>({
   }
 
   return (
-    <FieldGroup label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map(option => (
-          <ChoiceChip
-            key={option}
-            label={formatOption(option)}
-            isSelected={option === value}
-            onPress={() => handlePress(option)}
-            style={[styles.option, hasThreeColumns && styles.columnOption]}
-          />
-        ))}
-      </View>
-    </FieldGroup>
+    <ChoiceGrid
+      label={label}
+      role="radio"
+      options={options.map(option => ({ value: option, label: formatOption(option) }))}
+      columnCount={columnCount}
+      selectedValues={[value]}
+      onPress={handlePress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1 },
-  columnOption: { minWidth: '30%' },
-});

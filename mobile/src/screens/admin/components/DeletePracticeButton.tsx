@@ -1,9 +1,8 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { useDeletePractice } from '../../../hooks/api/useWeekEditing';
-import { useConfirmedSubmission } from '../../../hooks/useConfirmedSubmission';
 import { practiceEditorCopy } from '../../../i18n/programme';
 
 interface DeletePracticeButtonProps {
@@ -17,20 +16,23 @@ export function DeletePracticeButton({
   practiceId,
   onDeleted,
 }: DeletePracticeButtonProps): ReactNode {
-  const confirmation = useConfirmedSubmission(useDeletePractice(weekNumber), practiceId, onDeleted);
+  const deletion = useDeletePractice(weekNumber);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
         label={practiceEditorCopy.delete}
         icon={TrashIcon}
         variant="secondaryDanger"
-        onPress={confirmation.openDialog}
+        onPress={() => setIsConfirming(true)}
       />
-      {confirmation.isOpen && (
-        <ConfirmationDialog
+      {isConfirming && (
+        <SubmissionDialog
           {...practiceEditorCopy.deleteDialog}
-          {...confirmation.dialogProps}
-          isDestructive
+          submission={deletion}
+          input={practiceId}
+          onSuccess={onDeleted}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

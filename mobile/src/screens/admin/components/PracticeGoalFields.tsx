@@ -36,7 +36,7 @@ export function PracticeGoalFields({ form, week, content }: PracticeGoalFieldsPr
       <ChoiceField
         label={practiceEditorCopy.type}
         options={PRACTICE_TYPES}
-        hasThreeColumns
+        columnCount={3}
         formatOption={option => commonCopy.toolNames[option]}
         value={type}
         onChange={value => form.updateValues({ type: value, refId: null, targetCount: '' })}

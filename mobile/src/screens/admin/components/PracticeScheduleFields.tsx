@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { EditableWeek } from '../../../api/generated';
+import { FieldGroup } from '../../../components/FieldGroup';
 import { ListGroup } from '../../../components/ListGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { EditorForm } from '../../../hooks/useEditorForm';
@@ -8,7 +9,6 @@ import type { PracticeValues } from '../../../utils/practiceForm';
 import { listDayPractices } from '../../../utils/programme';
 import { DayTabs } from '../../week/components/DayTabs';
 import { ChoiceField } from './ChoiceField';
-import { FieldGroup } from './FieldGroup';
 
 interface PracticeScheduleFieldsProps {
   form: EditorForm<PracticeValues>;

@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { EditableWeek } from '../../../api/generated';
 import { Button } from '../../../components/Button';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { Text } from '../../../components/Text';
 import { useSetWeekPublished } from '../../../hooks/api/useWeekEditing';
-import { useConfirmedSubmission } from '../../../hooks/useConfirmedSubmission';
 import { useShowToast } from '../../../hooks/useRuntime';
 import { publicationCopy } from '../../../i18n/programme';
 import { findPublicationBlocker } from '../../../utils/weekPublication';
@@ -13,11 +12,8 @@ import { findPublicationBlocker } from '../../../utils/weekPublication';
 export function PublicationButton({ week }: { week: EditableWeek }): ReactNode {
   const showToast = useShowToast();
   const copy = week.published ? publicationCopy.unpublish : publicationCopy.publish;
-  const confirmation = useConfirmedSubmission(
-    useSetWeekPublished(week.number),
-    !week.published,
-    () => showToast(copy.formatResult(week.number)),
-  );
+  const publication = useSetWeekPublished(week.number);
+  const [isConfirming, setIsConfirming] = useState(false);
   const blocker = findPublicationBlocker(week);
   return (
     <>
@@ -25,20 +21,23 @@ export function PublicationButton({ week }: { week: EditableWeek }): ReactNode {
         label={copy.formatAction(week.number)}
         variant={week.published ? 'secondaryDanger' : 'primary'}
         disabled={blocker !== null}
-        onPress={confirmation.openDialog}
+        onPress={() => setIsConfirming(true)}
       />
       {blocker !== null && (
         <Text variant="caption" color="textSecondary" align="center">
           {blocker}
         </Text>
       )}
-      {confirmation.isOpen && (
-        <ConfirmationDialog
-          {...confirmation.dialogProps}
+      {isConfirming && (
+        <SubmissionDialog
           title={`${copy.formatAction(week.number)}?`}
           message={copy.formatMessage(week.waitingStudentCount)}
           confirmLabel={copy.confirmLabel}
           isDestructive={week.published}
+          submission={publication}
+          input={!week.published}
+          onSuccess={() => showToast(copy.formatResult(week.number))}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

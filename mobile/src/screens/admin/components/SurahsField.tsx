@@ -4,6 +4,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import type { Content } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { FieldGroup } from '../../../components/FieldGroup';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -12,7 +13,6 @@ import { TOOL_APPEARANCE } from '../../../components/toolAppearance';
 import { overviewEditorCopy, weekEditorCopy } from '../../../i18n/programme';
 import { listSurahOptions, selectSurahOptions } from '../../../utils/contentOptions';
 import { ContentPickerSheet } from './ContentPickerSheet';
-import { FieldGroup } from './FieldGroup';
 
 interface SurahsFieldProps {
   content: Content;

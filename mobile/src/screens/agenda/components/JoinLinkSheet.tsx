@@ -1,15 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../../api/apiError';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { TextField } from '../../../components/TextField';
 import { useSaveJoinUrl } from '../../../hooks/api/useAgenda';
 import { useShowToast } from '../../../hooks/useRuntime';
 import { agendaCopy } from '../../../i18n/agenda';
-import { commonCopy } from '../../../i18n/common';
 
 const copy = agendaCopy.joinLink;
 
@@ -24,7 +20,6 @@ export function JoinLinkSheet({ sessionId, savedUrl, onClose }: JoinLinkSheetPro
   const showToast = useShowToast();
   const { submit, isPending, error, clearError } = useSaveJoinUrl(sessionId);
   const [text, setText] = useState(savedUrl);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isInvalid = hasErrorCode(error, 'validation_failed');
 
   function changeText(nextText: string): void {
@@ -43,10 +38,13 @@ export function JoinLinkSheet({ sessionId, savedUrl, onClose }: JoinLinkSheetPro
   }
 
   return (
-    <BottomSheet
+    <EditorSheet
       title={sessionId ? copy.sessionTitle : copy.defaultTitle}
-      onClose={() => (text.trim() === savedUrl ? onClose() : setIsConfirmingDiscard(true))}
-      footer={<Button label={commonCopy.save} isLoading={isPending} onPress={saveLink} />}
+      hasUnsavedChanges={text.trim() !== savedUrl}
+      isSaving={isPending}
+      error={isInvalid ? null : error}
+      onSave={saveLink}
+      onClose={onClose}
     >
       <TextField
         label={copy.title}
@@ -61,16 +59,7 @@ export function JoinLinkSheet({ sessionId, savedUrl, onClose }: JoinLinkSheetPro
         autoCorrect={false}
         style={styles.input}
       />
-      <ErrorNotice error={isInvalid ? null : error} />
-      {isConfirmingDiscard && (
-        <ConfirmationDialog
-          {...commonCopy.discardDialog}
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </BottomSheet>
+    </EditorSheet>
   );
 }
 

@@ -6,13 +6,13 @@ import type { Material, Session } from '../../../api/generated';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { useDeleteMaterial } from '../../../hooks/api/useMaterials';
 import { agendaCopy } from '../../../i18n/agenda';
 import { commonCopy } from '../../../i18n/common';
 import { spacing } from '../../../theme';
 import { MaterialButton } from '../../sessions/components/MaterialButton';
 import { MaterialUploader } from './MaterialUploader';
-import { SubmissionDialog } from './SubmissionDialog';
 
 const copy = agendaCopy.materials;
 

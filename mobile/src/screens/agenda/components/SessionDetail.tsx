@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { useCancelSession } from '../../../hooks/api/useAgenda';
 import { useNow } from '../../../hooks/useNow';
 import { useShowToast } from '../../../hooks/useRuntime';
@@ -16,7 +17,6 @@ import { FeaturedSessionCard } from '../../sessions/components/FeaturedSessionCa
 import { SessionHeading } from '../../sessions/components/SessionHeading';
 import { JoinLinkRow } from './JoinLinkRow';
 import { MaterialsSection } from './MaterialsSection';
-import { SubmissionDialog } from './SubmissionDialog';
 
 const cancellationCopy = agendaCopy.cancellation;
 

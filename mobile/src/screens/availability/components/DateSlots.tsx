@@ -7,13 +7,13 @@ import { Avatar } from '../../../components/Avatar';
 import { Chip } from '../../../components/Chip';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { TextButton } from '../../../components/TextButton';
 import { useClearDate, useRemoveSlot } from '../../../hooks/api/useAvailability';
 import { availabilityCopy } from '../../../i18n/availability';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatSessionStart, formatTimeRange } from '../../../utils/sessionFormat';
-import { SubmissionDialog } from '../../agenda/components/SubmissionDialog';
 import { RemovableTimes } from './RemovableTimes';
 
 const copy = availabilityCopy.removal;

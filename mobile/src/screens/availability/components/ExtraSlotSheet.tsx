@@ -1,8 +1,9 @@
 import { BOOKING_HORIZON_DAYS, listConsecutiveDates, type LocalDate } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import { Text } from '../../../components/Text';
+import { FieldGroup } from '../../../components/FieldGroup';
+import { TimePicker } from '../../../components/TimePicker';
 import { useAddExtraSlot } from '../../../hooks/api/useAvailability';
 import { useToday } from '../../../hooks/useRuntime';
 import { availabilityCopy } from '../../../i18n/availability';
@@ -10,9 +11,8 @@ import { spacing } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dateFormat';
 import { convertToDate } from '../../../utils/deviceDate';
 import { formatSessionStart } from '../../../utils/sessionFormat';
-import { EMPTY_TIME_SELECTION, listStartTimes } from '../timeSelection';
+import { EMPTY_TIME_SELECTION, listStartTimes } from '../../../utils/timeSelection';
 import { AddTimesSheet } from './AddTimesSheet';
-import { TimeChoices } from './TimeChoices';
 
 const copy = availabilityCopy.form;
 
@@ -32,10 +32,7 @@ export function ExtraSlotSheet({ onClose }: { onClose: () => void }): ReactNode 
       summary={startsAt ? formatSessionStart(startsAt) : copy.extraHint}
       onClose={onClose}
     >
-      <View style={styles.field}>
-        <Text variant="label" color="textSecondary">
-          {copy.day}
-        </Text>
+      <FieldGroup label={copy.day}>
         <ScrollView
           horizontal
           role="radiogroup"
@@ -53,14 +50,13 @@ export function ExtraSlotSheet({ onClose }: { onClose: () => void }): ReactNode 
             />
           ))}
         </ScrollView>
-      </View>
-      <TimeChoices hourRole="radio" selection={selection} onChange={setSelection} />
+      </FieldGroup>
+      <TimePicker hourRole="radio" selection={selection} onChange={setSelection} />
     </AddTimesSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
   dateList: { marginHorizontal: -spacing.gutter },
   dates: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Notice } from '../../../components/Notice';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { TextButton } from '../../../components/TextButton';
 import { useUpdateAccountSettings } from '../../../hooks/api/useUserAccount';
 import { useUser } from '../../../hooks/useAccount';
 import { useIsForeground, useServices } from '../../../hooks/useRuntime';
 import { availabilityCopy } from '../../../i18n/availability';
 import { formatTimezoneName } from '../../../utils/sessionFormat';
-import { SubmissionDialog } from '../../agenda/components/SubmissionDialog';
 
 const copy = availabilityCopy.timezone;
 

@@ -1,12 +1,12 @@
 import { DAY_INDEXES } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
+import { ChoiceGrid } from '../../../components/ChoiceGrid';
+import { TimePicker } from '../../../components/TimePicker';
 import { useAddWeeklyTimes } from '../../../hooks/api/useAvailability';
 import { availabilityCopy } from '../../../i18n/availability';
 import { formatStartTime, formatWeekday } from '../../../utils/sessionFormat';
-import { EMPTY_TIME_SELECTION, listStartTimes, toggleValue } from '../timeSelection';
+import { EMPTY_TIME_SELECTION, listStartTimes, toggleValue } from '../../../utils/timeSelection';
 import { AddTimesSheet } from './AddTimesSheet';
-import { ChoiceGrid } from './ChoiceGrid';
-import { TimeChoices } from './TimeChoices';
 
 const copy = availabilityCopy.form;
 
@@ -36,10 +36,11 @@ export function WeeklyTimesSheet({ onClose }: { onClose: () => void }): ReactNod
           label: formatWeekday(weekday, 'shortWeekday'),
           accessibilityLabel: formatWeekday(weekday, 'weekday'),
         }))}
+        columnCount={4}
         selectedValues={weekdays}
         onPress={weekday => setWeekdays(toggleValue(weekdays, weekday))}
       />
-      <TimeChoices hourRole="checkbox" selection={selection} onChange={setSelection} />
+      <TimePicker hourRole="checkbox" selection={selection} onChange={setSelection} />
     </AddTimesSheet>
   );
 }

@@ -4,11 +4,11 @@ import type { WeeklyTime } from '../../../api/generated';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { useRemoveWeeklyTime } from '../../../hooks/api/useAvailability';
 import { useUser } from '../../../hooks/useAccount';
 import { availabilityCopy } from '../../../i18n/availability';
 import { formatStartTime, formatTimezoneName, formatWeekday } from '../../../utils/sessionFormat';
-import { SubmissionDialog } from '../../agenda/components/SubmissionDialog';
 import { PlannerArt } from '../../sessions/art/PlannerArt';
 import { WeekdayRow } from './WeekdayRow';
 

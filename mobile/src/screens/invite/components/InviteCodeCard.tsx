@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { InviteCode } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { Text } from '../../../components/Text';
 import { useRevokeInviteCode } from '../../../hooks/api/useInvites';
 import { useServices, useShowToast } from '../../../hooks/useRuntime';
@@ -61,20 +61,15 @@ export function InviteCodeCard({ code, expiresAt }: InviteCode): ReactNode {
           size="small"
           variant="secondaryDanger"
           style={styles.action}
-          onPress={() => {
-            revocation.clearError();
-            setIsConfirming(true);
-          }}
+          onPress={() => setIsConfirming(true)}
         />
       </View>
       {isConfirming && (
-        <ConfirmationDialog
+        <SubmissionDialog
           {...inviteCopy.revokeDialog}
-          isDestructive
-          isLoading={revocation.isPending}
-          error={revocation.error}
-          onConfirm={() => revocation.submit(code)}
-          onCancel={() => setIsConfirming(false)}
+          submission={revocation}
+          input={code}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Card>

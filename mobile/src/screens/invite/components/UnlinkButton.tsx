@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { ParentLink } from '../../../api/generated';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
+import { SubmissionDialog } from '../../../components/SubmissionDialog';
 import { TextButton } from '../../../components/TextButton';
 import { useDeleteParentLink } from '../../../hooks/api/useInvites';
 import { inviteCopy } from '../../../i18n/invite';
@@ -14,21 +14,16 @@ export function UnlinkButton({ link }: { link: ParentLink }): ReactNode {
         label={inviteCopy.unlink}
         accessibilityLabel={inviteCopy.formatUnlinkLabel(link.parentName)}
         color="error"
-        onPress={() => {
-          deletion.clearError();
-          setIsConfirming(true);
-        }}
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmationDialog
+        <SubmissionDialog
           title={inviteCopy.unlinkDialog.formatTitle(link.parentName)}
           message={inviteCopy.unlinkDialog.message}
           confirmLabel={inviteCopy.unlink}
-          isDestructive
-          isLoading={deletion.isPending}
-          error={deletion.error}
-          onConfirm={() => deletion.submit(link.id)}
-          onCancel={() => setIsConfirming(false)}
+          submission={deletion}
+          input={link.id}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

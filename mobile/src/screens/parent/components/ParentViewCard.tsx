@@ -1,4 +1,4 @@
-import { countDaysBetween, DAYS_PER_WEEK, getStageNumber, type LocalDate } from '@faseela/domain';
+import { getStageNumber } from '@faseela/domain';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
@@ -13,20 +13,13 @@ import { useToday } from '../../../hooks/useRuntime';
 import { commonCopy } from '../../../i18n/common';
 import { familyCopy } from '../../../i18n/family';
 import { trainerStatusCopy } from '../../../i18n/trainerStatus';
-import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
-import { convertToLocalDate } from '../../../utils/deviceDate';
+import { formatNextSession } from '../../../utils/sessionFormat';
 import { CardStat } from './CardStat';
 import { useStyles } from './ParentViewCard.styles';
 
 interface ParentViewCardProps {
   parentView: ParentView;
   action?: ReactNode;
-}
-
-function formatNextSession(startsAt: string, today: LocalDate): string {
-  const isWithinWeek = countDaysBetween(today, convertToLocalDate(startsAt)) < DAYS_PER_WEEK;
-  const day = formatRelativeDay(startsAt, today, isWithinWeek ? 'shortWeekday' : 'shortDayMonth');
-  return `${day}, ${formatDate(startsAt, 'time')}`;
 }
 
 /** The parent's card. The student's preview renders it too, so the two cannot differ. */

@@ -2,7 +2,6 @@ import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../api/apiError';
 import type { LinkedStudent } from '../../../api/generated';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -11,12 +10,12 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
 import { OptionCard } from '../../../components/OptionCard';
+import { OptionGroup } from '../../../components/OptionGroup';
 import { Text } from '../../../components/Text';
 import { useSendReminder } from '../../../hooks/api/useFamily';
 import { useServices, useShowToast } from '../../../hooks/useRuntime';
 import { familyCopy } from '../../../i18n/family';
 import { REMINDER_PRESETS } from '../../../i18n/notifications';
-import { spacing } from '../../../theme';
 
 const APPEARANCE_BY_PRESET_ID = {
   1: { icon: PlantIcon, tone: 'teal' },
@@ -77,7 +76,7 @@ export function ReminderSheet({ student, onClose }: ReminderSheetProps): ReactNo
   return (
     <BottomSheet title={copy.title} onClose={onClose} footer={footer}>
       <Text color="textSecondary">{copy.formatPrompt(displayName)}</Text>
-      <View role="radiogroup" aria-label={copy.title} style={styles.presets}>
+      <OptionGroup label={copy.title}>
         {REMINDER_PRESETS.map(({ id, message }) => (
           <OptionCard
             key={id}
@@ -87,11 +86,7 @@ export function ReminderSheet({ student, onClose }: ReminderSheetProps): ReactNo
             onPress={() => setPresetId(id)}
           />
         ))}
-      </View>
+      </OptionGroup>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { gap: spacing.sm },
-});

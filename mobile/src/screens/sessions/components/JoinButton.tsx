@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { useServices, useShowToast } from '../../../hooks/useRuntime';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { sessionsCopy } from '../../../i18n/sessions';
 import { spacing, ThemeProvider } from '../../../theme';
 import { convertToDate } from '../../../utils/deviceDate';
@@ -18,18 +18,10 @@ interface JoinButtonProps {
 }
 
 export function JoinButton({ session, now, missingLinkMessage }: JoinButtonProps): ReactNode {
-  const { links } = useServices();
-  const showToast = useShowToast();
+  const openLink = useOpenLink();
   const { joinUrl } = session;
   const startsAt = convertToDate(session.startsAt);
   const isEnabled = joinUrl !== null && canJoinSession(startsAt, now);
-
-  function openJoinUrl(): void {
-    if (joinUrl) {
-      links.openInAppBrowser(joinUrl).catch(() => showToast(sessionsCopy.linkFailed, 'error'));
-    }
-  }
-
   return (
     <View style={styles.container}>
       <ThemeProvider scheme="light">
@@ -38,7 +30,7 @@ export function JoinButton({ session, now, missingLinkMessage }: JoinButtonProps
           icon={VideoCameraIcon}
           variant="accent"
           disabled={!isEnabled}
-          onPress={openJoinUrl}
+          onPress={() => joinUrl && openLink(joinUrl)}
         />
       </ThemeProvider>
       {!isEnabled && (

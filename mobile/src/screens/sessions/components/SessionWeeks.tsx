@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BookingOptions, Session } from '../../../api/generated';
 import { Notice } from '../../../components/Notice';
+import { SceneIntro } from '../../../components/SceneIntro';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
 import { useNow } from '../../../hooks/useNow';
@@ -16,9 +17,9 @@ import {
   isUpcomingSession,
   listBookableWeekStarts,
 } from '../../../utils/sessionSchedule';
+import { PlannerArt } from '../art/PlannerArt';
 import { BookingPrompt } from './BookingPrompt';
 import { SessionCard } from './SessionCard';
-import { SessionsIntro } from './SessionsIntro';
 
 interface SessionWeeksProps {
   sessions: Session[];
@@ -33,12 +34,15 @@ export function SessionWeeks({ sessions, options }: SessionWeeksProps): ReactNod
   const nextSession = sessions.find(session => isUpcomingSession(session, now));
   return (
     <>
-      {!nextSession && <SessionsIntro />}
+      {!nextSession && <SceneIntro {...sessionsCopy.intro} art={PlannerArt} />}
       {groupSessionsByWeek(sessions, now).map(week => {
         const isFull = week.bookedCount >= SESSIONS_PER_WEEK;
+        // The screen's subtitle already names this week, so its next session can come first.
+        const isHeaderHidden =
+          week.weekStart === thisWeekStart && isFull && week.upcomingSessions.length > 0;
         return (
           <View key={week.weekStart} style={styles.week}>
-            {(week.weekStart !== thisWeekStart || !isFull) && (
+            {!isHeaderHidden && (
               <SectionHeader
                 title={formatWeekName(week.weekStart, today)}
                 detail={sessionsCopy.formatBookedCount(week.bookedCount)}

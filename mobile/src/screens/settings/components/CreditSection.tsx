@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import type { Credit } from '../../../i18n/credits';
-import { useOpenLink } from '../useOpenLink';
 
 export function CreditSection({ title, credits }: { title: string; credits: Credit[] }): ReactNode {
   const openLink = useOpenLink();

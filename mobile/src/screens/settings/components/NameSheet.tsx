@@ -1,25 +1,24 @@
-import { countCharacters, MAX_DISPLAY_NAME_LENGTH } from '@faseela/domain';
+import { MAX_DISPLAY_NAME_LENGTH } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { TextField } from '../../../components/TextField';
 import { useUpdateAccountSettings } from '../../../hooks/api/useUserAccount';
 import { useUser } from '../../../hooks/useAccount';
 import { useShowToast } from '../../../hooks/useRuntime';
-import { commonCopy } from '../../../i18n/common';
 import { profileCopy } from '../../../i18n/onboarding';
 import { settingsCopy } from '../../../i18n/settings';
+import { validateRequiredText } from '../../../utils/editorValidation';
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const user = useUser();
   const showToast = useShowToast();
   const settingsUpdate = useUpdateAccountSettings();
   const [displayName, setDisplayName] = useState(user.displayName);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const nameLength = countCharacters(displayName);
-  const isChanged = displayName.trim() !== user.displayName;
+  const nameError = validateRequiredText(
+    displayName,
+    MAX_DISPLAY_NAME_LENGTH,
+    profileCopy.nameRequired,
+  );
 
   function handleSaved(): void {
     onClose();
@@ -27,18 +26,19 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   function saveName(): void {
-    if (nameLength > 0 && nameLength <= MAX_DISPLAY_NAME_LENGTH) {
+    if (!nameError) {
       settingsUpdate.submit({ displayName }, { onSuccess: handleSaved });
     }
   }
 
   return (
-    <BottomSheet
+    <EditorSheet
       title={settingsCopy.editName}
-      onClose={isChanged ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={
-        <Button label={commonCopy.save} isLoading={settingsUpdate.isPending} onPress={saveName} />
-      }
+      hasUnsavedChanges={displayName.trim() !== user.displayName}
+      isSaving={settingsUpdate.isPending}
+      error={settingsUpdate.error}
+      onSave={saveName}
+      onClose={onClose}
     >
       <TextField
         label={profileCopy.nameLabel}
@@ -46,22 +46,13 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
         onChangeText={setDisplayName}
         onSubmitEditing={saveName}
         hint={profileCopy.nameHints[user.role ?? 'student']}
-        error={nameLength === 0 ? profileCopy.nameRequired : null}
+        error={nameError}
         maxCharacters={MAX_DISPLAY_NAME_LENGTH}
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
       />
-      <ErrorNotice error={settingsUpdate.error} />
-      {isConfirmingDiscard && (
-        <ConfirmationDialog
-          {...commonCopy.discardDialog}
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </BottomSheet>
+    </EditorSheet>
   );
 }

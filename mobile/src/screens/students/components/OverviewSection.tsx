@@ -11,7 +11,7 @@ import { useToday } from '../../../hooks/useRuntime';
 import { progressCopy } from '../../../i18n/progress';
 import { studentDetailCopy } from '../../../i18n/students';
 import { spacing } from '../../../theme';
-import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
+import { formatNextSession } from '../../../utils/sessionFormat';
 import { listWeekStates } from '../../../utils/studentSummary';
 import { ProgrammeCard } from '../../progress/components/ProgrammeCard';
 import { StatCard } from '../../progress/components/StatCard';
@@ -49,12 +49,7 @@ export function OverviewSection({ student }: { student: StudentDetail }): ReactN
         leading={<IconTile icon={VideoCameraIcon} tone="blue" />}
         overline={studentDetailCopy.nextSession}
         title={
-          nextSessionAt
-            ? studentDetailCopy.formatSessionTime(
-                formatRelativeDay(nextSessionAt, today),
-                formatDate(nextSessionAt, 'time'),
-              )
-            : studentDetailCopy.noSession
+          nextSessionAt ? formatNextSession(nextSessionAt, today) : studentDetailCopy.noSession
         }
       />
       <TrainerNoteCard student={student} />

@@ -10,14 +10,14 @@ import { Screen } from '../../../components/Screen';
 import type { QueryResult } from '../../../hooks/api/queryResult';
 import { studentDetailCopy } from '../../../i18n/students';
 
-interface StudentLoaderProps {
+interface StudentQueryScreenProps {
   query: QueryResult<StudentDetail | null>;
   /** Returns a whole Screen. */
   children: (student: StudentDetail) => ReactNode;
 }
 
 /** The loading, error and reassigned states that every screen about one student shares. */
-export function StudentLoader({ query, children }: StudentLoaderProps): ReactNode {
+export function StudentQueryScreen({ query, children }: StudentQueryScreenProps): ReactNode {
   const navigation = useNavigation();
   return (
     <QueryScreen

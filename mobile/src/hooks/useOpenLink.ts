@@ -1,6 +1,7 @@
-import { useServices, useShowToast } from '../../hooks/useRuntime';
-import { settingsCopy } from '../../i18n/settings';
+import { settingsCopy } from '../i18n/settings';
+import { useServices, useShowToast } from './useRuntime';
 
+/** Returns a function that opens `url` in the in-app browser and reports a failure as a toast. */
 export function useOpenLink(): (url: string) => void {
   const { links } = useServices();
   const showToast = useShowToast();
