@@ -3,6 +3,7 @@ import type { TrainerNoteStatus } from '@faseela/domain';
 import { sessions, trainerNotes, type UserRow } from '../src/db/schema';
 import type { Dependencies } from '../src/dependencies';
 import { createParentLink } from '../src/features/invites/parentLinks';
+import { updateLastSessionTime } from '../src/features/sessions/service';
 
 /** Links without a code and sends no notification. Returns the link's id. */
 export function seedParentLink(
@@ -39,4 +40,5 @@ export function seedParentView(
       .values({ ...participants, id: randomUUID(), startsAt: new Date(startsAt) })
       .run();
   }
+  updateLastSessionTime(database, student.id);
 }

@@ -4,6 +4,7 @@ import { availabilitySlots, sessions, type UserRow } from '../src/db/schema';
 import type { Dependencies } from '../src/dependencies';
 import type { Material } from '../src/features/materials/schemas';
 import { addMaterial } from '../src/features/materials/service';
+import { updateLastSessionTime } from '../src/features/sessions/service';
 
 type SeededSession = typeof sessions.$inferSelect;
 
@@ -36,7 +37,7 @@ export function seedSlot({ database }: Dependencies, { trainer, startsAt }: Slot
 
 /** Inserts a session and its slot without the booking rules, so `startsAt` may be in the past. */
 export function seedSession(dependencies: Dependencies, seed: SessionSeed): SeededSession {
-  return dependencies.database
+  const session = dependencies.database
     .insert(sessions)
     .values({
       id: randomUUID(),
@@ -47,6 +48,8 @@ export function seedSession(dependencies: Dependencies, seed: SessionSeed): Seed
     })
     .returning()
     .get();
+  updateLastSessionTime(dependencies.database, session.studentId);
+  return session;
 }
 
 export async function seedMaterial(

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { tz } from '@date-fns/tz';
 import { DAY_INDEXES, DAYS_PER_WEEK } from '@faseela/domain';
 import { subDays } from 'date-fns';
-import { eq, lte } from 'drizzle-orm';
-import { enrollments, weeks, type UserRow } from '../src/db/schema';
+import { lte } from 'drizzle-orm';
+import { weeks, type UserRow } from '../src/db/schema';
+import { runTransaction } from '../src/db/transaction';
 import type { Dependencies } from '../src/dependencies';
+import { setEnrollmentTrainer } from '../src/features/assignment/service';
 import { renewContentVersion } from '../src/features/content/contentVersion';
 import { listWeekPractices } from '../src/features/content/service';
 import { submitReview } from '../src/features/path/reviews';
@@ -124,14 +126,10 @@ export function seedStudent(dependencies: Dependencies, seed: StudentSeed = {}):
     }
   }
 
-  dependencies.database.transaction(() => {
+  runTransaction(dependencies.database, () => {
     submitCheckIn(rewindToDay(1, 1), student, CHECK_IN_ANSWERS);
     if (trainerId !== undefined) {
-      dependencies.database
-        .update(enrollments)
-        .set({ trainerId })
-        .where(eq(enrollments.studentId, student.id))
-        .run();
+      setEnrollmentTrainer(dependencies.database, student.id, trainerId);
     }
     for (let weekNumber = 1; weekNumber <= closedWeekCount; weekNumber += 1) {
       finishDays(weekNumber, DAYS_PER_WEEK);

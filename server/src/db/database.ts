@@ -5,7 +5,7 @@ import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3'
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
 /**
- * One synchronous connection. Every statement that runs inside a `database.transaction` callback
+ * One synchronous connection. Every statement that runs inside a runTransaction callback
  * belongs to that transaction, so the callback needs no handle of its own.
  */
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };

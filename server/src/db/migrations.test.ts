@@ -104,6 +104,15 @@ describe('openDatabase', () => {
     expect(upgradedDatabase.all('SELECT * FROM __drizzle_migrations')).toHaveLength(entries.length);
   });
 
+  it('fills the derived columns when it upgrades from the first migration', async () => {
+    const source = await createPopulatedDatabase();
+    const database = createInitialSchemaCopy(source);
+
+    const upgradedDatabase = openTestDatabase(database.$client.name);
+
+    expect(readRows(upgradedDatabase)).toEqual(readRows(source));
+  });
+
   it('keeps every row when a migration rebuilds a table that has child rows and views', async () => {
     const database = await createPopulatedDatabase();
     const expectedRows = readRows(database);

@@ -18,11 +18,20 @@ export type Router = OpenAPIHono<AppEnv>;
 
 const MAX_REPORTED_ISSUES = 10;
 
-export function createValidationError(error: z.ZodError): ApiError {
+function createValidationError(error: z.ZodError): ApiError {
   const descriptions = error.issues
     .slice(0, MAX_REPORTED_ISSUES)
     .map(issue => `${issue.path.join('.') || 'body'}: ${issue.message}`);
   return new ApiError('validation_failed', descriptions.join('; '));
+}
+
+/** Validates input that no declared route has parsed, such as the fields of an upload. */
+export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    throw createValidationError(result.error);
+  }
+  return result.data;
 }
 
 export function createRouter(): Router {

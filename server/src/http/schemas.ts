@@ -30,6 +30,10 @@ export const weekNumberParamsSchema = z.object({
   weekNumber: z.coerce.number().int().min(1).max(PROGRAMME_WEEK_COUNT),
 });
 
+export const studentIdParamsSchema = z.object({ studentId: z.uuid() });
+
+export const fileSchema = z.string().openapi({ format: 'binary' });
+
 /** Trims the text and limits its length as the app counts it. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z

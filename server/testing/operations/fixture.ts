@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { REVIEW_ANSWER_COUNT } from '@faseela/domain';
 import { addHours } from 'date-fns';
 import type { UserRow } from '../../src/db/schema';
+import { runTransaction } from '../../src/db/transaction';
 import type { Dependencies } from '../../src/dependencies';
 import { assignStudent } from '../../src/features/assignment/service';
 import { addWeeklyTimes } from '../../src/features/availability/service';
@@ -161,7 +162,7 @@ async function seedRecordings(
  * on one database. Weeks 1 and 2 must be published.
  */
 export async function seedOperationFixture(dependencies: Dependencies): Promise<OperationFixture> {
-  const users = dependencies.database.transaction(() => seedUsers(dependencies));
+  const users = runTransaction(dependencies.database, () => seedUsers(dependencies));
   const { student, linkedParent, trainer } = users;
   const params = {
     ...(await seedTrainerRecords(dependencies, users)),

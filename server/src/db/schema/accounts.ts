@@ -1,4 +1,5 @@
 import { ROLES, TRANSLATION_LANGUAGES } from '@faseela/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createBooleanColumn, createTimestampColumn } from './columns';
 
@@ -17,7 +18,17 @@ export const users = sqliteTable(
     translationLanguage: text({ enum: TRANSLATION_LANGUAGES }).notNull().default('en'),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index('users_role').on(table.role)],
+  table => [
+    // The order of the admin's list of trainers.
+    index('users_role').on(
+      table.role,
+      sql`display_name = ''`,
+      sql`display_name collate nocase`,
+      table.email,
+    ),
+    // Covers the sort of a trainer's students by name.
+    index('users_display_name').on(table.id, table.displayName),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

@@ -1,6 +1,7 @@
 import { DAYS_PER_WEEK, PROGRAMME_WEEK_COUNT, TRAINER_NOTE_STATUSES } from '@faseela/domain';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { integer, QueryBuilder, sqliteView, text } from 'drizzle-orm/sqlite-core';
+import { isCurrentWeekProgress } from '../expressions';
 import { users } from './accounts';
 import { enrollments, weekProgress } from './path';
 import { activityDates } from './practice';
@@ -36,13 +37,7 @@ export const parentViewStudents = sqliteView('parent_view_students', {
     })
     .from(enrollments)
     .innerJoin(users, eq(users.id, enrollments.studentId))
-    .innerJoin(
-      weekProgress,
-      and(
-        eq(weekProgress.studentId, enrollments.studentId),
-        eq(weekProgress.weekNumber, enrollments.currentWeek),
-      ),
-    )
+    .innerJoin(weekProgress, isCurrentWeekProgress)
     .leftJoin(
       trainerNotes,
       and(

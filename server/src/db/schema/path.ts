@@ -1,4 +1,5 @@
 import type { CheckInQuestionId } from '@faseela/domain';
+import { isNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createOwnerColumn, users } from './accounts';
 import { createTimestampColumn } from './columns';
@@ -15,11 +16,12 @@ export const enrollments = sqliteTable(
     /** The last week that was opened; it may already be closed. */
     currentWeek: integer().notNull(),
     status: text({ enum: ['active', 'completed'] }).notNull(),
+    /** The latest of her activity_dates, derived by each sync. */
+    lastActiveOn: text(),
+    /** The latest startsAt of her sessions that are not cancelled, derived by each change to them. */
+    lastSessionAt: createTimestampColumn(),
   },
-  table => [
-    index('enrollments_trainer').on(table.trainerId),
-    index('enrollments_current_week').on(table.currentWeek),
-  ],
+  table => [index('enrollments_trainer').on(table.trainerId)],
 );
 
 export const checkIns = sqliteTable('check_ins', {
@@ -44,7 +46,7 @@ export const weekProgress = sqliteTable(
   },
   table => [
     primaryKey({ columns: [table.studentId, table.weekNumber] }),
-    index('week_progress_week').on(table.weekNumber),
+    index('week_progress_week').on(table.weekNumber, table.closedAt),
   ],
 );
 
@@ -62,6 +64,6 @@ export const weeklyReviews = sqliteTable(
   },
   table => [
     primaryKey({ columns: [table.studentId, table.weekNumber] }),
-    index('weekly_reviews_unread').on(table.studentId, table.readAt),
+    index('weekly_reviews_unread').on(table.studentId).where(isNull(table.readAt)),
   ],
 );

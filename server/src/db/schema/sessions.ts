@@ -40,7 +40,7 @@ export const sessions = sqliteTable(
     id: text().primaryKey(),
     studentId: createOwnerColumn(),
     trainerId: createOwnerColumn(),
-    /** The unique constraint allows one booking per slot. Null once the session is cancelled. */
+    /** The unique constraint allows one booking per slot. Null once cancelled or long past. */
     slotId: text()
       .unique()
       .references(() => availabilitySlots.id, { onDelete: 'set null' }),
@@ -51,7 +51,7 @@ export const sessions = sqliteTable(
   },
   table => [
     index('sessions_student').on(table.studentId, table.startsAt),
-    index('sessions_trainer').on(table.trainerId, table.startsAt),
+    index('sessions_trainer').on(table.trainerId, table.startsAt, table.cancelledAt),
   ],
 );
 

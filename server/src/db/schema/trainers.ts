@@ -1,14 +1,20 @@
 import { TRAINER_NOTE_STATUSES } from '@faseela/domain';
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createOwnerColumn } from './accounts';
 import { createBooleanColumn, createTimestampColumn } from './columns';
 
 /** Exactly the users with the role `trainer` have a row. */
-export const trainerProfiles = sqliteTable('trainer_profiles', {
-  trainerId: createOwnerColumn().primaryKey(),
-  acceptingStudents: createBooleanColumn(),
-  defaultJoinUrl: text(),
-});
+export const trainerProfiles = sqliteTable(
+  'trainer_profiles',
+  {
+    trainerId: createOwnerColumn().primaryKey(),
+    acceptingStudents: createBooleanColumn(),
+    defaultJoinUrl: text(),
+    /** The number of her enrollments with the status active, derived by each change to them. */
+    activeStudentCount: integer().notNull().default(0),
+  },
+  table => [index('trainer_profiles_load').on(table.acceptingStudents, table.activeStudentCount)],
+);
 
 export const trainerNotes = sqliteTable(
   'trainer_notes',

@@ -20,7 +20,7 @@ export function findOrCreateUser(
   );
 }
 
-function hasCheckedIn(database: Database, userId: string): boolean {
+export function hasCheckedIn(database: Database, userId: string): boolean {
   return (
     database.select().from(enrollments).where(eq(enrollments.studentId, userId)).get() !== undefined
   );

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { trainerProfiles, users, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { canChangeRole, findOrCreateUser } from './service';
@@ -13,7 +14,7 @@ export function approveTrainer(
   acceptingStudents = true,
 ): UserRow {
   const { database } = dependencies;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const user = findOrCreateUser(dependencies, email);
     if (user.role !== 'trainer' && !canChangeRole(database, user)) {
       throw new ApiError(
@@ -38,7 +39,7 @@ export function approveTrainer(
 /** A new admin is assigned no students until she chooses to accept them. */
 export function createAdmin(dependencies: AccountDependencies, email: string): UserRow {
   const { database } = dependencies;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const trainer = approveTrainer(dependencies, email, false);
     return database
       .update(users)

@@ -1,6 +1,4 @@
-import { SESSION_DURATION_MINUTES } from '@faseela/domain';
-import { subMinutes } from 'date-fns';
-import { and, eq, gt, isNull, like, or, type SQL } from 'drizzle-orm';
+import { eq, like, or } from 'drizzle-orm';
 import { truncateWriteAheadLog, type Database } from '../../db/database';
 import {
   materials,
@@ -12,22 +10,21 @@ import {
   users,
   type UserRow,
 } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { hashText } from '../../utils/hash';
-import { reassignTrainerStudents } from '../assignment/service';
+import { reassignTrainerStudents, setEnrollmentTrainer } from '../assignment/service';
 import { consumeSignInCode } from '../auth/signInCodes';
 import { assertNotLastAdmin } from '../people/service';
+import { cancelFutureSessions } from '../sessions/cancellation';
 
 /** Independent of the role: a former trainer has none, and still has past sessions. */
-const hasParticipant = (userId: string): SQL | undefined =>
-  or(eq(sessions.studentId, userId), eq(sessions.trainerId, userId));
-
 function listStorageKeys(database: Database, userId: string): string[] {
   const materialKeys = database
     .select({ storageKey: materials.storageKey })
     .from(materials)
     .innerJoin(sessions, eq(sessions.id, materials.sessionId))
-    .where(hasParticipant(userId));
+    .where(or(eq(sessions.studentId, userId), eq(sessions.trainerId, userId)));
   return database
     .select({ storageKey: recordings.storageKey })
     .from(recordings)
@@ -35,24 +32,6 @@ function listStorageKeys(database: Database, userId: string): string[] {
     .unionAll(materialKeys)
     .all()
     .map(row => row.storageKey);
-}
-
-function listScheduledSessions(
-  { database, clock }: Dependencies,
-  userId: string,
-): (typeof sessions.$inferSelect)[] {
-  const earliestStart = subMinutes(clock.now(), SESSION_DURATION_MINUTES);
-  return database
-    .select()
-    .from(sessions)
-    .where(
-      and(
-        hasParticipant(userId),
-        isNull(sessions.cancelledAt),
-        gt(sessions.startsAt, earliestStart),
-      ),
-    )
-    .all();
 }
 
 /** Foreign keys cascade from users. The other three tables are keyed without one. */
@@ -70,21 +49,17 @@ function deleteUserRows(database: Database, { id, email }: UserRow): void {
 
 export async function deleteAccount(dependencies: Dependencies, user: UserRow): Promise<void> {
   const { database, mediaStorage, realtime } = dependencies;
-  const { storageKeys, scheduledSessions } = database.transaction(() => {
+  const storageKeys = runTransaction(database, () => {
     assertNotLastAdmin(database, user);
     reassignTrainerStudents(dependencies, user.id);
-    const references = {
-      storageKeys: listStorageKeys(database, user.id),
-      scheduledSessions: listScheduledSessions(dependencies, user.id),
-    };
+    cancelFutureSessions(dependencies, user.id);
+    setEnrollmentTrainer(database, user.id, null);
+    const referencedKeys = listStorageKeys(database, user.id);
     deleteUserRows(database, user);
-    return references;
+    return referencedKeys;
   });
 
   realtime.disconnectUser(user.id);
-  for (const { id, studentId, trainerId } of scheduledSessions) {
-    realtime.emitEvent([studentId, trainerId], 'session:changed', { sessionId: id });
-  }
   await mediaStorage.deleteFiles(storageKeys);
   // secure_delete zeroes the rows, but their old pages stay on disk until a checkpoint.
   truncateWriteAheadLog(database);

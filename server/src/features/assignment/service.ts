@@ -1,13 +1,49 @@
-import { and, count, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { enrollments, recordings, trainerNotes, trainerProfiles, users } from '../../db/schema';
+import {
+  enrollments,
+  recordings,
+  trainerNotes,
+  trainerProfiles,
+  users,
+  type UserRow,
+} from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { sendNotification } from '../notifications/service';
 import { cancelFutureSessions } from '../sessions/cancellation';
+import { getAssignmentQueries } from './queries';
 
 /** An approved trainer has an empty displayName until her first sign-in. */
 const isAssignableTrainer = and(eq(users.role, 'trainer'), ne(users.displayName, ''));
+
+/** Returns undefined before the check-in and while the student is on the waiting list. */
+export function findAssignedTrainer(
+  database: Database,
+  studentId: string,
+): Pick<UserRow, 'id' | 'displayName' | 'timezone'> | undefined {
+  return getAssignmentQueries(database).findTrainer.get({ studentId });
+}
+
+/** Call it in every transaction that adds, moves, completes or deletes an enrollment of hers. */
+export function updateActiveStudentCount(database: Database, trainerId?: string | null): void {
+  if (trainerId) {
+    getAssignmentQueries(database).updateActiveStudentCount.run({ trainerId });
+  }
+}
+
+/** Changes only the enrollment and both trainers' counts; assignStudent applies the other rules. */
+export function setEnrollmentTrainer(
+  database: Database,
+  studentId: string,
+  trainerId: string | null,
+): void {
+  const previousTrainer = findAssignedTrainer(database, studentId);
+  database.update(enrollments).set({ trainerId }).where(eq(enrollments.studentId, studentId)).run();
+  updateActiveStudentCount(database, previousTrainer?.id);
+  updateActiveStudentCount(database, trainerId);
+}
 
 /** Returns the accepting trainer with the fewest active students, or null when there is none. */
 export function findLeastLoadedTrainerId(
@@ -18,10 +54,6 @@ export function findLeastLoadedTrainerId(
     .select({ id: users.id })
     .from(trainerProfiles)
     .innerJoin(users, eq(users.id, trainerProfiles.trainerId))
-    .leftJoin(
-      enrollments,
-      and(eq(enrollments.trainerId, users.id), eq(enrollments.status, 'active')),
-    )
     .where(
       and(
         eq(trainerProfiles.acceptingStudents, true),
@@ -29,9 +61,7 @@ export function findLeastLoadedTrainerId(
         excludedTrainerId ? ne(users.id, excludedTrainerId) : undefined,
       ),
     )
-    .groupBy(trainerProfiles.trainerId)
-    .orderBy(count(enrollments.studentId), users.createdAt)
-    .limit(1)
+    .orderBy(trainerProfiles.activeStudentCount, sql`${trainerProfiles}.rowid`)
     .get();
   return trainer?.id ?? null;
 }
@@ -58,9 +88,13 @@ export function assignStudent(
   trainerId: string | null,
 ): void {
   const { database } = dependencies;
-  const isStudentEnrollment = eq(enrollments.studentId, studentId);
-  database.transaction(() => {
-    const enrollment = database.select().from(enrollments).where(isStudentEnrollment).get();
+
+  runTransaction(database, () => {
+    const enrollment = database
+      .select()
+      .from(enrollments)
+      .where(eq(enrollments.studentId, studentId))
+      .get();
     if (!enrollment) {
       throw new ApiError('not_found', `studentId ${studentId} has no enrollment`);
     }
@@ -70,7 +104,7 @@ export function assignStudent(
     const trainerName = trainerId === null ? null : getTrainerName(database, trainerId);
 
     cancelFutureSessions(dependencies, studentId);
-    database.update(enrollments).set({ trainerId }).where(isStudentEnrollment).run();
+    setEnrollmentTrainer(database, studentId, trainerId);
     database.delete(trainerNotes).where(eq(trainerNotes.studentId, studentId)).run();
     database
       .update(recordings)
@@ -88,7 +122,7 @@ export function assignStudent(
 /** Moves each student to the least-loaded other accepting trainer, or to the waiting list. */
 export function reassignTrainerStudents(dependencies: Dependencies, trainerId: string): void {
   const { database } = dependencies;
-  database.transaction(() => {
+  runTransaction(database, () => {
     const rows = database
       .select()
       .from(enrollments)

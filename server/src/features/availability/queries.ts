@@ -1,4 +1,5 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { hasNotEnded } from '../../db/expressions';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import {
   availabilitySlots,
@@ -34,12 +35,7 @@ export const getAvailabilityQueries = definePreparedQueries(database => ({
     .from(availabilitySlots)
     .leftJoin(sessions, eq(sessions.slotId, availabilitySlots.id))
     .leftJoin(users, eq(users.id, sessions.studentId))
-    .where(
-      and(
-        eq(availabilitySlots.trainerId, trainerId),
-        gt(availabilitySlots.startsAt, sql.placeholder('startsAfterMs')),
-      ),
-    )
+    .where(and(eq(availabilitySlots.trainerId, trainerId), hasNotEnded(availabilitySlots.startsAt)))
     .orderBy(availabilitySlots.startsAt)
     .prepare(),
 }));

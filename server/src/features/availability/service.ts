@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { tz } from '@date-fns/tz';
 import { BOOKING_HORIZON_DAYS, hasBookingNotice } from '@faseela/domain';
 import { differenceInDays } from 'date-fns';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { availabilitySlots, trainerProfiles, weeklyAvailability } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getAvailabilityQueries } from './queries';
@@ -41,7 +43,7 @@ export function addWeeklyTimes(
   trainerId: string,
   weeklyTimes: WeeklyTime[],
 ): void {
-  database.transaction(() => {
+  runTransaction(database, () => {
     for (const weeklyTime of weeklyTimes) {
       const storedTimes = getAvailabilityQueries(database).listWeeklyTimes.all({ trainerId });
       if (storedTimes.some(storedTime => doWeeklyTimesOverlap(storedTime, weeklyTime))) {
@@ -82,13 +84,15 @@ export function addExtraSlot(dependencies: Dependencies, trainer: SlotOwner, sta
   if (!hasBookingNotice(startsAt, clock.now())) {
     throw new ApiError('session_too_soon', 'startsAt is too soon for a student to book');
   }
-  if (differenceInDays(startsAt, clock.now()) > BOOKING_HORIZON_DAYS) {
+  if (
+    differenceInDays(startsAt, clock.now(), { in: tz(trainer.timezone) }) > BOOKING_HORIZON_DAYS
+  ) {
     throw new ApiError(
       'session_too_far_ahead',
       `startsAt is over ${BOOKING_HORIZON_DAYS} days ahead`,
     );
   }
-  database.transaction(() => {
+  runTransaction(database, () => {
     if (hasOverlappingSlot(loadSlots(dependencies, trainer), startsAt)) {
       throw new ApiError('slot_overlap', `startsAt ${startsAt.toISOString()} overlaps a slot`);
     }
@@ -113,7 +117,7 @@ function markSlotsRemoved(database: Database, slots: SlotRow[]): void {
 }
 
 export function removeSlot(dependencies: Dependencies, trainer: SlotOwner, slotId: string): void {
-  dependencies.database.transaction(() => {
+  runTransaction(dependencies.database, () => {
     const slot = loadSlots(dependencies, trainer).find(({ id }) => id === slotId);
     if (!slot) {
       throw new ApiError('not_found', `slotId ${slotId} does not exist`);
@@ -132,7 +136,7 @@ export function removeFreeSlots(
   from: Date,
   until: Date,
 ): void {
-  dependencies.database.transaction(() => {
+  runTransaction(dependencies.database, () => {
     const freeSlots = loadSlots(dependencies, trainer).filter(
       slot => slot.sessionId === null && slot.startsAt >= from && slot.startsAt < until,
     );

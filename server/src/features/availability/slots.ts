@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { getSessionEnd, SESSION_DURATION_MINUTES } from '@faseela/domain';
-import { subMinutes } from 'date-fns';
+import { getSessionEnd } from '@faseela/domain';
 import { eq } from 'drizzle-orm';
 import { availabilitySlots, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { getAvailabilityQueries } from './queries';
 import { listOccurrences } from './weeklyTimes';
@@ -26,8 +26,10 @@ export function hasOverlappingSlot(slots: SlotRow[], startsAt: Date): boolean {
 
 /** Includes removed slots and a slot that is in progress. */
 function listStoredSlots({ database, clock }: Dependencies, trainerId: string): SlotRow[] {
-  const startsAfterMs = subMinutes(clock.now(), SESSION_DURATION_MINUTES).getTime();
-  return getAvailabilityQueries(database).listSlots.all({ trainerId, startsAfterMs });
+  return getAvailabilityQueries(database).listSlots.all({
+    trainerId,
+    nowMs: clock.now().getTime(),
+  });
 }
 
 function deleteStaleSlots(
@@ -72,7 +74,7 @@ function insertMissingSlots(
  */
 export function loadSlots(dependencies: Dependencies, trainer: SlotOwner): SlotRow[] {
   const { database, clock } = dependencies;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const weeklyTimes = getAvailabilityQueries(database).listWeeklyTimes.all({
       trainerId: trainer.id,
     });

@@ -7,9 +7,11 @@ import {
 import { addHours } from 'date-fns';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { enrollments, inviteCodes } from '../../db/schema';
+import { inviteCodes } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
+import { hasCheckedIn } from '../account/service';
 import type { InviteCode } from './schemas';
 
 /** Omits the look-alike characters 0, O, 1, I and L. */
@@ -51,8 +53,8 @@ export function listInviteCodes(
 
 export function createInviteCode(dependencies: Dependencies, studentId: string): InviteCode {
   const { database, clock } = dependencies;
-  return database.transaction(() => {
-    if (!database.select().from(enrollments).where(eq(enrollments.studentId, studentId)).get()) {
+  return runTransaction(database, () => {
+    if (!hasCheckedIn(database, studentId)) {
       throw new ApiError('check_in_required', `studentId ${studentId} has no enrollment`);
     }
     if (listInviteCodes(dependencies, studentId).length >= MAX_ACTIVE_INVITE_CODES) {

@@ -3,6 +3,7 @@ import { MAX_INVITE_ATTEMPTS_PER_HOUR } from '@faseela/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { parentLinks, users, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { consumeRateLimit, type RateLimit } from '../../utils/rateLimit';
@@ -53,7 +54,7 @@ export async function redeemInviteCode(
 ): Promise<string> {
   const { database } = dependencies;
   await consumeRateLimit(database, CODE_ENTRY_RATE_LIMIT, parent.id);
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const studentId = consumeInviteCode(dependencies, code);
     createParentLink(dependencies, parent.id, studentId);
     sendNotification(dependencies, {

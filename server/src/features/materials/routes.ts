@@ -3,7 +3,7 @@ import { createRoute } from '@hono/zod-openapi';
 import contentDisposition from 'content-disposition';
 import { sendStoredFile } from '../../http/download';
 import { COMMON_ERROR_CODES, describeErrors, describeJson } from '../../http/openApi';
-import { createRouter, createValidationError } from '../../http/router';
+import { createRouter, parseInput } from '../../http/router';
 import { receiveUpload } from '../../http/upload';
 import { requireTrainer, requireUser } from '../../middleware/authorization';
 import { sessionParamsSchema } from '../sessions/schemas';
@@ -37,11 +37,8 @@ materialsRouter.openAPIRegistry.registerPath({
 
 materialsRouter.post('/sessions/:sessionId/materials', requireTrainer, async c => {
   const { dependencies, user } = c.var;
-  const params = sessionParamsSchema.safeParse(c.req.param());
-  if (!params.success) {
-    throw createValidationError(params.error);
-  }
-  const session = getUploadSession(dependencies, user.id, params.data.sessionId);
+  const { sessionId } = parseInput(sessionParamsSchema, c.req.param());
+  const session = getUploadSession(dependencies, user.id, sessionId);
   const material = await receiveUpload(c, MAX_MATERIAL_BYTES, upload =>
     addMaterial(dependencies, user.id, session.id, upload),
   );

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema } from '../../http/schemas';
+import { createTextSchema, fileSchema } from '../../http/schemas';
 
 const MAX_FILE_NAME_LENGTH = 255;
 
@@ -14,7 +14,7 @@ export const materialFieldsSchema = z.object({
 
 export const materialFormSchema = z.object({
   fileName: z.string().optional().openapi({ description: 'Defaults to the name of the file part' }),
-  file: z.string().openapi({ format: 'binary' }),
+  file: fileSchema,
 });
 
 export const materialParamsSchema = z.object({ materialId: z.uuid() });

@@ -1,26 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { definePreparedQueries } from '../../db/preparedQueries';
 import { notifications } from '../../db/schema';
+import { runAfterCommit } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
-import { NOTIFICATION_PAGE_SIZE, type Notification, type NotificationContent } from './schemas';
-
-const getNotificationQueries = definePreparedQueries(database => ({
-  listUndelivered: database
-    .select({
-      id: notifications.id,
-      content: notifications.content,
-      createdAt: notifications.createdAt,
-    })
-    .from(notifications)
-    .where(
-      and(eq(notifications.userId, sql.placeholder('userId')), isNull(notifications.deliveredAt)),
-    )
-    .orderBy(sql`rowid`)
-    .limit(NOTIFICATION_PAGE_SIZE)
-    .prepare(),
-}));
+import { getNotificationQueries } from './queries';
+import type { Notification, NotificationContent } from './schemas';
 
 interface NotificationRequest {
   userId: string;
@@ -29,7 +14,7 @@ interface NotificationRequest {
   content: NotificationContent;
 }
 
-/** Stores the notification, then passes it to the gateway. Call it after the change it reports. */
+/** Call it in the transaction of the change that it reports. The push waits for the commit. */
 export function sendNotification(
   { database, clock, pushGateway }: Dependencies,
   request: NotificationRequest,
@@ -40,11 +25,18 @@ export function sendNotification(
     .insert(notifications)
     .values({ id, createdAt, ...request })
     .run();
-  pushGateway.send(request.userId, {
-    id,
-    content: request.content,
-    createdAt: createdAt.toISOString(),
-  });
+  const notification = { id, content: request.content, createdAt: createdAt.toISOString() };
+  runAfterCommit(database, () => pushGateway.send(request.userId, notification));
+}
+
+export function withdrawNotification(
+  database: Database,
+  { userId, content }: NotificationRequest,
+): void {
+  database
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.content, content)))
+    .run();
 }
 
 /** Returns the oldest page. Acknowledging it makes the next page available. */

@@ -4,7 +4,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { ApiError } from '../../http/apiError';
 import { getClientAddress } from '../../http/clientAddress';
-import { createRouter, createValidationError, type AppEnv } from '../../http/router';
+import { createRouter, parseInput, type AppEnv } from '../../http/router';
 import { emailSchema } from '../../http/schemas';
 import { handleError } from '../../middleware/errorHandler';
 import { deleteAccountByCode } from '../accountDeletion/service';
@@ -50,11 +50,7 @@ function createFormHandler<Values>(
   return async c => {
     const fields = await readFormFields(c);
     try {
-      const result = schema.safeParse(fields);
-      if (!result.success) {
-        throw createValidationError(result.error);
-      }
-      return c.html(await submitForm(c, result.data));
+      return c.html(await submitForm(c, parseInput(schema, fields)));
     } catch (error) {
       const { status } = await handleError(error as Error, c);
       const errorCode = error instanceof ApiError ? error.code : 'internal_error';

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@faseela/domain';
-import { and, count, eq, gt, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
+import { aggregateValues, hasNotEnded } from '../../db/expressions';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import { parentLinks, reminders } from '../../db/schema/parents';
 import {
@@ -28,13 +29,8 @@ export const getParentQueries = definePreparedQueries(database => ({
     .from(parentViewStudents)
     .where(eq(parentViewStudents.studentId, studentId))
     .prepare(),
-  // One aggregated row avoids mapping a row object for each date.
   findActivity: database
-    .select({
-      dates: sql`json_group_array(${parentViewActivity.date})`.mapWith(
-        (json: string) => JSON.parse(json) as LocalDate[],
-      ),
-    })
+    .select({ dates: aggregateValues<LocalDate>(parentViewActivity.date) })
     .from(parentViewActivity)
     .where(eq(parentViewActivity.studentId, studentId))
     .prepare(),
@@ -42,10 +38,7 @@ export const getParentQueries = definePreparedQueries(database => ({
     .select({ startsAt: parentViewSessions.startsAt })
     .from(parentViewSessions)
     .where(
-      and(
-        eq(parentViewSessions.studentId, studentId),
-        gt(parentViewSessions.startsAt, sql.placeholder('startsAfterMs')),
-      ),
+      and(eq(parentViewSessions.studentId, studentId), hasNotEnded(parentViewSessions.startsAt)),
     )
     .orderBy(parentViewSessions.startsAt)
     .prepare(),

@@ -6,6 +6,7 @@ import {
   describeJsonBody,
 } from '../../http/openApi';
 import { createRouter } from '../../http/router';
+import { studentIdParamsSchema } from '../../http/schemas';
 import { requireParent, requireStudent } from '../../middleware/authorization';
 import { redeemInviteCode } from '../invites/parentLinks';
 import { codeFieldSchema } from '../invites/schemas';
@@ -75,7 +76,7 @@ parentsRouter.openapi(
     path: '/parent/students/{studentId}/reminders',
     middleware: requireParent,
     request: {
-      params: z.object({ studentId: z.uuid() }),
+      params: studentIdParamsSchema,
       body: describeJsonBody(reminderRequestSchema),
     },
     responses: {

@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  calculateStreak,
-  MAX_REMINDERS_PER_DAY,
-  SESSION_DURATION_MINUTES,
-  type LocalDate,
-} from '@faseela/domain';
-import { subMinutes } from 'date-fns';
+import { calculateStreak, MAX_REMINDERS_PER_DAY, type LocalDate } from '@faseela/domain';
 import type { UserRow } from '../../db/schema';
 import { reminders } from '../../db/schema/parents';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
@@ -28,10 +23,7 @@ export function loadParentView(
   const now = clock.now();
   const studentDate = getLocalDate(now, student.timezone);
   const activityDates = queries.findActivity.get({ studentId })?.dates ?? [];
-  const nextSession = queries.findNextSession.get({
-    studentId,
-    startsAfterMs: subMinutes(now, SESSION_DURATION_MINUTES).getTime(),
-  });
+  const nextSession = queries.findNextSession.get({ studentId, nowMs: now.getTime() });
   return {
     studentDate,
     parentView: {
@@ -78,7 +70,7 @@ export function sendReminder(
 ): LinkedStudent {
   const { database, clock } = dependencies;
   const parentId = parent.id;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     if (!getParentQueries(database).findLink.get({ parentId, studentId })) {
       throw new ApiError('not_found', `studentId ${studentId} is not linked`);
     }

@@ -3,9 +3,11 @@ import { canSubmitReview, getReviewDate, PROGRAMME_WEEK_COUNT } from '@faseela/d
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { enrollments, weeklyReviews, weekProgress, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
+import { findAssignedTrainer, updateActiveStudentCount } from '../assignment/service';
 import type { Path, WeeklyReview } from './schemas';
 import { loadPath } from './service';
 
@@ -46,6 +48,7 @@ function closeWeek({ database, clock }: Dependencies, student: UserRow, weekNumb
       .set({ status: 'completed' })
       .where(eq(enrollments.studentId, student.id))
       .run();
+    updateActiveStudentCount(database, findAssignedTrainer(database, student.id)?.id);
   }
 }
 
@@ -57,7 +60,7 @@ export function submitReview(
   answers: string[],
 ): Path {
   const { database, clock } = dependencies;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const storedReview = listReviews(database, student.id).find(
       review => review.weekNumber === weekNumber,
     );

@@ -1,10 +1,11 @@
 import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import { eq } from 'drizzle-orm';
 import { checkIns, enrollments, weekProgress, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
-import { findLeastLoadedTrainerId } from '../assignment/service';
+import { findLeastLoadedTrainerId, setEnrollmentTrainer } from '../assignment/service';
 import { getContentVersion } from '../content/contentVersion';
 import { getPathQueries } from './queries';
 import type { CheckInAnswers, Path, WeekProgress } from './schemas';
@@ -37,7 +38,7 @@ function readPath({ database }: Dependencies, studentId: string): Path {
 
 function openWeek({ database, clock }: Dependencies, student: UserRow, weekNumber: number): void {
   const openedOn = getLocalDate(clock.now(), student.timezone);
-  database.transaction(() => {
+  runTransaction(database, () => {
     database.insert(weekProgress).values({ studentId: student.id, weekNumber, openedOn }).run();
     database
       .update(enrollments)
@@ -70,7 +71,7 @@ export function submitCheckIn(
 ): Path {
   const { database, clock } = dependencies;
   const studentId = student.id;
-  database.transaction(() => {
+  runTransaction(database, () => {
     const insertion = database
       .insert(checkIns)
       .values({ studentId, answers, submittedAt: clock.now() })
@@ -83,12 +84,12 @@ export function submitCheckIn(
       .insert(enrollments)
       .values({
         studentId,
-        trainerId: findLeastLoadedTrainerId(database),
         startDate: getLocalDate(clock.now(), student.timezone),
         currentWeek: 1,
         status: 'active',
       })
       .run();
+    setEnrollmentTrainer(database, studentId, findLeastLoadedTrainerId(database));
     openWeek(dependencies, student, 1);
   });
   return loadPath(dependencies, student);

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { enrollments, trainerProfiles, users } from '../../db/schema';
 import { ApiError } from '../../http/apiError';
@@ -24,10 +24,7 @@ const selectTrainers = (database: Database) =>
       displayName: users.displayName,
       isAdmin: users.isAdmin,
       acceptingStudents: trainerProfiles.acceptingStudents,
-      activeStudentCount: database.$count(
-        enrollments,
-        and(eq(enrollments.trainerId, users.id), eq(enrollments.status, 'active')),
-      ),
+      activeStudentCount: trainerProfiles.activeStudentCount,
     })
     .from(trainerProfiles)
     .innerJoin(users, eq(users.id, trainerProfiles.trainerId));
@@ -35,7 +32,8 @@ const selectTrainers = (database: Database) =>
 /** Trainers who have not signed in come last. */
 export function listTrainers(database: Database, offset: number): TrainerPage {
   const rows = selectTrainers(database)
-    .orderBy(eq(users.displayName, ''), nameOrder, users.email)
+    .where(eq(users.role, 'trainer'))
+    .orderBy(sql`${users.displayName} = ''`, nameOrder, users.email)
     .limit(PAGE_SIZE + 1)
     .offset(offset)
     .all();

@@ -6,11 +6,10 @@ import {
   describeJsonBody,
 } from '../../http/openApi';
 import { createRouter } from '../../http/router';
-import { emailSchema } from '../../http/schemas';
+import { emailSchema, studentIdParamsSchema } from '../../http/schemas';
 import { requireAdmin } from '../../middleware/authorization';
 import { approveTrainer } from '../account/trainerAccounts';
 import { assignStudent } from '../assignment/service';
-import { studentIdParamsSchema } from '../students/schemas';
 import { getTrainer, listRoster, listTrainers } from './queries';
 import {
   offsetQuerySchema,

@@ -8,6 +8,7 @@ import {
   weeklyAvailability,
   type UserRow,
 } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { reassignTrainerStudents } from '../assignment/service';
@@ -33,7 +34,7 @@ export function assertNotLastAdmin(
 }
 
 export function setAdminRole(database: Database, trainerId: string, isAdmin: boolean): Trainer {
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const trainer = getTrainer(database, trainerId);
     if (!isAdmin) {
       assertNotLastAdmin(database, trainer);
@@ -46,7 +47,7 @@ export function setAdminRole(database: Database, trainerId: string, isAdmin: boo
 /** The account stays, without a role, so that students keep their past sessions and materials. */
 export function removeTrainerAccess(dependencies: Dependencies, trainerId: string): void {
   const { database, realtime } = dependencies;
-  database.transaction(() => {
+  runTransaction(database, () => {
     assertNotLastAdmin(database, getTrainer(database, trainerId));
     reassignTrainerStudents(dependencies, trainerId);
     database.delete(weeklyAvailability).where(eq(weeklyAvailability.trainerId, trainerId)).run();

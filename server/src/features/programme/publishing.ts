@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { notifications, weeks } from '../../db/schema';
+import { weeks } from '../../db/schema';
+import { runAfterCommit, runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { renewContentVersion } from '../content/contentVersion';
-import { sendNotification } from '../notifications/service';
+import { sendNotification, withdrawNotification } from '../notifications/service';
 import { getEditableWeek, listWaitingStudentIds } from './queries';
 import type { EditableWeek, WeekSummary } from './schemas';
 
@@ -29,10 +30,10 @@ function setPublished(database: Database, weekNumber: number, published: boolean
 /** Idempotent: students are notified only when the week was a draft. */
 export function publishWeek(dependencies: Dependencies, weekNumber: number): EditableWeek {
   const { database, realtime } = dependencies;
-  const notifiedStudentIds = database.transaction(() => {
+  return runTransaction(database, () => {
     const week = getEditableWeek(database, weekNumber);
     if (week.published) {
-      return [];
+      return week;
     }
     if (weekNumber !== week.lastPublishedWeek + 1) {
       throw new ApiError(
@@ -47,15 +48,16 @@ export function publishWeek(dependencies: Dependencies, weekNumber: number): Edi
     for (const userId of studentIds) {
       sendNotification(dependencies, { userId, content: { type: 'week_published', weekNumber } });
     }
-    return studentIds;
+    runAfterCommit(database, () =>
+      realtime.emitEvent(studentIds, 'week:published', { weekNumber }),
+    );
+    return getEditableWeek(database, weekNumber);
   });
-  realtime.emitEvent(notifiedStudentIds, 'week:published', { weekNumber });
-  return getEditableWeek(database, weekNumber);
 }
 
 /** Also withdraws the notifications of the publication. */
 export function unpublishWeek({ database }: Dependencies, weekNumber: number): EditableWeek {
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const week = getEditableWeek(database, weekNumber);
     if (week.isOpened) {
       throw new ApiError('week_in_use', `A student has opened weekNumber ${weekNumber}`);
@@ -69,10 +71,9 @@ export function unpublishWeek({ database }: Dependencies, weekNumber: number): E
     }
 
     setPublished(database, weekNumber, false);
-    database
-      .delete(notifications)
-      .where(eq(notifications.content, { type: 'week_published', weekNumber }))
-      .run();
+    for (const userId of listWaitingStudentIds(database, weekNumber)) {
+      withdrawNotification(database, { userId, content: { type: 'week_published', weekNumber } });
+    }
     return getEditableWeek(database, weekNumber);
   });
 }

@@ -1,31 +1,17 @@
 import { DAY_INDEXES } from '@faseela/domain';
 import { and, eq, isNotNull, max } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import {
-  enrollments,
-  hadith,
-  practiceItems,
-  seerahChapters,
-  weekProgress,
-  weeks,
-} from '../../db/schema';
+import { hadith, practiceItems, seerahChapters, weekProgress, weeks } from '../../db/schema';
 import { ApiError } from '../../http/apiError';
 import { hasWeekBeenOpened, listWeekPractices } from '../content/service';
 import { WEEK_PARTS, type EditableWeek, type WeekSummary } from './schemas';
 
-/** The students who have closed the week before `weekNumber` and have opened no later week. */
+/** The students who have closed the week before `weekNumber`, which no student may have opened. */
 export function listWaitingStudentIds(database: Database, weekNumber: number): string[] {
   const rows = database
-    .select({ studentId: enrollments.studentId })
-    .from(enrollments)
-    .innerJoin(
-      weekProgress,
-      and(
-        eq(weekProgress.studentId, enrollments.studentId),
-        eq(weekProgress.weekNumber, enrollments.currentWeek),
-      ),
-    )
-    .where(and(eq(enrollments.currentWeek, weekNumber - 1), isNotNull(weekProgress.closedAt)))
+    .select({ studentId: weekProgress.studentId })
+    .from(weekProgress)
+    .where(and(eq(weekProgress.weekNumber, weekNumber - 1), isNotNull(weekProgress.closedAt)))
     .all();
   return rows.map(row => row.studentId);
 }

@@ -22,12 +22,12 @@ import {
 } from './schemas';
 import { saveSeerahChapter, saveWeekHadith, saveWeekOverview } from './weekEditing';
 
-export const programmeRouter = createRouter();
-
-const weekResponses = {
+const WEEK_RESPONSES = {
   200: describeJson(editableWeekSchema, 'The current state of the week'),
   ...describeErrors(...COMMON_ERROR_CODES, 'not_found'),
 };
+
+export const programmeRouter = createRouter();
 
 programmeRouter.openapi(
   createRoute({
@@ -50,7 +50,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema },
-    responses: weekResponses,
+    responses: WEEK_RESPONSES,
   }),
   c => c.json(getEditableWeek(c.var.dependencies.database, c.req.valid('param').weekNumber), 200),
 );
@@ -62,7 +62,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/overview',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema, body: describeJsonBody(weekOverviewInputSchema) },
-    responses: weekResponses,
+    responses: WEEK_RESPONSES,
   }),
   c => {
     const { weekNumber } = c.req.valid('param');
@@ -77,7 +77,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/hadith',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema, body: describeJsonBody(hadithInputSchema) },
-    responses: weekResponses,
+    responses: WEEK_RESPONSES,
   }),
   c => {
     const { weekNumber } = c.req.valid('param');
@@ -92,7 +92,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/seerah-chapter',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema, body: describeJsonBody(seerahChapterInputSchema) },
-    responses: weekResponses,
+    responses: WEEK_RESPONSES,
   }),
   c => {
     const { weekNumber } = c.req.valid('param');
@@ -107,7 +107,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/practices',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema, body: describeJsonBody(practiceInputSchema) },
-    responses: { ...weekResponses, ...describeErrors('week_in_use') },
+    responses: { ...WEEK_RESPONSES, ...describeErrors('week_in_use') },
   }),
   c => {
     const { weekNumber } = c.req.valid('param');
@@ -122,7 +122,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/practices/{practiceId}',
     middleware: requireAdmin,
     request: { params: practiceParamsSchema, body: describeJsonBody(practiceInputSchema) },
-    responses: { ...weekResponses, ...describeErrors('week_in_use', 'week_incomplete') },
+    responses: { ...WEEK_RESPONSES, ...describeErrors('week_in_use', 'week_incomplete') },
   }),
   c => {
     const { weekNumber, practiceId } = c.req.valid('param');
@@ -138,7 +138,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/practices/{practiceId}',
     middleware: requireAdmin,
     request: { params: practiceParamsSchema },
-    responses: { ...weekResponses, ...describeErrors('week_in_use', 'week_incomplete') },
+    responses: { ...WEEK_RESPONSES, ...describeErrors('week_in_use', 'week_incomplete') },
   }),
   c => {
     const { weekNumber, practiceId } = c.req.valid('param');
@@ -153,7 +153,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/publication',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema },
-    responses: { ...weekResponses, ...describeErrors('week_incomplete', 'week_out_of_order') },
+    responses: { ...WEEK_RESPONSES, ...describeErrors('week_incomplete', 'week_out_of_order') },
   }),
   c => c.json(publishWeek(c.var.dependencies, c.req.valid('param').weekNumber), 200),
 );
@@ -165,7 +165,7 @@ programmeRouter.openapi(
     path: '/admin/weeks/{weekNumber}/publication',
     middleware: requireAdmin,
     request: { params: weekNumberParamsSchema },
-    responses: { ...weekResponses, ...describeErrors('week_in_use', 'week_out_of_order') },
+    responses: { ...WEEK_RESPONSES, ...describeErrors('week_in_use', 'week_out_of_order') },
   }),
   c => c.json(unpublishWeek(c.var.dependencies, c.req.valid('param').weekNumber), 200),
 );

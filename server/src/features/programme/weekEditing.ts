@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { hadith, seerahChapters, weeks } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { renewContentVersion } from '../content/contentVersion';
 import { assertPublishable } from './publishing';
@@ -15,7 +16,7 @@ export function editWeek(
   weekNumber: number,
   applyChange: (week: EditableWeek) => void,
 ): EditableWeek {
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     applyChange(getEditableWeek(database, weekNumber));
     database.update(weeks).set({ editedAt: clock.now() }).where(eq(weeks.number, weekNumber)).run();
     renewContentVersion(database);

@@ -1,7 +1,8 @@
 import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { orderAndLimitRows } from '../../db/expressions';
 import { definePreparedQueries } from '../../db/preparedQueries';
-import { enrollments, recordingDeletions, recordings, users } from '../../db/schema';
+import { recordingDeletions, recordings, users } from '../../db/schema';
 
 const studentId = sql.placeholder('studentId');
 const recordingId = sql.placeholder('recordingId');
@@ -18,8 +19,12 @@ function preparePageQuery(database: Database, filter?: SQL) {
         filter,
       ),
     )
-    .orderBy(desc(recordings.createdAt), desc(recordings.id))
-    .limit(sql.placeholder('limit'))
+    .orderBy(
+      orderAndLimitRows(
+        [desc(recordings.createdAt), desc(recordings.id)],
+        sql.placeholder('limit'),
+      ),
+    )
     .prepare();
 }
 
@@ -48,10 +53,5 @@ export const getRecordingQueries = definePreparedQueries(database => ({
     .leftJoin(recordings, eq(recordings.studentId, users.id))
     .where(eq(users.id, studentId))
     .groupBy(users.id)
-    .prepare(),
-  findEnrollment: database
-    .select({ trainerId: enrollments.trainerId })
-    .from(enrollments)
-    .where(eq(enrollments.studentId, studentId))
     .prepare(),
 }));

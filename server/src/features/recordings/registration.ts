@@ -1,32 +1,16 @@
 import { MAX_RECORDING_BYTES_PER_STUDENT } from '@faseela/domain';
 import { min } from 'date-fns';
-import { fileTypeFromFile } from 'file-type';
 import type { Database } from '../../db/database';
 import { recordings } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { createValidationError } from '../../http/router';
+import { parseInput } from '../../http/router';
 import type { Upload } from '../../http/upload';
+import { detectAudioType } from './contentType';
 import { getRecordingQueries } from './queries';
 import { recordingFieldsSchema, type Recording } from './schemas';
 import { serializeRecording, type RecordingRow } from './service';
-
-/** file-type reports a container as video even when it holds only an audio track. */
-const AUDIO_TYPE_BY_CONTAINER_TYPE: Record<string, string> = {
-  'audio/x-m4a': 'audio/mp4',
-  'video/mp4': 'audio/mp4',
-  'video/3gpp': 'audio/3gpp',
-  'video/webm': 'audio/webm',
-};
-
-async function detectAudioType(filePath: string): Promise<string> {
-  const detectedType = (await fileTypeFromFile(filePath))?.mime ?? 'unknown';
-  const contentType = AUDIO_TYPE_BY_CONTAINER_TYPE[detectedType] ?? detectedType;
-  if (!contentType.startsWith('audio/')) {
-    throw new ApiError('unsupported_media_type', `file: type ${detectedType} is not audio`);
-  }
-  return contentType;
-}
 
 function findOrInsertRecording(
   database: Database,
@@ -64,19 +48,16 @@ export async function registerRecording(
   studentId: string,
   { fields, filePath, storageKey, sizeBytes }: Upload,
 ): Promise<Recording> {
-  const result = recordingFieldsSchema.safeParse(fields);
-  if (!result.success) {
-    throw createValidationError(result.error);
-  }
+  const recordingFields = parseInput(recordingFieldsSchema, fields);
   const values = {
-    ...result.data,
-    createdAt: min([result.data.createdAt, clock.now()]),
+    ...recordingFields,
+    createdAt: min([recordingFields.createdAt, clock.now()]),
     contentType: await detectAudioType(filePath),
     studentId,
     storageKey,
     sizeBytes,
   };
-  const row = database.transaction(() => findOrInsertRecording(database, values));
+  const row = runTransaction(database, () => findOrInsertRecording(database, values));
   if (row.storageKey !== storageKey) {
     await mediaStorage.deleteFiles([storageKey]);
   }

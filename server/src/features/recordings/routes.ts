@@ -1,13 +1,13 @@
 import { MAX_RECORDING_BYTES } from '@faseela/domain';
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute } from '@hono/zod-openapi';
 import { sendStoredFile } from '../../http/download';
 import { COMMON_ERROR_CODES, describeErrors, describeJson } from '../../http/openApi';
 import { createRouter } from '../../http/router';
+import { fileSchema, studentIdParamsSchema } from '../../http/schemas';
 import { receiveUpload } from '../../http/upload';
 import { requireStudent, requireTrainer, requireUser } from '../../middleware/authorization';
 import { registerRecording } from './registration';
 import {
-  audioFileSchema,
   recordingFieldsSchema,
   recordingPageQuerySchema,
   recordingPageSchema,
@@ -18,7 +18,7 @@ import { deleteRecording, getOwnRecording, listRecordings } from './service';
 import { getSharedRecording, listSharedRecordings, setRecordingShared } from './sharing';
 
 const LOOKUP_ERRORS = describeErrors(...COMMON_ERROR_CODES, 'not_found');
-const AUDIO_CONTENT = { 'audio/*': { schema: audioFileSchema } };
+const AUDIO_CONTENT = { 'audio/*': { schema: fileSchema } };
 const AUDIO_RESPONSES = {
   200: { description: 'The audio file', content: AUDIO_CONTENT },
   206: { description: 'The bytes that the Range header selects', content: AUDIO_CONTENT },
@@ -37,7 +37,7 @@ recordingsRouter.openAPIRegistry.registerPath({
     body: {
       required: true,
       content: {
-        'multipart/form-data': { schema: recordingFieldsSchema.extend({ file: audioFileSchema }) },
+        'multipart/form-data': { schema: recordingFieldsSchema.extend({ file: fileSchema }) },
       },
     },
   },
@@ -136,7 +136,7 @@ recordingsRouter.openapi(
     method: 'get',
     path: '/students/{studentId}/recordings',
     middleware: requireTrainer,
-    request: { params: z.object({ studentId: z.uuid() }), query: recordingPageQuerySchema },
+    request: { params: studentIdParamsSchema, query: recordingPageQuerySchema },
     responses: {
       200: describeJson(recordingPageSchema, 'A page of shared recordings, newest first'),
       ...LOOKUP_ERRORS,
@@ -156,7 +156,7 @@ recordingsRouter.openapi(
     method: 'get',
     path: '/students/{studentId}/recordings/{recordingId}',
     middleware: requireTrainer,
-    request: { params: recordingParamsSchema.extend({ studentId: z.uuid() }) },
+    request: { params: recordingParamsSchema.extend(studentIdParamsSchema.shape) },
     responses: AUDIO_RESPONSES,
   }),
   c => {

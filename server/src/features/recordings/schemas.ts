@@ -41,6 +41,4 @@ export const recordingFieldsSchema = z.object({
 
 export type RecordingFields = z.infer<typeof recordingFieldsSchema>;
 
-export const audioFileSchema = z.string().openapi({ format: 'binary' });
-
 export const recordingParamsSchema = z.object({ recordingId: z.uuid() });

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { recordingDeletions, recordings } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getRecordingQueries } from './queries';
@@ -62,7 +63,7 @@ export async function deleteRecording(
   studentId: string,
   recordingId: string,
 ): Promise<void> {
-  const row = database.transaction(() => {
+  const row = runTransaction(database, () => {
     database
       .insert(recordingDeletions)
       .values({ studentId, recordingId })

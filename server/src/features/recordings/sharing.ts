@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { recordings } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
+import { findAssignedTrainer } from '../assignment/service';
 import { getRecordingQueries } from './queries';
 import type { Recording, RecordingPage, RecordingPageQuery } from './schemas';
 import {
@@ -13,12 +15,8 @@ import {
   type RecordingRow,
 } from './service';
 
-function findTrainerId(database: Database, studentId: string): string | null {
-  return getRecordingQueries(database).findEnrollment.get({ studentId })?.trainerId ?? null;
-}
-
 function assertOwnStudent(database: Database, trainerId: string, studentId: string): void {
-  if (findTrainerId(database, studentId) !== trainerId) {
+  if (findAssignedTrainer(database, studentId)?.id !== trainerId) {
     throw new ApiError('not_found', `studentId ${studentId} does not exist`);
   }
 }
@@ -28,9 +26,9 @@ export function setRecordingShared(
   studentId: string,
   { recordingId, isShared }: { recordingId: string; isShared: boolean },
 ): Recording {
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const row = getOwnRecording(database, studentId, recordingId);
-    if (isShared && findTrainerId(database, studentId) === null) {
+    if (isShared && !findAssignedTrainer(database, studentId)) {
       throw new ApiError('forbidden', 'Sharing a recording requires an assigned trainer');
     }
     const sharedAt = isShared ? clock.now() : null;

@@ -131,13 +131,13 @@ describe('POST /sessions/book', () => {
       { weekNumber: 1 },
     );
 
-    await vi.waitFor(() =>
-      expect(sockets.map(socket => socket.receivedEvents.map(event => event.eventName))).toEqual([
+    await expect
+      .poll(() => sockets.map(socket => socket.receivedEvents.map(event => event.eventName)))
+      .toEqual([
         ['session:changed', 'week:published'],
         ['session:changed', 'week:published'],
         ['week:published'],
-      ]),
-    );
+      ]);
   });
 });
 
@@ -161,5 +161,16 @@ describe('POST /sessions/book-batch', () => {
 
     expect(response.body.code).toBe('slot_taken');
     expect(await listSessions()).toEqual([]);
+  });
+
+  it('emits no event for a booking that is rolled back', async () => {
+    const { addSession, addSlot, createStudent, dependencies, student } =
+      await createSessionFixture();
+    const slotIds = [addSlot(TUESDAY), addSession(THURSDAY, createStudent()).slotId];
+    const emitEvent = vi.spyOn(dependencies.realtime, 'emitEvent');
+
+    await student.client.post('/sessions/book-batch', { slotIds });
+
+    expect(emitEvent).not.toHaveBeenCalled();
   });
 });

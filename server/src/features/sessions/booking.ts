@@ -7,18 +7,20 @@ import {
 } from '@faseela/domain';
 import { eq } from 'drizzle-orm';
 import { sessions, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
+import { findAssignedTrainer } from '../assignment/service';
 import { loadSlots } from '../availability/slots';
 import { findExceededLimit, listBookings } from './bookingLimits';
-import { getSessionQueries } from './queries';
 import type { Session } from './schemas';
 import {
   emitSessionChanged,
   getScheduledSession,
   getSession,
   serializeSession,
+  updateLastSessionTime,
   type SessionRow,
 } from './service';
 
@@ -39,13 +41,10 @@ function validateBooking(
   movedSessionId?: string,
 ): Pick<SessionRow, 'slotId' | 'trainerId' | 'startsAt'> {
   const { database, clock } = dependencies;
-  const trainer = getSessionQueries(database).findAssignedTrainer.get({ userId: student.id });
+  const trainer = findAssignedTrainer(database, student.id);
   const slot = trainer && loadSlots(dependencies, trainer).find(({ id }) => id === slotId);
   if (!slot) {
     throw new ApiError('not_found', `slotId ${slotId} is not a slot of the student's trainer`);
-  }
-  if (slot.sessionId !== null && slot.sessionId !== movedSessionId) {
-    throw new ApiError('slot_taken', 'That time was just taken');
   }
   assertBookingNotice(slot.startsAt, clock.now());
 
@@ -66,29 +65,30 @@ function validateBooking(
       `date ${date} exceeds the limit ${exceededLimit}`,
     );
   }
+  // Checked last, so that a repeated request for her own slot is not reported as a clash.
+  if (slot.sessionId !== null && slot.sessionId !== movedSessionId) {
+    throw new ApiError('slot_taken', 'That time was just taken');
+  }
   return { slotId, trainerId: trainer.id, startsAt: slot.startsAt };
 }
 
-function publishSession(dependencies: Dependencies, studentId: string, sessionId: string): Session {
+function finishBooking(dependencies: Dependencies, studentId: string, sessionId: string): Session {
   const session = getSession(dependencies, studentId, sessionId);
+  updateLastSessionTime(dependencies.database, studentId);
   emitSessionChanged(dependencies, session);
   return serializeSession(dependencies, session);
 }
 
-function insertSession(dependencies: Dependencies, student: UserRow, slotId: string): string {
-  const id = randomUUID();
-  dependencies.database
-    .insert(sessions)
-    .values({ id, studentId: student.id, ...validateBooking(dependencies, student, slotId) })
-    .run();
-  return id;
-}
-
 export function bookSession(dependencies: Dependencies, student: UserRow, slotId: string): Session {
-  const sessionId = dependencies.database.transaction(() =>
-    insertSession(dependencies, student, slotId),
-  );
-  return publishSession(dependencies, student.id, sessionId);
+  const { database } = dependencies;
+  const id = randomUUID();
+  return runTransaction(database, () => {
+    database
+      .insert(sessions)
+      .values({ id, studentId: student.id, ...validateBooking(dependencies, student, slotId) })
+      .run();
+    return finishBooking(dependencies, student.id, id);
+  });
 }
 
 /** Books all of `slotIds` or none. */
@@ -97,10 +97,9 @@ export function bookSessions(
   student: UserRow,
   slotIds: string[],
 ): Session[] {
-  const sessionIds = dependencies.database.transaction(() =>
-    slotIds.map(slotId => insertSession(dependencies, student, slotId)),
+  return runTransaction(dependencies.database, () =>
+    slotIds.map(slotId => bookSession(dependencies, student, slotId)),
   );
-  return sessionIds.map(sessionId => publishSession(dependencies, student.id, sessionId));
 }
 
 export function rescheduleSession(
@@ -110,7 +109,7 @@ export function rescheduleSession(
   slotId: string,
 ): Session {
   const { database, clock } = dependencies;
-  database.transaction(() => {
+  return runTransaction(database, () => {
     const session = getScheduledSession(dependencies, student.id, sessionId);
     assertBookingNotice(session.startsAt, clock.now());
     database
@@ -118,6 +117,6 @@ export function rescheduleSession(
       .set(validateBooking(dependencies, student, slotId, sessionId))
       .where(eq(sessions.id, sessionId))
       .run();
+    return finishBooking(dependencies, student.id, sessionId);
   });
-  return publishSession(dependencies, student.id, sessionId);
 }

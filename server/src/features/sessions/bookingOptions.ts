@@ -12,9 +12,9 @@ import { addWeeks, isEqual } from 'date-fns';
 import type { UserRow } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { getLocalDate } from '../../utils/timezone';
+import { findAssignedTrainer } from '../assignment/service';
 import { loadSlots, type SlotRow } from '../availability/slots';
 import { findExceededLimit, listBookings, listWeekBookings, type Booking } from './bookingLimits';
-import { getSessionQueries } from './queries';
 import type { BookingDay, BookingOptions, FreeSlot } from './schemas';
 
 function describeDay(
@@ -61,7 +61,7 @@ export function loadBookingOptions(
   movedSessionId?: string,
 ): BookingOptions {
   const { database, clock } = dependencies;
-  const trainer = getSessionQueries(database).findAssignedTrainer.get({ userId: student.id });
+  const trainer = findAssignedTrainer(database, student.id);
   if (!trainer) {
     return { days: [], repeatSlots: [] };
   }

@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { sessions } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { sendNotification } from '../notifications/service';
 import {
   emitSessionChanged,
   getScheduledSession,
-  getSessionStatus,
-  listStudentSessions,
+  listScheduledSessions,
+  updateLastSessionTime,
   type SessionRow,
 } from './service';
 
@@ -16,6 +17,7 @@ function markSessionCancelled(dependencies: Dependencies, session: SessionRow): 
     .set({ cancelledAt: dependencies.clock.now(), slotId: null })
     .where(eq(sessions.id, session.id))
     .run();
+  updateLastSessionTime(dependencies.database, session.studentId);
   emitSessionChanged(dependencies, session);
 }
 
@@ -24,7 +26,7 @@ export function cancelSession(
   trainerId: string,
   sessionId: string,
 ): void {
-  dependencies.database.transaction(() => {
+  runTransaction(dependencies.database, () => {
     const session = getScheduledSession(dependencies, trainerId, sessionId);
     markSessionCancelled(dependencies, session);
     sendNotification(dependencies, {
@@ -36,11 +38,9 @@ export function cancelSession(
 
 /** Cancels the sessions of `studentId` that have not ended. The caller notifies her of the cause. */
 export function cancelFutureSessions(dependencies: Dependencies, studentId: string): void {
-  dependencies.database.transaction(() => {
-    for (const session of listStudentSessions(dependencies, studentId)) {
-      if (getSessionStatus(session, dependencies.clock.now()) === 'scheduled') {
-        markSessionCancelled(dependencies, session);
-      }
+  runTransaction(dependencies.database, () => {
+    for (const session of listScheduledSessions(dependencies, studentId)) {
+      markSessionCancelled(dependencies, session);
     }
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, max, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import { enrollments, materials, sessions, trainerProfiles, users } from '../../db/schema';
@@ -57,10 +57,12 @@ export const getSessionQueries = definePreparedQueries(database => ({
     database,
     eq(sessions.id, sql.placeholder('sessionId')),
   ),
-  findAssignedTrainer: database
-    .select({ id: users.id, timezone: users.timezone })
-    .from(enrollments)
-    .innerJoin(users, eq(users.id, enrollments.trainerId))
+  updateLastSessionTime: database
+    .update(enrollments)
+    .set({
+      lastSessionAt: sql`(select ${max(sessions.startsAt)} from ${sessions}
+        where ${and(belongsToStudent, isNotCancelled)})`,
+    })
     .where(eq(enrollments.studentId, userId))
     .prepare(),
 }));

@@ -1,6 +1,8 @@
 import { DAYS_PER_WEEK, getSessionEnd } from '@faseela/domain';
-import { subDays } from 'date-fns';
+import { subHours } from 'date-fns';
+import type { Database } from '../../db/database';
 import type { sessions } from '../../db/schema';
+import { runAfterCommit } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getSessionQueries } from './queries';
@@ -12,7 +14,7 @@ const LISTED_PAST_DAY_COUNT = DAYS_PER_WEEK + 1;
 export type SessionRow = typeof sessions.$inferSelect & { defaultJoinUrl: string | null };
 
 export function getListStartMs(now: Date): number {
-  return subDays(now, LISTED_PAST_DAY_COUNT).getTime();
+  return subHours(now, LISTED_PAST_DAY_COUNT * 24).getTime();
 }
 
 export function getSessionStatus(session: SessionRow, now: Date): Session['status'] {
@@ -77,8 +79,22 @@ export function listStudentSessions(
   });
 }
 
-export function emitSessionChanged({ realtime }: Dependencies, session: SessionRow): void {
-  realtime.emitEvent([session.studentId, session.trainerId], 'session:changed', {
-    sessionId: session.id,
-  });
+export function listScheduledSessions(dependencies: Dependencies, studentId: string): SessionRow[] {
+  return listStudentSessions(dependencies, studentId).filter(
+    session => getSessionStatus(session, dependencies.clock.now()) === 'scheduled',
+  );
+}
+
+/** Call it in every transaction that adds, moves or cancels a session of `studentId`. */
+export function updateLastSessionTime(database: Database, studentId: string): void {
+  getSessionQueries(database).updateLastSessionTime.run({ userId: studentId });
+}
+
+export function emitSessionChanged(
+  { database, realtime }: Dependencies,
+  { id, studentId, trainerId }: SessionRow,
+): void {
+  runAfterCommit(database, () =>
+    realtime.emitEvent([studentId, trainerId], 'session:changed', { sessionId: id }),
+  );
 }

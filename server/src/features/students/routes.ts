@@ -6,24 +6,23 @@ import {
   describeJsonBody,
 } from '../../http/openApi';
 import { createRouter } from '../../http/router';
-import { weekNumberParamsSchema } from '../../http/schemas';
+import { studentIdParamsSchema, weekNumberParamsSchema } from '../../http/schemas';
 import { requireTrainer } from '../../middleware/authorization';
 import {
   studentCursorSchema,
   studentDetailSchema,
-  studentIdParamsSchema,
   studentPageSchema,
   trainerNoteInputSchema,
 } from './schemas';
 import { getStudentDetail, markReviewRead, saveTrainerNote } from './service';
 import { listStudents } from './studentList';
 
-export const studentsRouter = createRouter();
-
-const detailResponses = {
+const DETAIL_RESPONSES = {
   200: describeJson(studentDetailSchema, 'What her trainer may see of the student'),
   ...describeErrors(...COMMON_ERROR_CODES, 'not_found'),
 };
+
+export const studentsRouter = createRouter();
 
 studentsRouter.openapi(
   createRoute({
@@ -47,7 +46,7 @@ studentsRouter.openapi(
     path: '/students/{studentId}',
     middleware: requireTrainer,
     request: { params: studentIdParamsSchema },
-    responses: detailResponses,
+    responses: DETAIL_RESPONSES,
   }),
   c => {
     const assignment = { trainerId: c.var.user.id, ...c.req.valid('param') };
@@ -62,7 +61,7 @@ studentsRouter.openapi(
     path: '/students/{studentId}/note',
     middleware: requireTrainer,
     request: { params: studentIdParamsSchema, body: describeJsonBody(trainerNoteInputSchema) },
-    responses: detailResponses,
+    responses: DETAIL_RESPONSES,
   }),
   c => {
     const assignment = { trainerId: c.var.user.id, ...c.req.valid('param') };
@@ -77,7 +76,7 @@ studentsRouter.openapi(
     path: '/students/{studentId}/reviews/{weekNumber}/read',
     middleware: requireTrainer,
     request: { params: studentIdParamsSchema.extend(weekNumberParamsSchema.shape) },
-    responses: detailResponses,
+    responses: DETAIL_RESPONSES,
   }),
   c => {
     const { studentId, weekNumber } = c.req.valid('param');

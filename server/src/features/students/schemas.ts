@@ -11,11 +11,9 @@ import { weeklyReviewSchema } from '../path/schemas';
 /** In order of precedence. */
 export const ATTENTION_REASONS = ['unread_review', 'inactive', 'not_booked'] as const;
 
-export const studentIdParamsSchema = z.object({ studentId: z.uuid() });
-
 export const studentCursorSchema = z
   .string()
-  .regex(/^[01]\.\d{1,15}$/, 'must be the nextCursor of the previous page');
+  .regex(/^\d{1,9}$/, 'must be the nextCursor of the previous page');
 
 const studentSummarySchema = z
   .object({

@@ -9,11 +9,12 @@ import {
   weeklyReviews,
   type UserRow,
 } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
 import { getPathQueries } from '../path/queries';
-import { getSessionStatus, listStudentSessions } from '../sessions/service';
+import { listScheduledSessions } from '../sessions/service';
 import { listActivityDates } from '../sync/snapshot';
 import type { StudentDetail, TrainerNoteInput } from './schemas';
 
@@ -48,13 +49,6 @@ function getAssignedStudent(
     throw new ApiError('not_found', `studentId ${studentId} is not assigned to this trainer`);
   }
   return student;
-}
-
-function findNextSessionTime(dependencies: Dependencies, studentId: string): string | null {
-  const nextSession = listStudentSessions(dependencies, studentId).find(
-    session => getSessionStatus(session, dependencies.clock.now()) === 'scheduled',
-  );
-  return nextSession?.startsAt.toISOString() ?? null;
 }
 
 function listStudentReviews(database: Database, studentId: string): StudentDetail['reviews'] {
@@ -93,12 +87,13 @@ export function getStudentDetail(
   const closedWeekCount = openedWeeks.filter(week => week.closedAt).length;
   const openWeek = openedWeeks.find(week => !week.closedAt);
   const today = getLocalDate(clock.now(), timezone);
+  const [nextSession] = listScheduledSessions(dependencies, student.id);
   return {
     ...student,
     daysFinished: openWeek?.daysFinished ?? null,
     overallPercent: calculateOverallPercent(closedWeekCount, openWeek?.daysFinished ?? 0),
     streak: calculateStreak(listActivityDates(database, student.id), today),
-    nextSessionAt: findNextSessionTime(dependencies, student.id),
+    nextSessionAt: nextSession?.startsAt.toISOString() ?? null,
     reviews: listStudentReviews(database, student.id),
     trainerNote: findTrainerNote(database, student.id),
   };
@@ -110,7 +105,7 @@ export function saveTrainerNote(
   input: TrainerNoteInput,
 ): StudentDetail {
   const { database, clock } = dependencies;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     getAssignedStudent(database, assignment);
     const row = { ...assignment, ...input, updatedAt: clock.now() };
     database
@@ -129,7 +124,7 @@ export function markReviewRead(
   weekNumber: number,
 ): StudentDetail {
   const { database, clock } = dependencies;
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     const student = getAssignedStudent(database, assignment);
     const isWeekReview = and(
       eq(weeklyReviews.studentId, student.id),

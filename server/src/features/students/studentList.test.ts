@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { seedReadReviews } from '../../../testing/seedReviews';
 import { seedSession } from '../../../testing/seedSessions';
+import { createSessionFixture } from '../../../testing/sessionFixture';
+import { createAction, postSync } from '../../../testing/syncClient';
 import { createTestContext } from '../../../testing/testContext';
 import type { TestAccount } from '../../../testing/testServer';
-import { sessions } from '../../db/schema';
 import type { StudentPage } from './schemas';
 
 async function getPage(trainer: TestAccount, cursor?: string | null): Promise<StudentPage> {
@@ -65,17 +66,48 @@ describe('GET /students', () => {
     expect((await getPage(trainer)).items[0]?.attentionReason).toBe(expectedReason);
   });
 
-  it('does not count a cancelled session as booked', async () => {
-    const { createTrainer, createStudent, dependencies, clock } = await createTestContext();
+  it('does not count an undone action as activity', async () => {
+    const { createTrainer, createStudent } = await createTestContext();
     const trainer = createTrainer();
-    seedSession(dependencies, {
-      trainer,
-      student: createStudent(),
-      startsAt: '2027-01-05T17:00:00Z',
-    });
-    dependencies.database.update(sessions).set({ cancelledAt: clock.now() }).run();
+    const student = createStudent({ dayIndex: 7 });
+    const tap = createAction({ type: 'sunnah_tap' });
+    await postSync(student, [tap]);
+
+    await postSync(student, [createAction({ type: 'sunnah_undo', tapId: tap.clientId })]);
+
+    expect((await getPage(trainer)).items[0]?.inactiveDayCount).toBe(6);
+  });
+
+  it.each([
+    ['17:59:59', null],
+    ['18:00:00', 'not_booked'],
+  ])('at %s gives a student who booked 17:00 the reason %s', async (time, expectedReason) => {
+    const { bookTime, clock, trainer } = await createSessionFixture();
+    await bookTime('2027-01-05T17:00:00Z');
+
+    clock.setTime(`2027-01-05T${time}Z`);
+
+    expect((await getPage(trainer)).items[0]?.attentionReason).toBe(expectedReason);
+  });
+
+  it('does not count a cancelled session as booked', async () => {
+    const { addSession, trainer } = await createSessionFixture();
+
+    await trainer.client.post(`/sessions/${addSession('2027-01-05T17:00:00Z').id}/cancel`);
 
     expect((await getPage(trainer)).items[0]?.attentionReason).toBe('not_booked');
+  });
+
+  it('lists the starts of the sessions within 25 hours', async () => {
+    const { addSession, trainer } = await createSessionFixture();
+    ['03T07:59', '03T08:00', '05T10:00', '05T10:01'].forEach(time =>
+      addSession(`2027-01-${time}Z`),
+    );
+
+    expect((await getPage(trainer)).nearbySessionTimes).toEqual([
+      '2027-01-03T08:00:00.000Z',
+      '2027-01-05T10:00:00.000Z',
+    ]);
   });
 
   it('gives a student who has completed the programme no attentionReason', async () => {
@@ -111,6 +143,15 @@ describe('GET /students', () => {
       expect(lastPage).toMatchObject({ nextCursor: null, studentCount: 25 });
     },
   );
+
+  it('lists the unread review of the latest of 25 students first', async () => {
+    const { createTrainer, createStudent } = await createTestContext();
+    const trainer = createTrainer();
+    Array.from({ length: 24 }, () => createStudent());
+    createStudent({ displayName: 'Zaynab', closedWeekCount: 1 });
+
+    expect((await getPage(trainer)).items[0]?.displayName).toBe('Zaynab');
+  });
 
   it('returns 400 for a malformed cursor', async () => {
     const trainer = (await createTestContext()).createTrainer();

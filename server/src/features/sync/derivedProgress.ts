@@ -1,101 +1,7 @@
 import { countFinishedDays, type LocalDate } from '@faseela/domain';
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../../db/database';
-import { definePreparedQueries } from '../../db/preparedQueries';
-import {
-  activityDates,
-  dhikrCounts,
-  practiceCompletions,
-  practiceItems,
-  prayerLogs,
-  sunnahTaps,
-  weekProgress,
-} from '../../db/schema';
 import type { ReceivedAction } from './actions';
-
-const studentId = sql.placeholder('studentId');
-const date = sql.placeholder('date');
-const weekNumber = sql.placeholder('weekNumber');
-const isStudentCompletion = and(
-  eq(practiceCompletions.studentId, studentId),
-  eq(practiceCompletions.practiceItemId, practiceItems.id),
-);
-
-const getProgressQueries = definePreparedQueries(database => ({
-  findStoredCompletion: database
-    .select({ weekNumber: practiceItems.weekNumber, date: practiceCompletions.date })
-    .from(practiceItems)
-    .leftJoin(practiceCompletions, isStudentCompletion)
-    .where(eq(practiceItems.id, sql.placeholder('practiceItemId')))
-    .prepare(),
-  findSunnahTap: database
-    .select({ date: sunnahTaps.date })
-    .from(sunnahTaps)
-    .where(and(eq(sunnahTaps.studentId, studentId), eq(sunnahTaps.id, sql.placeholder('tapId'))))
-    .prepare(),
-  findActivity: unionAll(
-    database
-      .select({ date: practiceCompletions.date })
-      .from(practiceCompletions)
-      .where(
-        and(
-          eq(practiceCompletions.studentId, studentId),
-          eq(practiceCompletions.date, date),
-          eq(practiceCompletions.completed, true),
-        ),
-      ),
-    database
-      .select({ date: prayerLogs.date })
-      .from(prayerLogs)
-      .where(
-        and(
-          eq(prayerLogs.studentId, studentId),
-          eq(prayerLogs.date, date),
-          isNotNull(prayerLogs.status),
-        ),
-      ),
-    database
-      .select({ date: dhikrCounts.date })
-      .from(dhikrCounts)
-      .where(
-        and(
-          eq(dhikrCounts.studentId, studentId),
-          eq(dhikrCounts.date, date),
-          gt(dhikrCounts.count, 0),
-        ),
-      ),
-    database
-      .select({ date: sunnahTaps.date })
-      .from(sunnahTaps)
-      .where(and(eq(sunnahTaps.studentId, studentId), eq(sunnahTaps.date, date))),
-  ).prepare(),
-  insertActivityDate: database
-    .insert(activityDates)
-    .values({ studentId, date })
-    .onConflictDoNothing()
-    .prepare(),
-  deleteActivityDate: database
-    .delete(activityDates)
-    .where(and(eq(activityDates.studentId, studentId), eq(activityDates.date, date)))
-    .prepare(),
-  listWeekPractices: database
-    .select({
-      id: practiceItems.id,
-      dayIndex: practiceItems.dayIndex,
-      required: practiceItems.required,
-      completed: practiceCompletions.completed,
-    })
-    .from(practiceItems)
-    .leftJoin(practiceCompletions, isStudentCompletion)
-    .where(eq(practiceItems.weekNumber, weekNumber))
-    .prepare(),
-  updateDaysFinished: database
-    .update(weekProgress)
-    .set({ daysFinished: sql`${sql.placeholder('daysFinished')}` })
-    .where(and(eq(weekProgress.studentId, studentId), eq(weekProgress.weekNumber, weekNumber)))
-    .prepare(),
-}));
+import { getProgressQueries } from './progressQueries';
 
 /** The activity_dates and week_progress rows that a batch of actions makes out of date. */
 export interface StaleProgress {
@@ -135,6 +41,9 @@ export function recalculateProgress(
     } else {
       queries.deleteActivityDate.run({ studentId, date });
     }
+  }
+  if (staleProgress.dates.size > 0) {
+    queries.updateLastActiveDate.run({ studentId });
   }
   for (const weekNumber of staleProgress.weekNumbers) {
     const practices = queries.listWeekPractices.all({ studentId, weekNumber });

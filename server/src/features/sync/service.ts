@@ -1,4 +1,5 @@
 import type { UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { getLocalDate } from '../../utils/timezone';
 import { updateUser } from '../account/service';
@@ -48,7 +49,7 @@ export function syncActions(
     return { clientId, status: 'applied' };
   }
 
-  return database.transaction(() => {
+  return runTransaction(database, () => {
     if (request.timezone !== student.timezone) {
       updateUser(dependencies, student, { timezone: request.timezone });
     }

@@ -1,6 +1,7 @@
 import { addDaysToDate, type LocalDate } from '@faseela/domain';
 import { and, eq, gte, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { aggregateValues } from '../../db/expressions';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import {
   activityDates,
@@ -24,21 +25,16 @@ const isOwnRow = (table: { studentId: Column }): SQL =>
 const isOwnRecentRow = (table: { studentId: Column; date: Column }): SQL | undefined =>
   and(isOwnRow(table), gte(table.date, sql.placeholder('recentFromDate')));
 
-/** One JSON array crosses from SQLite to JavaScript faster than hundreds of one-column rows. */
-function aggregateColumn<Value>(column: Column): SQL<Value[]> {
-  return sql`json_group_array(${column})`.mapWith((json: string) => JSON.parse(json) as Value[]);
-}
-
 const isCompleted = eq(practiceCompletions.completed, true);
 
 const getSnapshotQueries = definePreparedQueries(database => ({
   activityDates: database
-    .select({ values: aggregateColumn<LocalDate>(activityDates.date) })
+    .select({ values: aggregateValues<LocalDate>(activityDates.date) })
     .from(activityDates)
     .where(isOwnRow(activityDates))
     .prepare(),
   completedPracticeIds: database
-    .select({ values: aggregateColumn<number>(practiceCompletions.practiceItemId) })
+    .select({ values: aggregateValues<number>(practiceCompletions.practiceItemId) })
     .from(practiceCompletions)
     .where(and(isOwnRow(practiceCompletions), isCompleted))
     .prepare(),
