@@ -11,13 +11,8 @@ export interface RateLimit {
   errorCode: ErrorCode;
 }
 
-/** Counts one request for `subject`, which is stored hashed, and throws past the limit. */
-export async function consumeRateLimit(
-  database: Database,
-  rateLimit: RateLimit,
-  subject: string,
-): Promise<void> {
-  const limiter = new RateLimiterSQLite({
+function createLimiter(database: Database, rateLimit: RateLimit): RateLimiterSQLite {
+  return new RateLimiterSQLite({
     storeClient: database.$client,
     storeType: 'better-sqlite3',
     tableName: getTableName(rateLimits),
@@ -26,8 +21,16 @@ export async function consumeRateLimit(
     points: rateLimit.maxRequestsPerHour,
     duration: 3600,
   });
+}
+
+/** Counts one request for `subject`, which is stored hashed, and throws past the limit. */
+export async function consumeRateLimit(
+  database: Database,
+  rateLimit: RateLimit,
+  subject: string,
+): Promise<void> {
   try {
-    await limiter.consume(hashText(subject));
+    await createLimiter(database, rateLimit).consume(hashText(subject));
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes) {
       throw new ApiError(
@@ -36,5 +39,21 @@ export async function consumeRateLimit(
       );
     }
     throw rejection;
+  }
+}
+
+/** Runs `operation` within the limit. An operation that fails does not count against it. */
+export async function runWithRateLimit(
+  database: Database,
+  rateLimit: RateLimit,
+  subject: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  await consumeRateLimit(database, rateLimit, subject);
+  try {
+    await operation();
+  } catch (error) {
+    await createLimiter(database, rateLimit).reward(hashText(subject));
+    throw error;
   }
 }

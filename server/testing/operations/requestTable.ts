@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import { rateLimits } from '../../src/db/schema';
-import { issueSignInCode } from '../../src/features/auth/signInCodes';
+import { storeSignInCode } from '../../src/features/auth/signInCodes';
 import { listUndeliveredNotifications } from '../../src/features/notifications/service';
 import { getEditableWeek } from '../../src/features/programme/queries';
 import type { EditableWeek } from '../../src/features/programme/schemas';
@@ -55,10 +55,11 @@ export const REQUEST_TABLE: Record<string, RequestEntry> = {
     dependencies.database.delete(rateLimits).run();
     return { actor: 'anonymous', json: { email: users.student.email } };
   },
-  verifySignInCode: ({ dependencies, users: { student } }) => ({
-    actor: 'anonymous',
-    json: { email: student.email, code: issueSignInCode(dependencies, 'sign_in', student.email) },
-  }),
+  verifySignInCode: ({ dependencies, users: { student } }) => {
+    const json = { email: student.email, code: '123456' };
+    storeSignInCode(dependencies, 'sign_in', json.email, json.code);
+    return { actor: 'anonymous', json };
+  },
   revokeToken: { actor: 'student' },
   getUser: { actor: 'student' },
   updateProfile: {

@@ -1,9 +1,16 @@
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { deliverMail } from '../../utils/mailDelivery';
-import { consumeRateLimit, type RateLimit } from '../../utils/rateLimit';
+import { consumeRateLimit, runWithRateLimit, type RateLimit } from '../../utils/rateLimit';
 import type { User } from '../account/schemas';
 import { findOrCreateUser, serializeUser } from '../account/service';
-import { consumeSignInCode, issueSignInCode, type CodePurpose } from './signInCodes';
+import {
+  consumeSignInCode,
+  generateSignInCode,
+  requireUnlockedEmail,
+  storeSignInCode,
+  type CodePurpose,
+} from './signInCodes';
 import { buildSignInEmail } from './signInEmail';
 import { issueToken } from './tokens';
 
@@ -20,16 +27,21 @@ const ADDRESS_RATE_LIMIT: RateLimit = {
   errorCode: 'sign_in_code_rate_limited',
 };
 
+/** When the e-mail is not sent, the earlier code stays valid and only `clientAddress` is counted. */
 export async function sendSignInCode(
   dependencies: Dependencies,
   purpose: CodePurpose,
   email: string,
   clientAddress: string,
 ): Promise<void> {
-  await consumeRateLimit(dependencies.database, ADDRESS_RATE_LIMIT, clientAddress);
-  await consumeRateLimit(dependencies.database, EMAIL_RATE_LIMIT, email);
-  const code = issueSignInCode(dependencies, purpose, email);
-  await deliverMail(dependencies.mailer, buildSignInEmail(email, code, purpose));
+  const { database, mailer } = dependencies;
+  await consumeRateLimit(database, ADDRESS_RATE_LIMIT, clientAddress);
+  requireUnlockedEmail(dependencies, email);
+  await runWithRateLimit(database, EMAIL_RATE_LIMIT, email, async () => {
+    const code = generateSignInCode();
+    await deliverMail(mailer, buildSignInEmail(email, code, purpose));
+    storeSignInCode(dependencies, purpose, email, code);
+  });
 }
 
 export function verifySignInCode(
@@ -38,7 +50,7 @@ export function verifySignInCode(
   code: string,
 ): { token: string; user: User } {
   consumeSignInCode(dependencies, 'sign_in', email, code);
-  return dependencies.database.transaction(() => {
+  return runTransaction(dependencies.database, () => {
     const user = findOrCreateUser(dependencies, email);
     return {
       token: issueToken(dependencies, user.id),

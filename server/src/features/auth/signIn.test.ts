@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { ApiResponse } from '../../../testing/apiClient';
 import { createTestContext } from '../../../testing/testContext';
 import type { TestServer } from '../../../testing/testServer';
@@ -35,6 +35,14 @@ async function failVerification(
   }
 }
 
+async function failCodeDelivery(testContext: TestServer, requestCount: number): Promise<void> {
+  const sendMail = vi.spyOn(testContext.dependencies.mailer, 'sendMail');
+  for (let index = 0; index < requestCount; index += 1) {
+    sendMail.mockRejectedValueOnce(new Error('ECONNREFUSED'));
+    await requestCode(testContext);
+  }
+}
+
 describe('POST /auth/code', () => {
   it('returns the same response for a known and an unknown e-mail', async () => {
     const { anonymousClient, createStudent } = await createTestContext();
@@ -63,6 +71,24 @@ describe('POST /auth/code', () => {
     const response = await testContext.anonymousClient.post('/auth/code', { email: EMAIL });
 
     expect(response).toMatchObject({ status: 429, body: { code: 'sign_in_code_rate_limited' } });
+  });
+
+  it('does not count an undelivered code against the limit of the e-mail', async () => {
+    const testContext = await createTestContext();
+    await failCodeDelivery(testContext, 5);
+
+    const response = await testContext.anonymousClient.post('/auth/code', { email: EMAIL });
+
+    expect(response.status).toBe(204);
+  });
+
+  it('keeps the earlier code valid when a new one is not delivered', async () => {
+    const testContext = await createTestContext();
+    const code = await requestCode(testContext);
+
+    await failCodeDelivery(testContext, 1);
+
+    expect((await verifyCode(testContext, code)).status).toBe(200);
   });
 
   it('limits one client address to 150 requests an hour', async () => {

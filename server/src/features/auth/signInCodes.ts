@@ -20,7 +20,7 @@ const hashCode = (purpose: CodePurpose, email: string, code: string): string =>
   hashText(`${purpose}:${email}:${code}`);
 
 /** Returns the failures since the last lock or success. Throws while `email` is locked. */
-function requireUnlockedEmail(
+export function requireUnlockedEmail(
   { database, clock }: Dependencies,
   email: string,
 ): { failureCount: number } {
@@ -39,14 +39,17 @@ function requireUnlockedEmail(
   return { failureCount: 0 };
 }
 
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
 /** Replaces any earlier code of `email`, whatever its purpose. */
-export function issueSignInCode(
+export function storeSignInCode(
   dependencies: Dependencies,
   purpose: CodePurpose,
   email: string,
-): string {
-  requireUnlockedEmail(dependencies, email);
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  code: string,
+): void {
   const values = {
     codeHash: hashCode(purpose, email, code),
     expiresAt: addMinutes(dependencies.clock.now(), SIGN_IN_CODE_LIFETIME_MINUTES),
@@ -56,7 +59,6 @@ export function issueSignInCode(
     .values({ email, ...values })
     .onConflictDoUpdate({ target: signInCodes.email, set: values })
     .run();
-  return code;
 }
 
 /** Must run outside a transaction: the throw would roll back the recorded failure. */
