@@ -1,7 +1,16 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { seedMaterial, seedSlot } from '../../../testing/seedSessions';
+import { createSessionFixture } from '../../../testing/sessionFixture';
 import { createTestContext } from '../../../testing/testContext';
 import type { TestServer } from '../../../testing/testServer';
-import { authTokens, inviteCodes, rateLimits, signInCodes, signInFailures } from '../../db/schema';
+import {
+  authTokens,
+  inviteCodes,
+  notifications,
+  rateLimits,
+  signInCodes,
+  signInFailures,
+} from '../../db/schema';
 import { sendNotification } from '../notifications/service';
 import { deleteExpiredRows, scheduleCleanup } from './cleanup';
 
@@ -23,6 +32,8 @@ async function createCleanupFixture(): Promise<TestServer> {
     userId,
     content: { type: 'week_published', weekNumber: 2 },
   });
+  database.update(notifications).set({ deliveredAt: clock.now() }).run();
+  seedSlot(context.dependencies, { trainer: context.createTrainer(), startsAt: clock.now() });
   return context;
 }
 
@@ -34,6 +45,7 @@ describe('deleteExpiredRows', () => {
     ['sign_in_failures', '2027-01-05T09:00:00Z'],
     ['invite_codes', '2027-02-03T10:00:00Z'],
     ['notifications', '2027-02-03T09:00:00Z'],
+    ['availability_slots', '2027-01-05T09:00:00Z'],
   ])('deletes the row of %s at %s and not before', async (tableName, deletionTime) => {
     const { dependencies, clock } = await createCleanupFixture();
 
@@ -43,6 +55,23 @@ describe('deleteExpiredRows', () => {
     const dueCounts = deleteExpiredRows(dependencies);
 
     expect([earlyCounts[tableName], dueCounts[tableName]]).toEqual([0, 1]);
+  });
+
+  it('keeps a notification that no phone has fetched', async () => {
+    const { dependencies, clock } = await createCleanupFixture();
+    dependencies.database.update(notifications).set({ deliveredAt: null }).run();
+    clock.advanceTime({ days: 60 });
+
+    expect(deleteExpiredRows(dependencies).notifications).toBe(0);
+  });
+
+  it('keeps the session of a deleted slot', async () => {
+    const { addSession, dependencies, listSessions } = await createSessionFixture();
+    addSession('2027-01-01T17:00:00Z');
+
+    deleteExpiredRows(dependencies);
+
+    expect(await listSessions()).toMatchObject([{ status: 'done' }]);
   });
 });
 
@@ -56,6 +85,21 @@ describe('scheduleCleanup', () => {
     await job.trigger();
 
     expect(dependencies.database.select().from(signInCodes).all()).toEqual([]);
+  });
+
+  it('deletes only the material files of cancelled sessions', async () => {
+    const { addSession, dependencies, student, trainer } = await createSessionFixture();
+    const cancelledSession = addSession('2027-01-05T17:00:00Z');
+    await seedMaterial(dependencies, cancelledSession);
+    const keptMaterial = await seedMaterial(dependencies, addSession('2027-01-07T17:00:00Z'));
+    await trainer.client.post(`/sessions/${cancelledSession.id}/cancel`);
+    const job = scheduleCleanup(dependencies);
+    onTestFinished(() => job.stop());
+
+    await job.trigger();
+
+    expect(await dependencies.mediaStorage.listStorageKeys()).toHaveLength(1);
+    expect((await student.client.fetch(`/materials/${keptMaterial.id}`)).status).toBe(200);
   });
 
   it('logs a failed run and stays scheduled', async () => {

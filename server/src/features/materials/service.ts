@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_MATERIALS_PER_SESSION } from '@faseela/domain';
-import { eq } from 'drizzle-orm';
-import { materials } from '../../db/schema';
+import { eq, inArray, isNotNull } from 'drizzle-orm';
+import { materials, sessions } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { createValidationError } from '../../http/router';
+import { parseInput } from '../../http/router';
 import type { Upload } from '../../http/upload';
 import { getSessionQueries } from '../sessions/queries';
 import { emitSessionChanged, getSession, type SessionRow } from '../sessions/service';
@@ -37,14 +37,10 @@ export async function addMaterial(
   sessionId: string,
   { storageKey, sizeBytes, filePath, fields }: Upload,
 ): Promise<Material> {
-  const parsedFields = materialFieldsSchema.safeParse(fields);
-  if (!parsedFields.success) {
-    throw createValidationError(parsedFields.error);
-  }
+  const { fileName } = parseInput(materialFieldsSchema, fields);
   if (sizeBytes === 0) {
     throw new ApiError('validation_failed', 'file: is empty');
   }
-  const { fileName } = parsedFields.data;
   const contentType = await detectMaterialType(filePath, fileName);
   if (!contentType) {
     throw new ApiError(
@@ -86,4 +82,22 @@ export async function deleteMaterial(
   dependencies.database.delete(materials).where(eq(materials.id, materialId)).run();
   emitSessionChanged(dependencies, getSession(dependencies, trainerId, sessionId));
   await dependencies.mediaStorage.deleteFiles([storageKey]);
+}
+
+/** Deletes the materials of cancelled sessions, which no route serves, and returns their count. */
+export async function deleteCancelledMaterials({
+  database,
+  mediaStorage,
+}: Dependencies): Promise<number> {
+  const cancelledSessionIds = database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(isNotNull(sessions.cancelledAt));
+  const rows = database
+    .delete(materials)
+    .where(inArray(materials.sessionId, cancelledSessionIds))
+    .returning({ storageKey: materials.storageKey })
+    .all();
+  await mediaStorage.deleteFiles(rows.map(row => row.storageKey));
+  return rows.length;
 }
