@@ -5,6 +5,7 @@ import { openDatabase } from '../../db/database';
 import { weeks } from '../../db/schema';
 import { readContentFiles, type ContentFiles } from './contentFiles';
 import { importContent } from './contentImport';
+import { getContentVersion } from './contentVersion';
 import type { Content } from './schemas';
 import { getPublishedContent, listWeekPractices } from './service';
 
@@ -23,6 +24,15 @@ describe('importContent', () => {
     importContent(database, readContentFiles());
 
     expect(getPublishedContent(database).weeks.map(week => week.number)).toEqual([1]);
+  });
+
+  it('keeps the content version when no file has changed', async () => {
+    const { database } = (await createTestContext()).dependencies;
+    const expectedVersion = getContentVersion(database);
+
+    importContent(database, readContentFiles());
+
+    expect(getContentVersion(database)).toBe(expectedVersion);
   });
 
   it('applies a changed file to an unedited week', async () => {

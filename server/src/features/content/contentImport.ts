@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { adhkar, duas, hadith, practiceItems, seerahChapters, weeks } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import { hashText } from '../../utils/hash';
 import type { ContentFiles, WeekFile } from './contentFiles';
 import { renewContentVersion } from './contentVersion';
@@ -70,7 +71,7 @@ function importWeek(database: Database, content: ContentFiles, weekFile: WeekFil
  * edited is skipped, and a week that a student has opened keeps its practices.
  */
 export function importContent(database: Database, content: ContentFiles): void {
-  database.transaction(() => {
+  runTransaction(database, () => {
     importSupplications(database, content);
     for (const weekFile of content.weeks) {
       importWeek(database, content, weekFile);

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import { contentVersions } from '../../db/schema';
+import { hashText } from '../../utils/hash';
+import { getPublishedContent } from './service';
 
 const getVersionQuery = definePreparedQueries(database =>
   database.select().from(contentVersions).prepare(),
@@ -13,8 +14,8 @@ export function getContentVersion(database: Database): string {
 
 /** Call it in the transaction of every change to the content tables. */
 export function renewContentVersion(database: Database): void {
-  // Random, because a counter would repeat earlier values after a restore from backup.
-  const version = randomUUID();
+  // A hash, so that a restart or an edit to a draft makes no phone download the content again.
+  const version = hashText(JSON.stringify(getPublishedContent(database)));
   database
     .insert(contentVersions)
     .values({ id: 1, version })

@@ -3,6 +3,7 @@ import { compress } from 'hono/compress';
 import { COMMON_ERROR_CODES, describeErrors, describeJson } from '../../http/openApi';
 import { createRouter } from '../../http/router';
 import { requireUser } from '../../middleware/authorization';
+import { getContentVersion } from './contentVersion';
 import { contentSchema } from './schemas';
 import { getPublishedContent } from './service';
 
@@ -21,5 +22,8 @@ contentRouter.openapi(
       ...describeErrors(...COMMON_ERROR_CODES),
     },
   }),
-  c => c.json(getPublishedContent(c.var.dependencies.database), 200),
+  c => {
+    const { database } = c.var.dependencies;
+    return c.json({ version: getContentVersion(database), ...getPublishedContent(database) }, 200);
+  },
 );

@@ -10,7 +10,6 @@ import {
   weeks,
 } from '../../db/schema';
 import { listSurahs } from '../quran/service';
-import { getContentVersion } from './contentVersion';
 import type { Content, PracticeItem } from './schemas';
 
 export function hasWeekBeenOpened(database: Database, weekNumber: number): boolean {
@@ -31,7 +30,7 @@ export function listWeekPractices(database: Database, weekNumber: number): Pract
     .all();
 }
 
-export function getPublishedContent(database: Database): Content {
+export function getPublishedContent(database: Database): Omit<Content, 'version'> {
   const { number, title, introduction, surahIds } = weeks;
   const publishedWeeks = database
     .select({ number, title, introduction, surahIds })
@@ -41,7 +40,6 @@ export function getPublishedContent(database: Database): Content {
     .all();
   const weekNumbers = publishedWeeks.map(week => week.number);
   return {
-    version: getContentVersion(database),
     weeks: publishedWeeks.map(week => ({
       ...week,
       practices: listWeekPractices(database, week.number),
