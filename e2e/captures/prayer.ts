@@ -30,6 +30,9 @@ test('prayer with a location', async ({ page, server, openApp }) => {
   await getButton(page, /^Isha/).click();
   await getButton(page, /^Qibla/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'prayer-summary');
+  await getButton(page, /^Timetable/).click();
+  await captureScreen(page, 'prayer-timetable');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Maghrib now Log it').click();
   await captureScreen(page, 'prayer-shortcut');
@@ -58,6 +61,17 @@ test('prayer without a location, and its settings', async ({ page, server, openA
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await captureScreen(page, 'prayer-other-timezone');
+});
+
+test('prayer on the oldest editable date, offline', async ({ page, context, server, openApp }) => {
+  await grantLondonLocation(page);
+  await openApp(server.createStudent());
+  await openPrayerLog(page);
+  await context.setOffline(true);
+  await getButton(page, 'Previous day').click({ clickCount: 6 });
+  await getButton(page, /^Maghrib/).click();
+  await page.getByRole('radio', { name: 'On time' }).click();
+  await captureScreen(page, 'prayer-offline');
 });
 
 test('prayer before the first sync', async ({ page, server, openApp }) => {

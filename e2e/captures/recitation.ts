@@ -41,8 +41,11 @@ test('recording and saved recordings', async ({ page, context, server, openApp }
   await getButton(page, /^Play Today/).click();
   await expectPlaybackProgress(page);
   await captureScreen(page, 'recitation-playing-offline');
-  await context.setOffline(false);
   await getButton(page, /^Options for 28 December/).click();
+  await page.getByRole('switch').click();
+  await getText(page, 'Take saved').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'recitation-options-offline');
+  await context.setOffline(false);
   await page.getByRole('switch').click();
   await captureScreen(page, 'recitation-options');
   await getButton(page, 'Delete take').click();
@@ -69,6 +72,7 @@ test('microphone and upload failures', async ({ page, context, server, openApp }
   );
   await getButton(page, 'Save take').click();
   await getText(page, 'Not backed up yet').waitFor();
+  await getText(page, 'Take saved').waitFor({ state: 'hidden' });
   await getButton(page, /^Options for/).click();
   await captureScreen(page, 'recitation-upload-failed');
 });
@@ -80,7 +84,7 @@ test('recitation before data arrives', async ({ page, server, openApp }) => {
   });
 });
 
-test('shared recordings', async ({ page, server, openApp }) => {
+test('shared recordings', async ({ page, context, server, openApp }) => {
   const trainer = server.createTrainer();
   const student = server.createStudent({ displayName: 'Amina' });
   for (const surahId of [1, 112, 113, 114]) {
@@ -99,4 +103,23 @@ test('shared recordings', async ({ page, server, openApp }) => {
   await expectPlaybackProgress(page);
   await getButton(page, 'Show all 4 recordings').scrollIntoViewIfNeeded();
   await captureScreen(page, 'recitation-shared');
+  await context.setOffline(true);
+  await getButton(page, /^Play /)
+    .first()
+    .click();
+  await getText(page, /couldn’t play/).waitFor();
+  await captureScreen(page, 'recitation-shared-offline');
+});
+
+test('shared recordings before data arrives, and empty', async ({ page, server, openApp }) => {
+  const trainer = server.createTrainer();
+  server.createStudent({ displayName: 'Amina' });
+  await captureLoadStates(page, 'recitation-shared', '**/recordings', async () => {
+    await openApp(trainer);
+    await getButton(page, /Amina/).click();
+    await getText(page, 'Shared recordings').evaluate(heading => heading.scrollIntoView());
+  });
+  await getButton(page, 'Try again').click();
+  await getText(page, /will appear here/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recitation-shared-empty');
 });

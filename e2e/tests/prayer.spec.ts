@@ -8,6 +8,8 @@ import {
   openQibla,
   selectCity,
 } from '../support/prayerFlows';
+import { openSettingsItem } from '../support/settingsFlows';
+import { openTool, signInByEmail } from '../support/studentFlows';
 
 test('acceptance 12: with location denied, the city picker appears and gives a bearing', async ({
   page,
@@ -75,4 +77,29 @@ test('keeps the location and "Not praying today" after a restart', async ({
   await getButton(page, /^Isha at/).click();
 
   await expect(page.getByRole('switch', { name: 'Not praying today' })).toBeChecked();
+});
+
+test('keeps the Asr school but not the city after a sign-out', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  async function openSettingsAndSelectLondon(): Promise<void> {
+    await openTool(page, 'Prayer');
+    await getButton(page, 'Prayer time settings').click();
+    await getButton(page, 'Choose a city').click();
+    await selectCity(page, 'london', 'London United Kingdom');
+  }
+  const student = server.createStudent();
+  await openApp(student);
+  await openSettingsAndSelectLondon();
+  await page.getByRole('radio', { name: 'Hanafi (later)' }).click();
+  await restartApp(page);
+
+  await openSettingsItem(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await signInByEmail(page, server, student.email);
+  await openSettingsAndSelectLondon();
+
+  await expect(page.getByRole('radio', { name: 'Hanafi (later)' })).toBeChecked();
 });

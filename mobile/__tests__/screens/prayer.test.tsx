@@ -14,9 +14,9 @@ async function listSyncedActions({ api }: FakeServices): Promise<PracticeAction[
     .flatMap(request => (request.body as { actions: PracticeAction[] }).actions);
 }
 
-describe('PrayerScreen', () => {
-  beforeEach(() => jest.setSystemTime(new Date('2027-01-08T16:41Z')));
+beforeEach(() => jest.setSystemTime(new Date('2027-01-08T16:41Z')));
 
+describe('PrayerScreen', () => {
   it.each([
     ['Late', ['prayer_status', 'practice_completion']],
     ['Missed', ['prayer_status']],
@@ -28,7 +28,7 @@ describe('PrayerScreen', () => {
     expect((await listSyncedActions(services)).map(action => action.type)).toEqual(expected);
   });
 
-  it('ticks no practice for a prayer on an earlier date', async () => {
+  it('ticks no practice for a prayer from before the week opened', async () => {
     const services = await openPrayerScreen();
 
     await pressControl('button', 'Previous day');
@@ -67,7 +67,7 @@ describe('PrayerScreen', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it('syncs one action for an intention whose field is still focused when she leaves', async () => {
+  it('syncs one action for an intention whose field is still focused when the screen closes', async () => {
     const services = await openPrayerScreen();
 
     await userEvent.type(screen.getByLabelText('Intention for Asr'), 'Thanks', { skipBlur: true });
@@ -113,5 +113,39 @@ describe('PrayerScreen', () => {
 
     expect(await listSyncedActions(services)).toMatchObject([{ prayer: 'maghrib' }]);
     expect(JSON.stringify(services.api.requests)).not.toMatch(/pause|latitude|51\.5074/i);
+  });
+});
+
+describe('PrayerSettingsScreen', () => {
+  it('moves a prayer time in the log by the adjustment', async () => {
+    await openPrayerScreen({ geolocation });
+    await pressControl('button', 'Prayer time settings');
+
+    await pressControl('button', 'Isha one minute later');
+    await pressControl('button', 'Back');
+
+    expect(screen.getByText('Isha 5:46')).toBeOnTheScreen();
+  });
+
+  it('resets the adjustments', async () => {
+    await openPrayerScreen({ geolocation });
+    await pressControl('button', 'Prayer time settings');
+    await pressControl('button', 'Isha one minute later');
+
+    await pressControl('button', 'Go back to the calculated times');
+
+    expect(screen.getByText('5:45')).toBeOnTheScreen();
+  });
+});
+
+describe('PrayerTimetableScreen', () => {
+  it('shows the Hijri date and the times of a later date', async () => {
+    await openPrayerScreen({ geolocation });
+
+    await pressControl('button', /^Timetable/);
+
+    expect(screen.getByRole('listitem', { name: /^Tomorrow/ })).toHaveTextContent(
+      /1 Sha‘ban.*Maghrib4:15/,
+    );
   });
 });

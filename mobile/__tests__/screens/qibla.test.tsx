@@ -101,7 +101,7 @@ describe('QiblaScreen', () => {
     expect(screen.getByText(/Find north, then turn 119° clockwise/)).toBeOnTheScreen();
   });
 
-  it('stops the compass when she leaves', async () => {
+  it('stops the compass when the screen closes', async () => {
     const { compass } = await requestQiblaLocation();
     expect(compass.countListeners()).toBe(1);
 

@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import type { Services } from '../../src/services/types';
 import { createFakeAudioRecorder } from '../support/fakeAudioRecorder';
@@ -34,9 +33,6 @@ async function startRecording(services: Services, durationMs: number): Promise<v
 }
 
 describe('RecitationScreen', () => {
-  // Under fake timers, the default zero timeout is lost when a query settles during a press.
-  beforeAll(() => notifyManager.setScheduler(notify => void Promise.resolve().then(notify)));
-
   it('ticks the source practice when a recording is saved', async () => {
     await startRecording(createServices(), 3000);
 

@@ -1,5 +1,10 @@
+import { listConsecutiveDates } from '@faseela/domain';
 import { convertToHijri, formatHijriMonthRange } from '../../src/utils/hijriCalendar';
-import { findNextKeyDay, listKeyDayOccurrences } from '../../src/utils/keyDayDates';
+import {
+  findNextKeyDay,
+  listKeyDayOccurrences,
+  listNextKeyDays,
+} from '../../src/utils/keyDayDates';
 
 describe('convertToHijri', () => {
   it.each([
@@ -44,5 +49,15 @@ describe('listKeyDayOccurrences', () => {
       startDate: '2027-02-08',
       endDate: '2027-03-08',
     });
+  });
+});
+
+describe('listNextKeyDays', () => {
+  it('returns 12 distinct key days from every date of a year', () => {
+    const distinctCounts = listConsecutiveDates('2027-01-01', 365).map(
+      date => new Set(listNextKeyDays(date, 0).map(({ keyDay }) => keyDay)).size,
+    );
+
+    expect(new Set(distinctCounts)).toEqual(new Set([12]));
   });
 });

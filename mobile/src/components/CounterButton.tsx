@@ -11,6 +11,9 @@ const VARIANTS = {
   pink: { surfaceColor: 'pink', edgeColor: 'pinkShadow', textColor: 'onPrimary' },
 } as const satisfies Record<string, Record<string, ColorToken>>;
 
+/** The diameter that the longest caption needs at a font scale of 1. */
+const CAPTION_WIDTH = 150;
+
 interface CounterButtonProps {
   size: number;
   count: number;
@@ -53,7 +56,12 @@ export function CounterButton({
       >
         {count}
       </Text>
-      <Text variant="bodyStrong" color={textColor} align="center">
+      <Text
+        variant="bodyStrong"
+        color={textColor}
+        align="center"
+        maxFontSizeMultiplier={Math.max(size / CAPTION_WIDTH, 1)}
+      >
         {caption}
       </Text>
     </RaisedPressable>

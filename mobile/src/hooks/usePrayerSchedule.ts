@@ -1,5 +1,6 @@
 import type { LocalDate } from '@faseela/domain';
 import { useMemo } from 'react';
+import { locationStore } from '../store/locationStore';
 import { prayerPauseStore } from '../store/prayerPauseStore';
 import { prayerSettingsStore } from '../store/prayerSettingsStore';
 import { calculatePrayerTimes, type PrayerTime } from '../utils/currentPrayer';
@@ -14,9 +15,10 @@ export interface PrayerSchedule {
   listPrayerTimes: (date: LocalDate) => PrayerTime[];
 }
 
-/** Her settings with the country's defaults applied, or null without a location. */
+/** The settings with the country's defaults applied, or null without a location. */
 export function usePrayerTimeOptions(): PrayerTimeOptions | null {
-  const { location, method, asrSchool, adjustmentMinutes } = prayerSettingsStore.useSelector(
+  const location = locationStore.useSelector(state => state.location);
+  const { method, asrSchool, adjustmentMinutes } = prayerSettingsStore.useSelector(
     settings => settings,
   );
   return useMemo(

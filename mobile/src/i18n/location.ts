@@ -5,6 +5,7 @@ export const locationCopy = {
   useMyLocation: 'Use my location',
   locating: 'Finding you',
   chooseCity: 'Choose a city',
+  change: 'Change',
   changeLocation: 'Change location',
   search: 'Search for a city',
   privacy: 'Your location stays on this phone',

@@ -42,7 +42,10 @@ export const prayerCopy = {
   intentionUnsaved: 'Your intention isn’t saved yet',
   summaryTitle: 'Last 7 days',
   summaryEmpty: 'Log a prayer to begin',
+  summaryFailed: 'We couldn’t load your last 7 days. You can still log prayers.',
   notLogged: 'Not logged',
+  timetable: { title: 'Timetable', subtitle: 'Times for the month ahead' },
+  reminders: { title: 'Reminders', subtitle: 'Know when a prayer begins' },
   formatCountdown: (minutes: number): string => `Next · in ${formatDuration(minutes)}`,
   formatPrayerAt: (prayer: Prayer, time: string): string => `${NAMES[prayer]} at ${time}`,
   formatPrayerNow: (prayer: Prayer): string => `${NAMES[prayer]} now`,
@@ -88,6 +91,7 @@ export const prayerSettingsCopy = {
   ] as const,
   asrHint: 'Not sure? Ask your family or your trainer which one you follow.',
   adjustments: 'Match your mosque',
+  resetAdjustments: 'Go back to the calculated times',
   methods: {
     MuslimWorldLeague: { title: 'Muslim World League', subtitle: 'Europe and much of the world' },
     MoonsightingCommittee: { title: 'Moonsighting Committee', subtitle: 'UK and North America' },

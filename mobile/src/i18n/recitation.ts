@@ -84,6 +84,7 @@ export const recitationCopy = {
   playbackFailed: 'We couldn’t play that take. Check your connection and try again.',
   playbackBlocked: 'Stop recording first, then listen.',
   sharedListTitle: 'Shared recordings',
+  sharedListFailed: 'We couldn’t load her shared recordings.',
   sharedEmptyTitle: 'Nothing shared yet',
   sharedEmptyMessage: 'Her recordings are private. Any that she chooses to share will appear here.',
   formatTitle: (surahName: string): string => `Recite ${surahName}`,

@@ -1,5 +1,5 @@
 import type { Geolocation } from '../services/geolocation';
-import type { SavedLocation } from '../store/prayerSettingsStore';
+import type { SavedLocation } from '../store/locationStore';
 import { findNearestCity } from './cityList';
 import { calculateDistanceKm, type Coordinates } from './coordinates';
 

@@ -16,3 +16,14 @@ export function getDhikrTarget({ dhikrTargets }: PracticeSnapshot, dhikr: Dhikr)
 export function isDhikrDone(state: PracticeSnapshot, dhikr: Dhikr, date: LocalDate): boolean {
   return getDhikrCount(state, dhikr, date) >= getDhikrTarget(state, dhikr);
 }
+
+interface DhikrRound {
+  roundNumber: number;
+  countInRound: number;
+}
+
+/** Counting continues past `target` in rounds. A full round stays current until the next tap. */
+export function calculateDhikrRound(count: number, target: number): DhikrRound {
+  const roundNumber = Math.max(Math.ceil(count / target), 1);
+  return { roundNumber, countInRound: count - (roundNumber - 1) * target };
+}

@@ -20,14 +20,19 @@ export function convertToHijri(date: LocalDate, hijriOffset: number): HijriDate 
   });
 }
 
-export function getHijriMonthName(month: number): string {
+function getHijriMonthName(month: number): string {
   return commonCopy.hijriMonths[month - 1] ?? '';
+}
+
+/** Returns, for example, "30 Rajab". */
+export function formatHijriDayMonth({ day, month }: Omit<HijriDate, 'year'>): string {
+  return `${day} ${getHijriMonthName(month)}`;
 }
 
 /** Returns, for example, "Friday, 30 Rajab 1448". */
 export function formatHijriDate(date: LocalDate, hijriOffset: number): string {
-  const { year, month, day } = convertToHijri(date, hijriOffset);
-  return `${formatDate(date, 'weekday')}, ${day} ${getHijriMonthName(month)} ${year}`;
+  const hijriDate = convertToHijri(date, hijriOffset);
+  return `${formatDate(date, 'weekday')}, ${formatHijriDayMonth(hijriDate)} ${hijriDate.year}`;
 }
 
 /** Returns, for example, "Ramadan – Shawwal 1448". */

@@ -3,8 +3,7 @@ import { KEY_DAYS, type KeyDay } from '../data/keyDays';
 import { convertToHijri } from './hijriCalendar';
 
 const MAX_HIJRI_MONTH_LENGTH = 30;
-/** Longer than the widest gap between two key days. */
-const SEARCH_DAY_COUNT = 150;
+const MAX_HIJRI_YEAR_LENGTH = 355;
 
 export interface KeyDayOccurrence {
   keyDay: KeyDay;
@@ -46,12 +45,17 @@ export function listKeyDayOccurrences(
   );
 }
 
-/** Returns the first key day that starts on or after `today`. */
+/** Returns each key day once, at its first start on or after `firstDate`, in date order. */
+export function listNextKeyDays(firstDate: LocalDate, hijriOffset: number): KeyDayOccurrence[] {
+  const lastDate = addDaysToDate(firstDate, MAX_HIJRI_YEAR_LENGTH);
+  return listKeyDayOccurrences(firstDate, lastDate, hijriOffset)
+    .filter(({ startDate }) => startDate >= firstDate)
+    .slice(0, KEY_DAYS.length);
+}
+
 export function findNextKeyDay(
-  today: LocalDate,
+  firstDate: LocalDate,
   hijriOffset: number,
 ): KeyDayOccurrence | undefined {
-  return listKeyDayOccurrences(today, addDaysToDate(today, SEARCH_DAY_COUNT), hijriOffset).find(
-    ({ startDate }) => startDate >= today,
-  );
+  return listNextKeyDays(firstDate, hijriOffset)[0];
 }

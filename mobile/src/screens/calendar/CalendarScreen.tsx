@@ -1,11 +1,12 @@
-import { addMonths } from 'date-fns/addMonths';
+import type { LocalDate } from '@faseela/domain';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useState, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { TextButton } from '../../components/TextButton';
 import { useUser } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useRuntime';
 import { calendarCopy } from '../../i18n/calendar';
@@ -14,16 +15,25 @@ import { convertToDate, convertToLocalDate } from '../../utils/deviceDate';
 import { findNextKeyDay, listKeyDayOccurrences } from '../../utils/keyDayDates';
 import { HijriOffsetControl } from './components/HijriOffsetControl';
 import { KeyDayCard } from './components/KeyDayCard';
+import { KeyDaySheet } from './components/KeyDaySheet';
 import { MonthCard } from './components/MonthCard';
 
 export function CalendarScreen(): ReactNode {
-  const [monthOffset, setMonthOffset] = useState(0);
+  const today = useToday();
   const { hijriOffset } = useUser();
-  const month = addMonths(convertToDate(useToday()), monthOffset);
-  const firstDate = convertToLocalDate(startOfMonth(month));
-  const lastDate = convertToLocalDate(endOfMonth(month));
+  // Any date in the displayed month.
+  const [monthDate, setMonthDate] = useState(today);
+  const [isKeyDaySheetOpen, setIsKeyDaySheetOpen] = useState(false);
+  const firstDate = convertToLocalDate(startOfMonth(convertToDate(monthDate)));
+  const lastDate = convertToLocalDate(endOfMonth(convertToDate(monthDate)));
   const occurrences = listKeyDayOccurrences(firstDate, lastDate, hijriOffset);
-  const nextOccurrence = occurrences.length === 0 && findNextKeyDay(lastDate, hijriOffset);
+  const hasNoKeyDayLeft = lastDate >= today && occurrences.every(({ endDate }) => endDate < today);
+  const nextOccurrence = hasNoKeyDayLeft && findNextKeyDay(lastDate, hijriOffset);
+
+  function selectKeyDay(startDate: LocalDate): void {
+    setMonthDate(startDate);
+    setIsKeyDaySheetOpen(false);
+  }
 
   return (
     <Screen
@@ -31,9 +41,11 @@ export function CalendarScreen(): ReactNode {
         <Header
           title={commonCopy.toolNames.calendar}
           action={
-            monthOffset !== 0 && (
-              <TextButton label={commonCopy.today} onPress={() => setMonthOffset(0)} />
-            )
+            <IconButton
+              icon={ListBulletsIcon}
+              label={calendarCopy.yearTitle}
+              onPress={() => setIsKeyDaySheetOpen(true)}
+            />
           }
         />
       }
@@ -42,19 +54,22 @@ export function CalendarScreen(): ReactNode {
         firstDate={firstDate}
         lastDate={lastDate}
         occurrences={occurrences}
-        onMoveMonth={monthCount => setMonthOffset(monthOffset + monthCount)}
+        onChangeMonth={setMonthDate}
       />
       {occurrences.map(occurrence => (
-        <KeyDayCard key={occurrence.keyDay.name} {...occurrence} />
+        <KeyDayCard key={occurrence.keyDay.name} occurrence={occurrence} />
       ))}
       {nextOccurrence && (
         <>
           <SectionHeader title={calendarCopy.comingUp} />
-          <KeyDayCard {...nextOccurrence} />
+          <KeyDayCard occurrence={nextOccurrence} />
         </>
       )}
       <SectionHeader title={calendarCopy.offsetTitle} />
       <HijriOffsetControl />
+      {isKeyDaySheetOpen && (
+        <KeyDaySheet onSelect={selectKeyDay} onClose={() => setIsKeyDaySheetOpen(false)} />
+      )}
     </Screen>
   );
 }

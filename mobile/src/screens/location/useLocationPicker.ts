@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useRuntime';
-import { prayerSettingsStore, type SavedLocation } from '../../store/prayerSettingsStore';
+import { locationStore, type SavedLocation } from '../../store/locationStore';
 import type { City } from '../../utils/cityList';
 import {
   locateDevice,
@@ -23,14 +23,14 @@ export interface LocationPicker {
 }
 
 /**
- * The state of a CityPicker. Unless she chose a city, the position is refreshed without a prompt
+ * The state of a CityPicker. Unless a city is saved, the position is refreshed without a prompt
  * whenever the screen becomes active. With `isLocationRequired`, the picker opens by itself if that
  * fails and no location is saved.
  */
 export function useLocationPicker({ isLocationRequired = false } = {}): LocationPicker {
   const { geolocation } = useServices();
-  const store = prayerSettingsStore.getStore(useAccount());
-  const location = prayerSettingsStore.useSelector(settings => settings.location);
+  const store = locationStore.getStore(useAccount());
+  const location = locationStore.useSelector(state => state.location);
   const isScreenActive = useIsScreenActive();
   const [isOpen, setIsOpen] = useState(false);
   const [isLocating, setIsLocating] = useState(location === null);

@@ -1,12 +1,12 @@
 import type { LocalDate } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { Notice } from '../../components/Notice';
 import { PrivacyNote } from '../../components/PrivacyNote';
-import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { usePrayerLogs } from '../../hooks/api/usePrayerLogs';
+import { TextButton } from '../../components/TextButton';
+import { usePracticeHistory } from '../../hooks/api/usePracticeHistory';
 import { useProgramme } from '../../hooks/api/useProgramme';
 import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { useToday } from '../../hooks/useRuntime';
@@ -24,7 +24,7 @@ import { PrayerDayCard } from './components/PrayerDayCard';
 import { PrayerGrid } from './components/PrayerGrid';
 import { PrayerHeader } from './components/PrayerHeader';
 import { PrayerHero } from './components/PrayerHero';
-import { QiblaRow } from './components/QiblaRow';
+import { PrayerLinks } from './components/PrayerLinks';
 import { useStyles } from './PrayerScreen.styles';
 import { useCurrentPrayer } from './useCurrentPrayer';
 import { useSetPrayerStatus } from './useSetPrayerStatus';
@@ -34,12 +34,12 @@ export function PrayerScreen({ route }: ScreenProps<'Prayer'>): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const picker = useLocationPicker();
-  const logsQuery = usePrayerLogs();
+  const logsQuery = usePracticeHistory(state => state.prayerLogs);
   const currentPrayer = useCurrentPrayer();
   const openWeek = useProgramme().data?.openWeek;
   const setPrayerStatus = useSetPrayerStatus(practiceItemId);
   const { isPaused } = usePrayerSchedule();
-  // Fixed at mount, so that the switch does not move when she toggles it.
+  // Fixed at mount, so that the switch does not move when it is toggled.
   const [isPauseSectionFirst] = useState(isPaused);
   // Null follows the current prayer date.
   const [requestedDate, setRequestedDate] = useState<LocalDate | null>(
@@ -72,7 +72,16 @@ export function PrayerScreen({ route }: ScreenProps<'Prayer'>): ReactNode {
           onChangeLocation={picker.openPicker}
         />
         {picker.location && isOutsideDeviceTimezone(today, picker.location) && (
-          <Notice message={prayerCopy.formatTimezoneWarning(picker.location.cityName)} />
+          <Notice
+            message={prayerCopy.formatTimezoneWarning(picker.location.cityName)}
+            action={
+              <TextButton
+                label={locationCopy.change}
+                accessibilityLabel={locationCopy.changeLocation}
+                onPress={picker.openPicker}
+              />
+            }
+          />
         )}
         {isPauseSectionFirst && pauseSection}
         <PrayerDayCard
@@ -81,11 +90,15 @@ export function PrayerScreen({ route }: ScreenProps<'Prayer'>): ReactNode {
           onChangeDate={date => setRequestedDate(date === currentPrayer.date ? null : date)}
           onChangeStatus={setPrayerStatus}
         />
-        <QueryState query={logsQuery} skeleton={<Skeleton blocks={[220]} />}>
+        <InlineQueryState
+          query={logsQuery}
+          skeletonBlocks={[220]}
+          errorMessage={prayerCopy.summaryFailed}
+        >
           {logs => <PrayerGrid logs={logs} dates={dates} selectedDate={selectedDate} />}
-        </QueryState>
+        </InlineQueryState>
         {!isPauseSectionFirst && pauseSection}
-        <QiblaRow />
+        <PrayerLinks />
         <PrivacyNote message={prayerCopy.logPrivacy} />
       </Screen>
       {picker.isOpen && <CityPicker picker={picker} />}

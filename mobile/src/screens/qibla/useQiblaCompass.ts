@@ -1,23 +1,21 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { Animated } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { Animated } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
-import { useReducedMotion, useServices, useToday } from '../../hooks/useRuntime';
+import { useServices, useToday } from '../../hooks/useRuntime';
 import type { CompassReading } from '../../services/compass';
-import { calculateShortestTurn } from '../../utils/compassHeading';
 import type { Coordinates } from '../../utils/coordinates';
 import { convertToDate } from '../../utils/deviceDate';
 import { calculateDeclination } from '../../utils/magneticDeclination';
 import { getQiblaGuidance, type QiblaGuidance } from '../../utils/qiblaGuidance';
+import { useAnimatedHeading } from './useAnimatedHeading';
 
 /** A compass that sends no reading within this time is treated as missing until it sends one. */
 const FIRST_READING_TIMEOUT_MS = 4000;
-/** Critically damped, so the spring is also the low-pass filter for sensor noise. */
-const DIAL_SPRING = { stiffness: 81, damping: 18, mass: 1, useNativeDriver: true };
 
 export type CompassStatus = QiblaGuidance | 'starting' | 'unavailable';
 
 interface QiblaCompass {
-  /** Degrees from true north. It is not wrapped at 360, so it animates along the shorter arc. */
+  /** Degrees from true north. */
   heading: Animated.Value;
   status: CompassStatus;
   needsCalibration: boolean;
@@ -27,25 +25,18 @@ interface QiblaCompass {
 export function useQiblaCompass(coordinates: Coordinates, bearing: number): QiblaCompass {
   const { compass, haptics } = useServices();
   const isScreenActive = useIsScreenActive();
-  const isMotionReduced = useReducedMotion();
   const today = useToday();
   const declination = useMemo(
     () => calculateDeclination(coordinates, convertToDate(today)),
     [coordinates, today],
   );
-  const [heading] = useState(() => new Animated.Value(0));
-  const targetHeadingRef = useRef(0);
+  const { heading, setHeading } = useAnimatedHeading();
   const [status, setStatus] = useState<CompassStatus>('starting');
   const [needsCalibration, setNeedsCalibration] = useState(false);
 
   const handleReading = useEffectEvent((reading: CompassReading | null) => {
     const trueHeading = reading ? reading.magneticHeading + declination : 0;
-    targetHeadingRef.current += calculateShortestTurn(targetHeadingRef.current, trueHeading);
-    if (isMotionReduced) {
-      heading.setValue(targetHeadingRef.current);
-    } else {
-      Animated.spring(heading, { ...DIAL_SPRING, toValue: targetHeadingRef.current }).start();
-    }
+    setHeading(trueHeading);
     setNeedsCalibration(reading?.needsCalibration ?? false);
     setStatus(
       reading ? getQiblaGuidance(trueHeading, bearing, status === 'aligned') : 'unavailable',

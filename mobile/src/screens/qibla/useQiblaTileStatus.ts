@@ -1,9 +1,9 @@
 import { qiblaCopy } from '../../i18n/qibla';
-import { prayerSettingsStore } from '../../store/prayerSettingsStore';
+import { locationStore } from '../../store/locationStore';
 import { calculateQiblaBearing } from '../../utils/qiblaBearing';
 
 export function useQiblaTileStatus(): string {
-  const location = prayerSettingsStore.useSelector(settings => settings.location);
+  const location = locationStore.useSelector(state => state.location);
   return location
     ? qiblaCopy.formatTileStatus(calculateQiblaBearing(location), location.cityName)
     : qiblaCopy.tilePrompt;

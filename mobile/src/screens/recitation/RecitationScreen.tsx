@@ -5,7 +5,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useAudioSourceResolver } from '../../hooks/api/useRecordings';
+import { useAudioSourceResolver, useRecordings } from '../../hooks/api/useRecordings';
 import { useShowToast } from '../../hooks/useRuntime';
 import { recitationCopy } from '../../i18n/recitation';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +22,11 @@ export function RecitationScreen({ route }: ScreenProps<'Recitation'>): ReactNod
   const showToast = useShowToast();
   const getSurahName = useSurahNames();
   const recorder = useRecorder(surahId);
-  const player = usePlayer(useAudioSourceResolver());
+  const { recordings, serverQuery } = useRecordings();
+  const player = usePlayer(
+    recorder.draft ? [recorder.draft, ...recordings] : recordings,
+    useAudioSourceResolver(),
+  );
   const [isTextHidden, setIsTextHidden] = useState(false);
   const blockedPlayer: Player = {
     ...player,
@@ -56,7 +60,8 @@ export function RecitationScreen({ route }: ScreenProps<'Recitation'>): ReactNod
         isExpanded={recorder.activeRecording !== null}
       />
       <RecordingList
-        surahId={surahId}
+        recordings={recordings.filter(recording => recording.surahId === surahId)}
+        serverQuery={serverQuery}
         player={recorder.isBusy ? blockedPlayer : player}
         header={
           recorder.draft ? (

@@ -15,14 +15,24 @@ export interface Player {
   stopPlayback: () => void;
 }
 
-/** Plays one recording at a time, and pauses when the screen is no longer active. */
-export function usePlayer(resolveSource: AudioSourceResolver): Player {
+/**
+ * Plays one of `recordings` at a time. It pauses when the screen is no longer active, and stops
+ * when the recording leaves `recordings`, for example because it was deleted or its share ended.
+ */
+export function usePlayer(
+  recordings: readonly { id: string }[],
+  resolveSource: AudioSourceResolver,
+): Player {
   const { audioPlayer } = useServices();
   const showToast = useShowToast();
   const isScreenActive = useIsScreenActive();
   const [openId, setOpenId] = useState<string | null>(null);
   const [status, setStatus] = useState(LOADING_STATUS);
   const playbackRef = useRef<Playback | null>(null);
+
+  if (openId !== null && !recordings.some(({ id }) => id === openId)) {
+    setOpenId(null);
+  }
 
   const getSource = useEffectEvent(resolveSource);
   const handleStatus = useEffectEvent((nextStatus: PlaybackStatus) => {
@@ -83,10 +93,16 @@ export function usePlayer(resolveSource: AudioSourceResolver): Player {
     }
   }
 
+  function seekTo(positionSec: number): void {
+    // Without this the seek bar returns to the old position until the next status update.
+    setStatus({ ...status, positionSec });
+    playbackRef.current?.seekTo(positionSec);
+  }
+
   return {
     togglePlayback,
+    seekTo,
     getStatus: recordingId => (recordingId === openId ? status : null),
-    seekTo: positionSec => playbackRef.current?.seekTo(positionSec),
     stopPlayback: () => setOpenId(null),
   };
 }

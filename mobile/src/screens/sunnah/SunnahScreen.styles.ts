@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  centered: { alignSelf: 'center' },
+  star: { alignSelf: 'center' },
+  undoButton: { alignSelf: 'center', minWidth: '48%' },
 });

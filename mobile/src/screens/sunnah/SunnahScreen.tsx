@@ -1,12 +1,13 @@
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import type { ReactNode } from 'react';
 import { StarShape } from '../../components/art/StarShape';
-import { Button } from '../../components/Button';
 import { CounterButton } from '../../components/CounterButton';
 import { Header } from '../../components/Header';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { PrivacyNote } from '../../components/PrivacyNote';
 import { Prompt } from '../../components/Prompt';
 import { Screen } from '../../components/Screen';
+import { UndoButton } from '../../components/UndoButton';
+import { usePracticeHistory } from '../../hooks/api/usePracticeHistory';
 import { useEnqueueAction, usePracticeState } from '../../hooks/api/usePracticeState';
 import { usePracticeCompletion } from '../../hooks/usePracticeCompletion';
 import { useServices, useToday } from '../../hooks/useRuntime';
@@ -24,6 +25,7 @@ export function SunnahScreen({ route }: ScreenProps<'Sunnah'>): ReactNode {
   const widthScale = useWidthScale();
   const today = useToday();
   const taps = usePracticeState(state => state.sunnahTaps);
+  const historyQuery = usePracticeHistory(state => state.sunnahTaps);
   const enqueueAction = useEnqueueAction();
   const completePractices = usePracticeCompletion(route.params.practiceItemId);
   const todayTaps = taps.filter(tap => tap.date === today);
@@ -35,16 +37,13 @@ export function SunnahScreen({ route }: ScreenProps<'Sunnah'>): ReactNode {
     completePractices({ type: 'sunnah' });
   }
 
-  function handleUndo(): void {
-    if (lastTap) {
-      enqueueAction({ type: 'sunnah_undo', tapId: lastTap.id });
-    }
-  }
-
   return (
-    <Screen header={<Header title={commonCopy.toolNames.sunnah} />}>
+    <Screen
+      header={<Header title={commonCopy.toolNames.sunnah} />}
+      onRefresh={historyQuery.refetch}
+    >
       <Prompt title={sunnahCopy.title} hint={sunnahCopy.hint} />
-      <StarShape size={280 * widthScale} color={colors.pinkContainer} style={styles.centered}>
+      <StarShape size={280 * widthScale} color={colors.pinkContainer} style={styles.star}>
         <CounterButton
           size={184 * widthScale}
           variant="pink"
@@ -54,16 +53,17 @@ export function SunnahScreen({ route }: ScreenProps<'Sunnah'>): ReactNode {
           onPress={handleTap}
         />
       </StarShape>
-      <Button
-        variant="secondary"
-        size="small"
-        icon={ArrowCounterClockwiseIcon}
-        label={lastTap ? sunnahCopy.undo : sunnahCopy.nothingToUndo}
-        disabled={!lastTap}
-        onPress={handleUndo}
-        style={styles.centered}
+      <UndoButton
+        onUndo={lastTap ? () => enqueueAction({ type: 'sunnah_undo', tapId: lastTap.id }) : null}
+        style={styles.undoButton}
       />
-      <SunnahChart taps={taps} today={today} />
+      <InlineQueryState
+        query={historyQuery}
+        skeletonBlocks={[168]}
+        errorMessage={sunnahCopy.historyFailed}
+      >
+        {historyTaps => <SunnahChart taps={historyTaps} today={today} />}
+      </InlineQueryState>
       <SunnahIdeas today={today} />
       <PrivacyNote message={sunnahCopy.privacy} />
     </Screen>

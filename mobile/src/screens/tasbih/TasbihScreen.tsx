@@ -66,7 +66,7 @@ export function TasbihScreen({ route }: ScreenProps<'Tasbih'>): ReactNode {
             <DhikrRow
               key={item.id}
               dhikr={item}
-              subtitle={item.occasion}
+              overline={item === dhikr ? tasbihCopy.current : undefined}
               onPress={() => handleSelect(item.id)}
             />
           ))}

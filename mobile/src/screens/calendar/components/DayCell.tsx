@@ -6,7 +6,10 @@ import type { KeyDay } from '../../../data/keyDays';
 import { commonCopy } from '../../../i18n/common';
 import { createThemedStyles, radii } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormat';
-import { getHijriMonthName, type HijriDate } from '../../../utils/hijriCalendar';
+import { formatHijriDayMonth, type HijriDate } from '../../../utils/hijriCalendar';
+
+/** At a larger scale two digits are wider than a column of a 320-point screen. */
+const MAX_FONT_SCALE = 1.3;
 
 interface DayCellProps {
   date: LocalDate;
@@ -21,7 +24,7 @@ export function DayCell({ date, hijriDate, keyDays, isToday }: DayCellProps): Re
   const labelParts = [
     isToday && commonCopy.today,
     formatDate(date, 'dayMonth'),
-    `${hijriDate.day} ${getHijriMonthName(hijriDate.month)}`,
+    formatHijriDayMonth(hijriDate),
     ...keyDays.map(keyDay => keyDay.name),
   ];
   return (
@@ -38,14 +41,14 @@ export function DayCell({ date, hijriDate, keyDays, isToday }: DayCellProps): Re
       <Text
         variant="subheading"
         color={isSingleKeyDay ? 'onAccent' : 'textPrimary'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {formatDate(date, 'day')}
       </Text>
       <Text
         variant="badge"
         color={isSingleKeyDay ? 'onAccent' : 'purple'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {hijriDate.day}
       </Text>

@@ -1,4 +1,5 @@
 import {
+  addDaysToDate,
   countDaysBetween,
   DAYS_PER_WEEK,
   getIsoWeekStart,
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
 import { useUser } from '../../../hooks/useAccount';
 import { useToday } from '../../../hooks/useRuntime';
 import { calendarCopy } from '../../../i18n/calendar';
@@ -24,19 +26,22 @@ import { DayCell } from './DayCell';
 /** Well inside the Umm al-Qura table, which covers 1924 to 2077. */
 const FIRST_DATE = '2000-01-01';
 const LAST_DATE = '2075-12-31';
+/** At a larger scale "September" does not fit between the buttons. */
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface MonthCardProps {
   firstDate: LocalDate;
   lastDate: LocalDate;
   occurrences: readonly KeyDayOccurrence[];
-  onMoveMonth: (monthCount: number) => void;
+  /** `date` is any date in the requested month. */
+  onChangeMonth: (date: LocalDate) => void;
 }
 
 export function MonthCard({
   firstDate,
   lastDate,
   occurrences,
-  onMoveMonth,
+  onChangeMonth,
 }: MonthCardProps): ReactNode {
   const { hijriOffset } = useUser();
   const today = useToday();
@@ -50,10 +55,15 @@ export function MonthCard({
           icon={CaretLeftIcon}
           label={calendarCopy.previousMonth}
           disabled={firstDate <= FIRST_DATE}
-          onPress={() => onMoveMonth(-1)}
+          onPress={() => onChangeMonth(addDaysToDate(firstDate, -1))}
         />
         <View aria-live="polite" style={styles.title}>
-          <Text role="heading" variant="heading" align="center">
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {formatDate(firstDate, 'monthYear')}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
@@ -64,7 +74,7 @@ export function MonthCard({
           icon={CaretRightIcon}
           label={calendarCopy.nextMonth}
           disabled={lastDate >= LAST_DATE}
-          onPress={() => onMoveMonth(1)}
+          onPress={() => onChangeMonth(addDaysToDate(lastDate, 1))}
         />
       </View>
       <View style={styles.grid}>
@@ -95,13 +105,17 @@ export function MonthCard({
           </View>
         ))}
       </View>
+      {(today < firstDate || today > lastDate) && (
+        <TextButton label={calendarCopy.backToToday} onPress={() => onChangeMonth(today)} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Aligned to the top, so that the buttons do not move when a month's title wraps.
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   title: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // Just under one seventh, so that rounding never wraps a week after six days.

@@ -1,5 +1,5 @@
 import type { PrayerStatus } from '@faseela/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme, type ColorToken } from '../../../theme';
 
@@ -25,8 +25,8 @@ const APPEARANCES: Record<GridCellState, CellAppearance> = {
   unlogged: { fill: 'surface', border: 'border' },
 };
 
-/** Fills the width of its parent. */
-export function GridCell({ state }: { state: GridCellState }): ReactNode {
+/** Fills the width of its parent. Memoized, so that a log redraws one cell and not all 35. */
+export const GridCell = memo(function GridCell({ state }: { state: GridCellState }): ReactNode {
   const { colors } = useTheme();
   const { fill, border = fill, symbol } = APPEARANCES[state];
   return (
@@ -53,4 +53,4 @@ export function GridCell({ state }: { state: GridCellState }): ReactNode {
       )}
     </Svg>
   );
-}
+});

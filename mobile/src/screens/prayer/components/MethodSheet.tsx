@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { OptionCard } from '../../../components/OptionCard';
+import { OptionGroup } from '../../../components/OptionGroup';
 import { prayerSettingsCopy } from '../../../i18n/prayer';
 import { prayerSettingsStore } from '../../../store/prayerSettingsStore';
 import { getDefaultMethod, PRAYER_METHODS, type PrayerMethod } from '../../../utils/prayerMethods';
@@ -17,22 +18,24 @@ export function MethodSheet({ countryCode, selectedMethod, onClose }: MethodShee
   const methods = [defaultMethod, ...PRAYER_METHODS.filter(method => method !== defaultMethod)];
 
   function selectMethod(method: PrayerMethod): void {
-    // The default is stored as null, so that it follows the country when she travels.
+    // The default is stored as null, so that it follows the location's country.
     setSettings({ method: method === defaultMethod ? null : method });
     onClose();
   }
 
   return (
     <BottomSheet title={prayerSettingsCopy.method} onClose={onClose}>
-      {methods.map(method => (
-        <OptionCard
-          key={method}
-          {...prayerSettingsCopy.methods[method]}
-          overline={method === defaultMethod ? prayerSettingsCopy.defaultMethod : undefined}
-          isSelected={method === selectedMethod}
-          onPress={() => selectMethod(method)}
-        />
-      ))}
+      <OptionGroup label={prayerSettingsCopy.method}>
+        {methods.map(method => (
+          <OptionCard
+            key={method}
+            {...prayerSettingsCopy.methods[method]}
+            overline={method === defaultMethod ? prayerSettingsCopy.defaultMethod : undefined}
+            isSelected={method === selectedMethod}
+            onPress={() => selectMethod(method)}
+          />
+        ))}
+      </OptionGroup>
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ export function PrayerHeader(): ReactNode {
           title={commonCopy.toolNames.prayer}
           action={
             <IconButton
-              icon={GearSixIcon}
+              icon={SlidersHorizontalIcon}
               label={prayerSettingsCopy.open}
               onPress={() => navigation.navigate('PrayerSettings')}
             />

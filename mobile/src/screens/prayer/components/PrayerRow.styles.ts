@@ -10,8 +10,17 @@ export const useStyles = createThemedStyles(colors => ({
   },
   pressedSummary: { backgroundColor: colors.pathBackground },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  title: {
+  // With large text the status wraps below the title.
+  details: {
     flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

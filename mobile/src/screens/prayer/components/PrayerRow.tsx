@@ -1,7 +1,4 @@
 import type { PrayerStatus } from '@faseela/domain';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -16,13 +13,8 @@ import { PrayerGlyph } from '../art/PrayerGlyph';
 import { useIntentionDraft } from '../useIntentionDraft';
 import { IntentionField } from './IntentionField';
 import { useStyles } from './PrayerRow.styles';
+import { StatusChip } from './StatusChip';
 import { StatusPicker } from './StatusPicker';
-
-const STATUS_APPEARANCES = {
-  on_time: { tone: 'primary', icon: CheckCircleIcon },
-  late: { tone: 'accent', icon: ClockIcon },
-  missed: { tone: 'neutral', icon: MinusIcon },
-} as const;
 
 interface PrayerRowProps {
   log: PrayerLog;
@@ -60,19 +52,23 @@ export function PrayerRow({
       >
         <View style={styles.titleRow}>
           <PrayerGlyph prayer={prayer} />
-          <View style={styles.title}>
-            <Text variant="subheading">{prayerCopy.names[prayer]}</Text>
-            {startTime && (
-              <Text variant="caption" color="textSecondary">
-                {formatDate(startTime, 'shortTime')}
-              </Text>
-            )}
+          <View style={styles.details}>
+            <View style={styles.title}>
+              <Text variant="subheading">{prayerCopy.names[prayer]}</Text>
+              {startTime && (
+                <Text variant="caption" color="textSecondary">
+                  {formatDate(startTime, 'shortTime')}
+                </Text>
+              )}
+            </View>
+            <View>
+              <StatusChip key={log.date} status={status} />
+              {!status && isInProgress && <Chip label={prayerCopy.now} tone="blue" />}
+              {!status && !isInProgress && !isUpcoming && !isExpanded && (
+                <Icon glyph={PlusIcon} size={16} />
+              )}
+            </View>
           </View>
-          {status && (
-            <Chip label={prayerCopy.statusNames[status]} {...STATUS_APPEARANCES[status]} />
-          )}
-          {!status && isInProgress && <Chip label={prayerCopy.now} tone="blue" />}
-          {!status && !isInProgress && !isExpanded && <Icon glyph={PlusIcon} size={16} />}
         </View>
         {!isExpanded && intentionText !== '' && (
           <Text variant="caption" color="textSecondary" style={styles.intention}>

@@ -24,7 +24,7 @@ function formatLabel({ prayer, isInProgress, next }: CurrentPrayer, canLog: bool
     : prayerCopy.prayerLog;
 }
 
-/** While "Not praying today" is on, it looks exactly as it does after she has logged the prayer. */
+/** While "Not praying today" is on, it is indistinguishable from the logged state. */
 export function PrayerShortcut(): ReactNode {
   const navigation = useNavigation();
   const currentPrayer = useCurrentPrayer();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ChoiceGrid } from '../../../components/ChoiceGrid';
 import { PrivacyNote } from '../../../components/PrivacyNote';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
@@ -16,6 +16,8 @@ import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
 import { PrayerGlyph } from '../art/PrayerGlyph';
 import { useSetPrayerStatus } from '../useSetPrayerStatus';
 
+const PRAYER_OPTIONS = PRAYERS.map(value => ({ value, label: prayerCopy.names[value] }));
+
 interface QuickLogSheetProps {
   date: LocalDate;
   initialPrayer: Prayer;
@@ -23,7 +25,7 @@ interface QuickLogSheetProps {
   onClose: () => void;
 }
 
-/** Without a location `initialPrayer` is an estimate, so she can choose another. */
+/** Without a location `initialPrayer` is an estimate, so the sheet offers all five. */
 export function QuickLogSheet({
   date,
   initialPrayer,
@@ -56,18 +58,14 @@ export function QuickLogSheet({
         </Card>
       ) : (
         <Card tone="blue">
-          <Text variant="label" color="blue">{`${dayName} · ${prayerCopy.whichPrayer}`}</Text>
-          <View role="radiogroup" aria-label={prayerCopy.whichPrayer} style={styles.row}>
-            {PRAYERS.map(option => (
-              <ChoiceChip
-                key={option}
-                label={prayerCopy.names[option]}
-                isSelected={option === prayer}
-                onPress={() => setPrayer(option)}
-                style={styles.prayerOption}
-              />
-            ))}
-          </View>
+          <ChoiceGrid
+            label={`${dayName} · ${prayerCopy.whichPrayer}`}
+            role="radio"
+            options={PRAYER_OPTIONS}
+            columnCount={3}
+            selectedValues={[prayer]}
+            onPress={setPrayer}
+          />
         </Card>
       )}
       <Button label={prayerCopy.statusNames.on_time} onPress={() => logPrayer('on_time')} />
@@ -78,7 +76,7 @@ export function QuickLogSheet({
             variant="secondary"
             label={prayerCopy.statusNames[status]}
             onPress={() => logPrayer(status)}
-            style={styles.fill}
+            style={styles.secondaryButton}
           />
         ))}
       </View>
@@ -93,6 +91,6 @@ export function QuickLogSheet({
 const styles = StyleSheet.create({
   startTime: { flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  prayerOption: { flexGrow: 1, minWidth: '30%' },
+  secondaryButton: { flexGrow: 1, minWidth: '40%' },
   fill: { flex: 1 },
 });

@@ -8,10 +8,11 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
 import { usePrayerSchedule } from '../../../hooks/usePrayerSchedule';
 import { useToday } from '../../../hooks/useRuntime';
 import { prayerCopy, prayerSettingsCopy } from '../../../i18n/prayer';
-import { prayerSettingsStore } from '../../../store/prayerSettingsStore';
+import { NO_ADJUSTMENTS, prayerSettingsStore } from '../../../store/prayerSettingsStore';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormat';
 import { PrayerGlyph } from '../art/PrayerGlyph';
@@ -36,6 +37,9 @@ export function TimeAdjustments(): ReactNode {
   return (
     <>
       <SectionHeader variant="label" title={prayerSettingsCopy.adjustments} />
+      <Text variant="caption" color="textSecondary">
+        {prayerSettingsCopy.formatAdjustmentHint(MAX_ADJUSTMENT_MINUTES)}
+      </Text>
       <ListGroup>
         {listPrayerTimes(today).map(({ prayer, time }) => (
           <ListRow
@@ -65,9 +69,12 @@ export function TimeAdjustments(): ReactNode {
           />
         ))}
       </ListGroup>
-      <Text variant="caption" color="textSecondary">
-        {prayerSettingsCopy.formatAdjustmentHint(MAX_ADJUSTMENT_MINUTES)}
-      </Text>
+      {Object.values(adjustmentMinutes).some(minutes => minutes !== 0) && (
+        <TextButton
+          label={prayerSettingsCopy.resetAdjustments}
+          onPress={() => setSettings({ adjustmentMinutes: NO_ADJUSTMENTS })}
+        />
+      )}
     </>
   );
 }

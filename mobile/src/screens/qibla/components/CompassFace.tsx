@@ -6,9 +6,11 @@ import { qiblaCopy } from '../../../i18n/qibla';
 import { overlayColors, spacing, useTheme } from '../../../theme';
 import { CompassDial } from '../art/CompassDial';
 import { CompassNeedle } from '../art/CompassNeedle';
+import { KaabaMarker } from '../art/KaabaMarker';
 import type { CompassStatus } from '../useQiblaCompass';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.43;
+const MIN_TALL_WINDOW_HEIGHT = 750;
 
 interface CompassFaceProps {
   heading: Animated.Value;
@@ -21,9 +23,18 @@ export function CompassFace({ heading, bearing, status }: CompassFaceProps): Rea
   const { width, height } = useWindowDimensions();
   const size = Math.min(width - spacing.xl, height * MAX_WINDOW_HEIGHT_FRACTION);
   const isAligned = status === 'aligned';
-  const rotate = useMemo(
+  const dialRotation = useMemo(
     () => heading.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '-360deg'] }),
     [heading],
+  );
+  // Cancels the rotations of the dial and the needle, so that the Kaaba is always upright.
+  const markerRotation = useMemo(
+    () =>
+      heading.interpolate({
+        inputRange: [bearing, bearing + 360],
+        outputRange: ['0deg', '360deg'],
+      }),
+    [heading, bearing],
   );
 
   return (
@@ -31,7 +42,7 @@ export function CompassFace({ heading, bearing, status }: CompassFaceProps): Rea
       accessible
       role="img"
       aria-label={qiblaCopy.formatCompassLabel(bearing)}
-      style={styles.face}
+      style={[styles.face, height >= MIN_TALL_WINDOW_HEIGHT && styles.tallWindowFace]}
     >
       {status !== 'unavailable' && (
         <Svg width={18} height={14} viewBox="0 0 18 14">
@@ -39,7 +50,10 @@ export function CompassFace({ heading, bearing, status }: CompassFaceProps): Rea
         </Svg>
       )}
       <Animated.View
-        style={[status === 'starting' && styles.startingDial, { transform: [{ rotate }] }]}
+        style={[
+          status === 'starting' && styles.startingDial,
+          { transform: [{ rotate: dialRotation }] },
+        ]}
       >
         <CompassDial width={size} isAligned={isAligned} />
         <View style={[StyleSheet.absoluteFill, styles.ornament]}>
@@ -47,6 +61,9 @@ export function CompassFace({ heading, bearing, status }: CompassFaceProps): Rea
         </View>
         <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${bearing}deg` }] }]}>
           <CompassNeedle width={size} isAligned={isAligned} />
+          <Animated.View style={[styles.marker, { transform: [{ rotate: markerRotation }] }]}>
+            <KaabaMarker width={size * 0.14} />
+          </Animated.View>
         </View>
       </Animated.View>
     </View>
@@ -54,14 +71,16 @@ export function CompassFace({ heading, bearing, status }: CompassFaceProps): Rea
 }
 
 const styles = StyleSheet.create({
-  // The corners of the rotated dial extend past the face.
+  // Aligned to the top, so that the dial stays still when the calibration notice appears below it.
   face: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     marginHorizontal: -spacing.gutter,
+    // The corners of the rotated dial extend past the face.
     overflow: 'hidden',
   },
+  marker: { position: 'absolute', top: 0, alignSelf: 'center' },
   startingDial: { opacity: 0.4 },
+  tallWindowFace: { paddingTop: spacing.lg },
   ornament: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { PrivacyNote } from '../../../components/PrivacyNote';
 import { Text } from '../../../components/Text';
 import { locationCopy } from '../../../i18n/location';
 import { qiblaCopy } from '../../../i18n/qibla';
-import type { SavedLocation } from '../../../store/prayerSettingsStore';
+import type { SavedLocation } from '../../../store/locationStore';
 import { spacing } from '../../../theme';
 import { calculateKaabaDistanceKm, calculateQiblaBearing } from '../../../utils/qiblaBearing';
 import { useQiblaCompass } from '../useQiblaCompass';

@@ -45,11 +45,6 @@ export function DraftCard({
     }
   }
 
-  function deleteDraft(): void {
-    player.stopPlayback();
-    uploadQueue.removeLocalCopy(draft.id);
-  }
-
   return (
     <Card tone="purple">
       <CardHeading
@@ -82,7 +77,7 @@ export function DraftCard({
         <ConfirmationDialog
           {...recitationCopy.deleteDialog}
           isDestructive
-          onConfirm={deleteDraft}
+          onConfirm={() => uploadQueue.removeLocalCopy(draft.id)}
           onCancel={() => setIsConfirmingDeletion(false)}
         />
       )}

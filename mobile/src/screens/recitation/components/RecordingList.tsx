@@ -5,15 +5,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
-import { Notice } from '../../../components/Notice';
+import { InlineQueryState } from '../../../components/InlineQueryState';
 import { screenContentStyle } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Skeleton } from '../../../components/Skeleton';
-import { TextButton } from '../../../components/TextButton';
-import { useRecordings, useUploadQueue } from '../../../hooks/api/useRecordings';
+import type { QueryResult } from '../../../hooks/api/queryResult';
+import { useUploadQueue } from '../../../hooks/api/useRecordings';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useShowToast, useToday } from '../../../hooks/useRuntime';
-import { commonCopy } from '../../../i18n/common';
 import { recitationCopy } from '../../../i18n/recitation';
 import { spacing } from '../../../theme';
 import type { SavedRecording } from '../../../utils/recordings';
@@ -23,14 +21,20 @@ import { RecordingRow } from './RecordingRow';
 import { RecordingSheet } from './RecordingSheet';
 
 interface RecordingListProps {
-  surahId: number;
+  recordings: SavedRecording[];
+  /** Until it has data, `recordings` holds only the ones on this device. */
+  serverQuery: QueryResult<unknown>;
   player: Player;
   /** Scrolls with the list, above its title. */
   header: ReactNode;
 }
 
-export function RecordingList({ surahId, player, header }: RecordingListProps): ReactNode {
-  const { recordings, serverQuery } = useRecordings();
+export function RecordingList({
+  recordings,
+  serverQuery,
+  player,
+  header,
+}: RecordingListProps): ReactNode {
   const uploadQueue = useUploadQueue();
   const showToast = useShowToast();
   const today = useToday();
@@ -39,12 +43,10 @@ export function RecordingList({ surahId, player, header }: RecordingListProps): 
     return serverQuery.refetch();
   });
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const surahRecordings = recordings.filter(recording => recording.surahId === surahId);
-  const selectedRecording = surahRecordings.find(({ id }) => id === selectedId);
-  const sharedCount = surahRecordings.filter(recording => recording.isShared).length;
+  const selectedRecording = recordings.find(({ id }) => id === selectedId);
+  const sharedCount = recordings.filter(recording => recording.isShared).length;
 
   function deleteRecording(recordingId: string): void {
-    player.stopPlayback();
     uploadQueue.deleteRecording(recordingId);
     showToast(recitationCopy.deletedToast);
   }
@@ -82,22 +84,11 @@ export function RecordingList({ surahId, player, header }: RecordingListProps): 
     ) : (
       <Chip icon={LockKeyIcon} label={recitationCopy.onlyYou} />
     );
-  const loadState = serverQuery.error ? (
-    <Notice
-      message={recitationCopy.listIncomplete}
-      action={<TextButton label={commonCopy.retry} onPress={() => void serverQuery.refetch()} />}
-    />
-  ) : (
-    <Skeleton blocks={[68, 68]} />
-  );
-  const emptyState = (
-    <IllustratedMessage title={recitationCopy.emptyTitle} message={recitationCopy.emptyMessage} />
-  );
 
   return (
     <>
       <FlatList
-        data={surahRecordings}
+        data={recordings}
         renderItem={({ item }) => renderRecording(item)}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -105,8 +96,22 @@ export function RecordingList({ surahId, player, header }: RecordingListProps): 
             <SectionHeader title={recitationCopy.listTitle} trailing={privacyChip} />
           </View>
         }
-        ListEmptyComponent={serverQuery.data ? emptyState : null}
-        ListFooterComponent={serverQuery.data ? null : loadState}
+        ListFooterComponent={
+          <InlineQueryState
+            query={serverQuery}
+            skeletonBlocks={[68, 68]}
+            errorMessage={recitationCopy.listIncomplete}
+          >
+            {() =>
+              recordings.length === 0 && (
+                <IllustratedMessage
+                  title={recitationCopy.emptyTitle}
+                  message={recitationCopy.emptyMessage}
+                />
+              )
+            }
+          </InlineQueryState>
+        }
         refreshControl={refreshControl}
         contentContainerStyle={screenContentStyle}
       />

@@ -48,6 +48,9 @@ export function SeekBar({
         }}
         onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
         onStartShouldSetResponder={() => !disabled}
+        // Together these stop the enclosing list from taking over a drag that drifts vertically.
+        onResponderGrant={() => true}
+        onResponderTerminationRequest={() => false}
         onResponderMove={event => setDragPositionSec(getTouchPosition(event))}
         onResponderTerminate={() => setDragPositionSec(null)}
         onResponderRelease={event => {

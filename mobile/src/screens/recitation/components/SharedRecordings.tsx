@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Recording } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
+import { InlineQueryState } from '../../../components/InlineQueryState';
 import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Skeleton } from '../../../components/Skeleton';
 import { TextButton } from '../../../components/TextButton';
 import { TOOL_APPEARANCE } from '../../../components/toolAppearance';
 import { useAudioSourceResolver, useSharedRecordings } from '../../../hooks/api/useRecordings';
 import { useToday } from '../../../hooks/useRuntime';
-import { commonCopy } from '../../../i18n/common';
-import { getErrorMessage } from '../../../i18n/errors';
 import { recitationCopy } from '../../../i18n/recitation';
 import { spacing } from '../../../theme';
 import { usePlayer } from '../usePlayer';
@@ -21,24 +19,35 @@ const COLLAPSED_ROW_COUNT = 3;
 
 /** The section of a trainer's student detail that plays what the student has shared. */
 export function SharedRecordings({ studentId }: { studentId: string }): ReactNode {
-  const { data: recordings, error, refetch } = useSharedRecordings(studentId);
-  const player = usePlayer(useAudioSourceResolver(studentId));
+  const recordingsQuery = useSharedRecordings(studentId);
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={recitationCopy.sharedListTitle} />
+      <InlineQueryState
+        query={recordingsQuery}
+        skeletonBlocks={[68]}
+        errorMessage={recitationCopy.sharedListFailed}
+      >
+        {recordings => <SharedRecordingRows studentId={studentId} recordings={recordings} />}
+      </InlineQueryState>
+    </View>
+  );
+}
+
+interface SharedRecordingRowsProps {
+  studentId: string;
+  recordings: Recording[];
+}
+
+function SharedRecordingRows({ studentId, recordings }: SharedRecordingRowsProps): ReactNode {
+  const player = usePlayer(recordings, useAudioSourceResolver(studentId));
   const getSurahName = useSurahNames();
   const today = useToday();
   const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={recitationCopy.sharedListTitle} />
-      {!recordings && !error && <Skeleton blocks={[68]} />}
-      {!recordings && error && (
-        <Notice
-          variant="warning"
-          message={getErrorMessage(error)}
-          action={<TextButton label={commonCopy.retry} onPress={() => void refetch()} />}
-        />
-      )}
-      {recordings?.length === 0 && (
+    <>
+      {recordings.length === 0 && (
         <ListRow
           variant="card"
           leading={<IconTile {...TOOL_APPEARANCE.recite} />}
@@ -46,7 +55,7 @@ export function SharedRecordings({ studentId }: { studentId: string }): ReactNod
           subtitle={recitationCopy.sharedEmptyMessage}
         />
       )}
-      {recordings?.slice(0, rowLimit).map(recording => (
+      {recordings.slice(0, rowLimit).map(recording => (
         <RecordingRow
           key={recording.id}
           recording={recording}
@@ -55,13 +64,13 @@ export function SharedRecordings({ studentId }: { studentId: string }): ReactNod
           player={player}
         />
       ))}
-      {recordings && recordings.length > rowLimit && (
+      {recordings.length > rowLimit && (
         <TextButton
           label={recitationCopy.formatShowAll(recordings.length)}
           onPress={() => setRowLimit(Infinity)}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -11,7 +11,9 @@ import { recitationCopy } from '../../../i18n/recitation';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
 const FONT_SIZE = 22;
-const MIN_LINE_COUNT = 3;
+const MIN_LINE_COUNT = 2;
+/** A partly visible line shows that the text scrolls. */
+const PARTIAL_LINE_FRACTION = 0.6;
 /** The window height that is left for everything else; `collapsed` includes the first recordings. */
 const RESERVED_HEIGHTS = { collapsed: 640, expanded: 490 };
 const SKELETON_LINES = [24, 24, 24];
@@ -33,7 +35,7 @@ export const SurahTextCard = memo(function SurahTextCard({
   const reservedHeight = RESERVED_HEIGHTS[isExpanded ? 'expanded' : 'collapsed'];
   const lineHeight = calculateQuranLineHeight(FONT_SIZE);
   const lineCount = Math.round((useWindowDimensions().height - reservedHeight) / lineHeight);
-  const height = Math.max(lineCount, MIN_LINE_COUNT) * lineHeight + spacing.sm;
+  const height = (Math.max(lineCount, MIN_LINE_COUNT) + PARTIAL_LINE_FRACTION) * lineHeight;
 
   return (
     <View style={[styles.card, { height }]}>

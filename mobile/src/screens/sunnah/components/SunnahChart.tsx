@@ -29,17 +29,19 @@ export function SunnahChart({
     date => ({ date, count: taps.filter(tap => tap.date === date).length }),
   );
   const fullCount = Math.max(MIN_FULL_COUNT, ...days.map(day => day.count));
+  const totalCount = days.reduce((sum, day) => sum + day.count, 0);
   return (
     <Card style={styles.card}>
       <SectionHeader
         title={sunnahCopy.historyTitle}
-        detail={sunnahCopy.formatTotal(days.reduce((sum, day) => sum + day.count, 0))}
+        detail={totalCount > 0 ? sunnahCopy.formatTotal(totalCount) : sunnahCopy.historyEmpty}
       />
       <View style={styles.days}>
         {days.map(({ date, count }) => (
           <View
             key={date}
             accessible
+            role="img"
             aria-label={`${formatRelativeDay(date, today, 'weekday')}, ${sunnahCopy.formatTotal(count)}`}
             style={styles.day}
           >
@@ -49,7 +51,11 @@ export function SunnahChart({
             <View style={styles.track}>
               <View style={[styles.bar, { height: `${(count / fullCount) * 100}%` }]} />
             </View>
-            <Text variant="badge" color={date === today ? 'pink' : 'textSecondary'}>
+            <Text
+              variant="badge"
+              color={date === today ? 'pink' : 'textSecondary'}
+              style={date === today && styles.todayWeekday}
+            >
               {formatDate(date, 'weekdayInitial')}
             </Text>
           </View>
@@ -63,6 +69,7 @@ const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  todayWeekday: { textDecorationLine: 'underline' },
   track: {
     width: 24,
     height: 64,

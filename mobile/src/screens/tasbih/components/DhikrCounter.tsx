@@ -1,29 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Dhikr } from '../../../api/generated';
 import { CounterButton } from '../../../components/CounterButton';
 import { useEnqueueAction, usePracticeState } from '../../../hooks/api/usePracticeState';
 import { useServices, useToday } from '../../../hooks/useRuntime';
 import { tasbihCopy } from '../../../i18n/tasbih';
-import { spacing } from '../../../theme';
-import { getDhikrCount } from '../../../utils/dhikrProgress';
+import { calculateDhikrRound, getDhikrCount } from '../../../utils/dhikrProgress';
 import { BeadRing } from './BeadRing';
 
 interface DhikrCounterProps {
   dhikr: Dhikr;
   target: number;
+  ringSize: number;
   onCounted: (count: number) => void;
 }
 
 /** The only component that renders again on a tap. */
-export function DhikrCounter({ dhikr, target, onCounted }: DhikrCounterProps): ReactNode {
+export function DhikrCounter({ dhikr, target, ringSize, onCounted }: DhikrCounterProps): ReactNode {
   const { haptics, clock } = useServices();
-  const { width, height } = useWindowDimensions();
   const today = useToday();
   const count = usePracticeState(state => getDhikrCount(state, dhikr, today));
   const enqueueAction = useEnqueueAction();
-  const ringSize = Math.min(width - 2 * spacing.gutter, height * 0.41);
-  const isDone = count >= target;
+  const { countInRound } = calculateDhikrRound(count, target);
 
   function handlePress(): void {
     // Read from the new state, because several taps can arrive before the next render.
@@ -32,7 +30,7 @@ export function DhikrCounter({ dhikr, target, onCounted }: DhikrCounterProps): R
       dhikr,
       clock.getToday(),
     );
-    if (newCount === target) {
+    if (newCount % target === 0) {
       haptics.playSuccess();
     } else {
       haptics.playTap();
@@ -42,13 +40,13 @@ export function DhikrCounter({ dhikr, target, onCounted }: DhikrCounterProps): R
 
   return (
     <View style={[styles.ring, { width: ringSize, height: ringSize }]}>
-      <BeadRing size={ringSize} count={count} target={target} />
+      <BeadRing size={ringSize} count={countInRound} target={target} />
       <CounterButton
         size={ringSize * 0.68}
         count={count}
-        caption={isDone ? tasbihCopy.done : tasbihCopy.formatOfTarget(target)}
+        caption={tasbihCopy.formatCounterCaption(count, target)}
         accessibilityLabel={tasbihCopy.formatCounterLabel(dhikr.title, count, target)}
-        variant={isDone ? 'accent' : 'primary'}
+        variant={count >= target ? 'accent' : 'primary'}
         onPress={handlePress}
       />
     </View>

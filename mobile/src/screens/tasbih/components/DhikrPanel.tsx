@@ -1,47 +1,51 @@
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Dhikr } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { TextButton } from '../../../components/TextButton';
+import { UndoButton } from '../../../components/UndoButton';
 import { useEnqueueAction, usePracticeState } from '../../../hooks/api/usePracticeState';
-import { usePracticeCompletion } from '../../../hooks/usePracticeCompletion';
-import { useShowToast, useToday } from '../../../hooks/useRuntime';
+import { usePracticeCompletion, usePracticeMatcher } from '../../../hooks/usePracticeCompletion';
+import { useToday } from '../../../hooks/useRuntime';
 import { tasbihCopy } from '../../../i18n/tasbih';
 import { spacing } from '../../../theme';
 import { getDhikrCount, getDhikrTarget } from '../../../utils/dhikrProgress';
+import type { ToolResult } from '../../../utils/practiceMatching';
 import { DhikrCounter } from './DhikrCounter';
 import { DhikrText } from './DhikrText';
 import { TargetSheet } from './TargetSheet';
 
+/** A transliteration up to this length fits one line as a heading. */
+const MAX_SHORT_TEXT_LENGTH = 26;
+/** The ring's maximum size, as a fraction of the window's height. */
+const RING_FRACTIONS = { shortText: 0.41, longText: 0.33 };
+
 interface DhikrPanelProps {
   dhikr: Dhikr;
   practiceItemId?: number;
-  /** The count that the practice asks for. It replaces her own target until she edits that. */
+  /** The practice's targetCount. It overrides the saved target until the target is edited. */
   practiceTarget?: number;
 }
 
 export function DhikrPanel({ dhikr, practiceItemId, practiceTarget }: DhikrPanelProps): ReactNode {
   const [targetOverride, setTargetOverride] = useState(practiceTarget);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
+  const { width, height } = useWindowDimensions();
   const today = useToday();
-  const ownTarget = usePracticeState(state => getDhikrTarget(state, dhikr));
+  const target = usePracticeState(state => targetOverride ?? getDhikrTarget(state, dhikr));
   const canUndo = usePracticeState(state => getDhikrCount(state, dhikr, today) > 0);
+  const isDone = usePracticeState(state => getDhikrCount(state, dhikr, today) >= target);
   const enqueueAction = useEnqueueAction();
+  const listMatchingPractices = usePracticeMatcher(practiceItemId);
   const completePractices = usePracticeCompletion(practiceItemId);
-  const showToast = useShowToast();
-  const target = targetOverride ?? ownTarget;
   const dhikrId = dhikr.id;
+  const isShortText = dhikr.transliteration.length <= MAX_SHORT_TEXT_LENGTH;
+  const ringFraction = RING_FRACTIONS[isShortText ? 'shortText' : 'longText'];
+  const createResult = (count: number): ToolResult => ({ type: 'tasbih', dhikrId, count, target });
 
-  function handleUndo(): void {
-    if (canUndo) {
-      enqueueAction({ type: 'dhikr_undo', dhikrId });
-    } else {
-      showToast(tasbihCopy.nothingToUndo, 'info');
-    }
-  }
-
-  function handleSaveTarget(newTarget: number): void {
+  function saveTarget(newTarget: number): void {
     enqueueAction({ type: 'dhikr_target', dhikrId, target: newTarget });
     setTargetOverride(undefined);
     setIsEditingTarget(false);
@@ -49,19 +53,27 @@ export function DhikrPanel({ dhikr, practiceItemId, practiceTarget }: DhikrPanel
 
   return (
     <>
-      <DhikrText dhikr={dhikr} />
+      <DhikrText dhikr={dhikr} isShort={isShortText} />
       <DhikrCounter
         dhikr={dhikr}
         target={target}
-        onCounted={count => completePractices({ type: 'tasbih', dhikrId, count, target })}
+        ringSize={Math.min(width - 2 * spacing.gutter, height * ringFraction)}
+        onCounted={count => completePractices(createResult(count))}
       />
+      {isDone && listMatchingPractices(createResult(target)).length > 0 && (
+        <Notice
+          message={tasbihCopy.alreadyCounted}
+          action={
+            <TextButton
+              label={tasbihCopy.tickPractice}
+              onPress={() => completePractices(createResult(target))}
+            />
+          }
+        />
+      )}
       <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          size="small"
-          icon={ArrowCounterClockwiseIcon}
-          label={tasbihCopy.undo}
-          onPress={handleUndo}
+        <UndoButton
+          onUndo={canUndo ? () => enqueueAction({ type: 'dhikr_undo', dhikrId }) : null}
           style={styles.action}
         />
         <Button
@@ -76,7 +88,7 @@ export function DhikrPanel({ dhikr, practiceItemId, practiceTarget }: DhikrPanel
       {isEditingTarget && (
         <TargetSheet
           target={target}
-          onSave={handleSaveTarget}
+          onSave={saveTarget}
           onClose={() => setIsEditingTarget(false)}
         />
       )}

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Dhikr } from '../../../api/generated';
 import { ArabicText } from '../../../components/ArabicText';
 import { Text } from '../../../components/Text';
 import { formatSource } from '../../../i18n/sources';
+import { spacing } from '../../../theme';
 
-/** A transliteration up to this length fits one line as a heading. */
-const MAX_SHORT_LENGTH = 26;
-
-export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
-  const isShort = dhikr.transliteration.length <= MAX_SHORT_LENGTH;
+export function DhikrText({ dhikr, isShort }: { dhikr: Dhikr; isShort: boolean }): ReactNode {
   return (
-    <View style={styles.text}>
+    <View style={{ gap: isShort ? 2 : spacing.xs }}>
       <ArabicText fontSize={isShort ? 36 : 21}>{dhikr.arabic}</ArabicText>
       <Text variant={isShort ? 'heading' : 'captionStrong'} align="center">
         {dhikr.transliteration}
@@ -25,7 +22,3 @@ export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { gap: 2 },
-});

@@ -22,7 +22,11 @@ export function NextDhikrRow({ adhkar, currentDhikr, onSelect }: NextDhikrRowPro
     otherAdhkar.find(dhikr => !isDhikrDone(state, dhikr, today)),
   );
   return nextDhikr ? (
-    <DhikrRow dhikr={nextDhikr} overline={tasbihCopy.next} onPress={() => onSelect(nextDhikr.id)} />
+    <DhikrRow
+      dhikr={nextDhikr}
+      title={tasbihCopy.formatNext(nextDhikr.title)}
+      onPress={() => onSelect(nextDhikr.id)}
+    />
   ) : (
     <Notice variant="success" message={tasbihCopy.othersDone} />
   );

@@ -1,15 +1,18 @@
 import { MAX_DHIKR_TARGET, normalizeDigits } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ChoiceGrid } from '../../../components/ChoiceGrid';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { TextField } from '../../../components/TextField';
-import { commonCopy } from '../../../i18n/common';
 import { tasbihCopy } from '../../../i18n/tasbih';
-import { spacing } from '../../../theme';
 
-const PRESET_TARGETS = [3, 10, 33, 100];
+const PRESET_OPTIONS = [3, 10, 33, 100].map(value => ({ value, label: String(value) }));
+const THOUSANDS_SEPARATOR = /[\s,.](?=\d{3}\b)/;
+
+/** Returns null unless `text` is an integer from 1 to MAX_DHIKR_TARGET. */
+function parseTarget(text: string): number | null {
+  const target = Number(normalizeDigits(text).trim().replace(THOUSANDS_SEPARATOR, ''));
+  return Number.isInteger(target) && target >= 1 && target <= MAX_DHIKR_TARGET ? target : null;
+}
 
 interface TargetSheetProps {
   target: number;
@@ -20,34 +23,32 @@ interface TargetSheetProps {
 export function TargetSheet({ target, onSave, onClose }: TargetSheetProps): ReactNode {
   const [text, setText] = useState(String(target));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const typedTarget = Number(normalizeDigits(text).replace(/[\s,.](?=\d{3}\b)/, ''));
-  const isValid =
-    Number.isInteger(typedTarget) && typedTarget >= 1 && typedTarget <= MAX_DHIKR_TARGET;
+  const typedTarget = parseTarget(text);
 
   function handleSave(): void {
     setHasSubmitted(true);
-    if (isValid) {
+    if (typedTarget !== null) {
       onSave(typedTarget);
     }
   }
 
   return (
-    <BottomSheet
+    <EditorSheet
       title={tasbihCopy.targetTitle}
+      hasUnsavedChanges={typedTarget !== target}
+      isSaving={false}
+      error={null}
+      onSave={handleSave}
       onClose={onClose}
-      footer={<Button label={commonCopy.save} onPress={handleSave} />}
     >
-      <View role="radiogroup" style={styles.presets}>
-        {PRESET_TARGETS.map(preset => (
-          <ChoiceChip
-            key={preset}
-            label={String(preset)}
-            isSelected={preset === typedTarget}
-            onPress={() => setText(String(preset))}
-            style={styles.preset}
-          />
-        ))}
-      </View>
+      <ChoiceGrid
+        label={tasbihCopy.presetTargetsLabel}
+        role="radio"
+        options={PRESET_OPTIONS}
+        columnCount={PRESET_OPTIONS.length}
+        selectedValues={typedTarget === null ? [] : [typedTarget]}
+        onPress={preset => setText(String(preset))}
+      />
       <TextField
         label={tasbihCopy.customTargetLabel}
         value={text}
@@ -55,13 +56,8 @@ export function TargetSheet({ target, onSave, onClose }: TargetSheetProps): Reac
         onSubmitEditing={handleSave}
         inputMode="numeric"
         selectTextOnFocus
-        error={hasSubmitted && !isValid ? tasbihCopy.targetInvalid : null}
+        error={hasSubmitted && typedTarget === null ? tasbihCopy.targetInvalid : null}
       />
-    </BottomSheet>
+    </EditorSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
-  preset: { flex: 1 },
-});
