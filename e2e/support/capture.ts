@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { listControlViolations } from './controlAudit';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../screenshots');
 
@@ -12,7 +13,10 @@ const PHONES = [
 /** Covers the layout passes that follow a change of size; no event marks their end. */
 const LAYOUT_DELAY_MS = 300;
 
-/** Writes `<name>.<width>.<scheme>.png` for both phone sizes, in dark and in light. */
+/**
+ * Writes `<name>.<width>.<scheme>.png` for both phone sizes, in dark and in light, and checks the
+ * role, label and size of each control at the default size.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONES) {
@@ -26,6 +30,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       });
     }
   }
+  expect.soft(await listControlViolations(page), `Controls of ${name}`).toEqual([]);
 }
 
 /**
