@@ -48,7 +48,7 @@ export function Button({
       onPress={() => onPress()}
       surfaceColor={surface}
       edgeColor={edge}
-      style={style}
+      style={[styles.button, style]}
       surfaceStyle={[styles.surface, styles[size]]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
@@ -68,6 +68,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
+  button: { justifyContent: 'center' },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,7 +32,7 @@ export function ChoiceChip({
       surfaceColor={isSelected ? 'primary' : 'surface'}
       edgeColor={isSelected ? 'primaryShadow' : 'border'}
       borderRadius={radii.tile}
-      style={style}
+      style={[styles.chip, style]}
       surfaceStyle={styles.surface}
     >
       <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'} align="center">
@@ -43,6 +43,7 @@ export function ChoiceChip({
 }
 
 const styles = StyleSheet.create({
+  chip: { justifyContent: 'center' },
   surface: {
     minHeight: sizes.touchTarget - 2,
     minWidth: sizes.touchTarget,

@@ -36,24 +36,24 @@ export function RaisedPressable({
   const { colors } = useTheme();
   const borderWidth = hasBorder ? sizes.border : 0;
   const pressOffset = edgeHeight - borderWidth;
-  const surfaceColors = { backgroundColor: colors[surfaceColor], borderColor: colors[edgeColor] };
+  const edgeStyle = { top: pressOffset, borderRadius, backgroundColor: colors[edgeColor] };
+  const outlineStyle = { borderRadius, borderWidth, borderColor: colors[edgeColor] };
+  const fillStyle = { bottom: pressOffset, backgroundColor: colors[surfaceColor] };
+  const pressedStyle = { transform: [{ translateY: pressOffset }] };
+
+  // The fill is a layer of its own so that it covers a stretched button. flexGrow on the content
+  // cannot do that: Yoga would grow it to the height of the button's parent.
   return (
     <Pressable role="button" style={[{ paddingBottom: pressOffset }, style]} {...props}>
       {({ pressed }) => (
         <>
+          <View style={[StyleSheet.absoluteFill, edgeStyle]} />
           <View
-            style={[
-              StyleSheet.absoluteFill,
-              { top: pressOffset, borderRadius, backgroundColor: colors[edgeColor] },
-            ]}
+            style={[StyleSheet.absoluteFill, outlineStyle, fillStyle, pressed && pressedStyle]}
           />
           <View
-            style={[
-              styles.surface,
-              surfaceColors,
-              { borderRadius, borderWidth, transform: [{ translateY: pressed ? pressOffset : 0 }] },
-              surfaceStyle,
-            ]}
+            collapsable={false}
+            style={[outlineStyle, styles.content, surfaceStyle, pressed && pressedStyle]}
           >
             {children}
           </View>
@@ -64,5 +64,5 @@ export function RaisedPressable({
 }
 
 const styles = StyleSheet.create({
-  surface: { flexGrow: 1 },
+  content: { borderColor: 'transparent' },
 });

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   content: { flex: 1, alignSelf: 'center' },
   slots: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  slot: { minWidth: '47%' },
+  slot: { width: '47%' },
 });
