@@ -1,5 +1,5 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { commonCopy } from '../i18n/common';
 import { spacing } from '../theme';
 import { useStyles } from './BottomSheet.styles';
+import { ConfirmationDialog } from './ConfirmationDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -17,6 +18,8 @@ interface BottomSheetProps {
   title: string;
   /** Called by the close button, the backdrop, a downward drag and Android's back button. */
   onClose: () => void;
+  /** The sheet then asks before it calls `onClose`. */
+  hasUnsavedChanges?: boolean;
   footer?: ReactNode;
   /** False for a full-height sheet whose `children` include their own FlatList. */
   isScrollable?: boolean;
@@ -30,6 +33,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   title,
   onClose,
+  hasUnsavedChanges = false,
   footer,
   isScrollable = true,
   children,
@@ -38,14 +42,21 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { progress, animateTo } = useEntryAnimation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
 
+  function closeSheet(): void {
+    setIsConfirmingDiscard(false);
+    animateTo(0, onClose);
+  }
+
   function dismissSheet(): void {
-    animateTo(0, () => {
-      onClose();
-      // onClose may keep the sheet mounted, for example to confirm that an edit is discarded.
+    if (hasUnsavedChanges) {
       animateTo(1);
-    });
+      setIsConfirmingDiscard(true);
+    } else {
+      closeSheet();
+    }
   }
 
   const dragGesture = Gesture.Pan()
@@ -87,6 +98,14 @@ export function BottomSheet({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
+      {isConfirmingDiscard && (
+        <ConfirmationDialog
+          {...commonCopy.discardDialog}
+          isDestructive
+          onConfirm={closeSheet}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Animated, Keyboard, ScrollView, View } from 'react-native';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { commonCopy } from '../i18n/common';
 import { createThemedStyles, radii, spacing } from '../theme';
@@ -35,6 +35,8 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactNode {
   const styles = useStyles();
   const { progress } = useEntryAnimation();
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   function handleDismiss(): void {
     if (!isLoading) {

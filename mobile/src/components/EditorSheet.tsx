@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { commonCopy } from '../i18n/common';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { ConfirmationDialog } from './ConfirmationDialog';
 import { ErrorNotice } from './ErrorNotice';
 
 interface EditorSheetProps {
@@ -25,11 +24,11 @@ export function EditorSheet({
   onClose,
   children,
 }: EditorSheetProps): ReactNode {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <BottomSheet
       title={title}
-      onClose={hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
       footer={
         <>
           <ErrorNotice error={error} />
@@ -38,14 +37,6 @@ export function EditorSheet({
       }
     >
       {children}
-      {isConfirmingDiscard && (
-        <ConfirmationDialog
-          {...commonCopy.discardDialog}
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </BottomSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { countCharacters } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { commonCopy } from '../i18n/common';
 import { useTheme } from '../theme';
 import { Icon, type IconGlyph } from './Icon';
@@ -42,6 +43,8 @@ export function TextField({
   const message = errorMessage ?? hint;
   const messageColor = errorMessage ? 'error' : 'textSecondary';
 
+  useAnnouncement(error);
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -59,10 +62,13 @@ export function TextField({
         {icon && <Icon glyph={icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={message}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS scrolls the form to the caret only for a field that does not scroll itself.
+          scrollEnabled={false}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
           onFocus={event => {
             setIsFocused(true);

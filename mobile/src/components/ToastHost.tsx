@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useRuntime } from '../hooks/useRuntime';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
@@ -19,13 +19,14 @@ export function ToastHost(): ReactNode {
     state.hostIds.at(-1) === hostId ? state.toast : null,
   );
 
+  useAnnouncement(toast?.message);
+
   useEffect(() => toastStore.getState().registerHost(hostId), [toastStore, hostId]);
 
   useEffect(() => {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(toastStore.getState().hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toastStore, toast]);

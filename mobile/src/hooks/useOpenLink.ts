@@ -1,4 +1,4 @@
-import { settingsCopy } from '../i18n/settings';
+import { commonCopy } from '../i18n/common';
 import { useServices, useShowToast } from './useRuntime';
 
 /** Returns a function that opens `url` in the in-app browser and reports a failure as a toast. */
@@ -6,5 +6,5 @@ export function useOpenLink(): (url: string) => void {
   const { links } = useServices();
   const showToast = useShowToast();
   return url =>
-    void links.openInAppBrowser(url).catch(() => showToast(settingsCopy.linkFailed, 'error'));
+    void links.openInAppBrowser(url).catch(() => showToast(commonCopy.linkFailed, 'error'));
 }

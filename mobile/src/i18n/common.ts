@@ -16,6 +16,7 @@ export const commonCopy = {
   openSettings: 'Open settings',
   loading: 'Loading',
   loadFailedTitle: 'We couldn’t load this',
+  linkFailed: 'We couldn’t open the link. Please try again.',
   offline: 'You’re offline.',
   studentOffline: 'You’re offline. Your practice is saved.',
   storageFailed: 'Your phone couldn’t save that. Free up some space before you close Faseela.',

@@ -20,7 +20,6 @@ export const settingsCopy = {
   ] as const,
   privacySection: 'Privacy and help',
   safeguardingSubtitle: 'Not your trainer or parents',
-  linkFailed: 'We couldn’t open the link. Please try again.',
   formatVersion: (version: string): string => `Faseela ${version}`,
 };
 

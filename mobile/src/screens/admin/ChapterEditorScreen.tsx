@@ -40,7 +40,6 @@ function ChapterEditor({ week }: { week: EditableWeek }): ReactNode {
         label={chapterEditorCopy.body}
         hint={chapterEditorCopy.bodyHint}
         multiline
-        scrollEnabled={false}
         style={styles.bodyInput}
       />
       <TextField

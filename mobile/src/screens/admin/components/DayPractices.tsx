@@ -52,7 +52,7 @@ export function DayPractices({ week }: { week: EditableWeek }): ReactNode {
         label={weekEditorCopy.addPractice}
         icon={PlusIcon}
         variant="secondary"
-        onPress={openEditor}
+        onPress={() => openEditor()}
       />
     </>
   );

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useLinkStudent } from '../../../hooks/api/useFamily';
-import { useShowToast } from '../../../hooks/useRuntime';
+import { useServices, useShowToast } from '../../../hooks/useRuntime';
 import { getErrorMessage } from '../../../i18n/errors';
 import { familyCopy } from '../../../i18n/family';
 import { fonts } from '../../../theme';
@@ -25,27 +25,24 @@ export function AddStudentSheet({
 }: AddStudentSheetProps): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const linking = useLinkStudent();
+  const { haptics } = useServices();
   const showToast = useShowToast();
   const copy = familyCopy.codeEntry;
-
-  function showError(message: string): void {
-    setErrorMessage(message);
-    AccessibilityInfo.announceForAccessibility(message);
-  }
 
   function submitCode(): void {
     const code = extractInviteCode(codeText);
     if (!code) {
-      showError(copy.incomplete);
+      setErrorMessage(copy.incomplete);
       return;
     }
     linking.submit(code, {
       onSuccess: student => {
+        haptics.playSuccess();
         showToast(copy.formatLinked(student.displayName));
         onChangeCodeText('');
         onClose();
       },
-      onError: error => showError(getErrorMessage(error)),
+      onError: error => setErrorMessage(getErrorMessage(error)),
     });
   }
 
