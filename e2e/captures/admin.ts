@@ -1,10 +1,11 @@
 import { DEMO_ACCOUNTS } from '../../server/dev/demo/accounts';
 import { seedDemoData } from '../../server/dev/demo/seedDemoData';
 import { setPublishedWeeks } from '../../server/testing/seedStudent';
+import { openNextDraft, openPeople } from '../support/adminFlows';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText, openTab } from '../support/device';
 import { test } from '../support/fixtures';
-import { getField, openNextDraft, openPeople, selectOption } from '../support/trainerFlows';
+import { getField, selectRadio } from '../support/formControls';
 
 test('programme, preview and publication', async ({ page, server, openApp }) => {
   await seedDemoData(server.dependencies);
@@ -19,7 +20,7 @@ test('programme, preview and publication', async ({ page, server, openApp }) => 
   await captureScreen(page, 'week-editor-days');
   await getButton(page, 'Preview as a student').click();
   for (const sectionName of ['Days', 'Hadith', 'Seerah']) {
-    await selectOption(page, sectionName);
+    await selectRadio(page, sectionName);
     await captureScreen(page, `week-preview-${sectionName.toLowerCase()}`);
   }
   await getButton(page, 'Back').click();
@@ -64,7 +65,7 @@ test('practice editor', async ({ page, server, openApp }) => {
   await getButton(page, /Required/)
     .first()
     .click();
-  await selectOption(page, 'Prayer');
+  await selectRadio(page, 'Prayer');
   await captureScreen(page, 'practice-editor');
   await getButton(page, 'Delete practice').scrollIntoViewIfNeeded();
   await captureScreen(page, 'practice-editor-end');
@@ -113,7 +114,7 @@ test('people', async ({ page, server, openApp }) => {
   await captureScreen(page, 'trainer-removal-dialog');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Move Amina').click();
-  await selectOption(page, /^Ustadha Sumayya/);
+  await selectRadio(page, /^Ustadha Sumayya/);
   await captureScreen(page, 'assignment-sheet');
 });
 

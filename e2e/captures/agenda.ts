@@ -2,7 +2,8 @@ import { seedMaterial, seedSession } from '../../server/testing/seedSessions';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText, openTab } from '../support/device';
 import { test } from '../support/fixtures';
-import { createBookableTrainer, pickMaterial, selectRadio } from '../support/sessionFlows';
+import { getField, selectRadio } from '../support/formControls';
+import { createBookableTrainer, pickMaterial } from '../support/sessionFlows';
 
 const BOOKINGS = [
   { displayName: 'Hafsa', startsAt: '2027-01-07T17:00Z' },
@@ -65,7 +66,7 @@ test('agenda of a new trainer', async ({ page, server, openApp }) => {
   await getText(page, 'Nothing booked yet').waitFor();
   await captureScreen(page, 'agenda-empty');
   await getButton(page, /^Add a join link/).click();
-  await page.getByRole('textbox', { name: 'Join link' }).fill('http://meet.example.com/maryam');
+  await getField(page, 'Join link').fill('http://meet.example.com/maryam');
   await getButton(page, 'Save').click();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'join-link-sheet');

@@ -2,7 +2,8 @@ import { seedSession } from '../../server/testing/seedSessions';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText, openTab } from '../support/device';
 import { test } from '../support/fixtures';
-import { createBookableTrainer, selectCheckboxes, selectRadio } from '../support/sessionFlows';
+import { selectCheckboxes, selectRadio } from '../support/formControls';
+import { createBookableTrainer } from '../support/sessionFlows';
 
 test('availability', async ({ page, server, openApp }) => {
   const trainer = await createBookableTrainer(server);

@@ -12,6 +12,7 @@ import {
   setNotificationPermission,
 } from '../support/familyFlows';
 import { test } from '../support/fixtures';
+import { selectRadio } from '../support/formControls';
 
 const LONG_NAME = 'Fatimah az-Zahra bint Abdur-Rahman Osman';
 
@@ -134,7 +135,7 @@ test('notification settings', async ({ page, server, openApp }) => {
   await page.getByRole('switch', { name: 'Prayer times' }).click();
   await captureScreen(page, 'notifications-denied');
   await getButton(page, /^Reminder time/).click();
-  await page.getByRole('radio', { name: '30 minutes past' }).click();
+  await selectRadio(page, '30 minutes past');
   await captureScreen(page, 'notifications-time');
   await getButton(page, 'Done').click();
   await getButton(page, 'Back').click();

@@ -2,7 +2,8 @@ import { seedMaterial, seedSession } from '../../server/testing/seedSessions';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText, openTab } from '../support/device';
 import { test } from '../support/fixtures';
-import { createBookableTrainer, selectRadio } from '../support/sessionFlows';
+import { selectRadio } from '../support/formControls';
+import { createBookableTrainer } from '../support/sessionFlows';
 
 test('sessions and the slot picker', async ({ page, server, openApp }) => {
   const { dependencies } = server;

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { captureScreen } from '../support/capture';
 import { getButton, getText } from '../support/device';
 import { test } from '../support/fixtures';
+import { selectRadio } from '../support/formControls';
 import { openSettingsItem } from '../support/settingsFlows';
 import { openWeek, requestSignInCode } from '../support/studentFlows';
 
@@ -59,9 +60,9 @@ test('new account settings', async ({ page, server, openApp }) => {
 test('who sees what', async ({ page, openApp }) => {
   await openApp();
   await captureAfterPress(page, 'How we keep things private', 'privacy-student');
-  await page.getByRole('radio', { name: 'Parent' }).click();
+  await selectRadio(page, 'Parent');
   await captureScreen(page, 'privacy-parent');
-  await page.getByRole('radio', { name: 'Trainer' }).click();
+  await selectRadio(page, 'Trainer');
   await captureAt(getButton(page, 'Read the full privacy notice'), 'privacy-trainer-end');
 });
 

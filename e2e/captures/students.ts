@@ -5,7 +5,7 @@ import { seedSession } from '../../server/testing/seedSessions';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText } from '../support/device';
 import { test } from '../support/fixtures';
-import { getField, selectOption } from '../support/trainerFlows';
+import { getField, selectRadio } from '../support/formControls';
 
 const LONG_TEXT = 'I kept going even on the days when it felt hard. '.repeat(21);
 
@@ -19,9 +19,9 @@ test('students and one student', async ({ page, server, openApp }) => {
   await captureScreen(page, 'student-overview');
   await page.getByLabel('Week 24, locked').scrollIntoViewIfNeeded();
   await captureScreen(page, 'student-overview-end');
-  await selectOption(page, 'Check-in');
+  await selectRadio(page, 'Check-in');
   await captureScreen(page, 'student-check-in');
-  await selectOption(page, 'Reviews');
+  await selectRadio(page, 'Reviews');
   await captureScreen(page, 'student-reviews');
   await getButton(page, /^Week 7 review/).click();
   await captureScreen(page, 'student-review');
@@ -47,7 +47,7 @@ test('a student with the longest name and text', async ({ page, context, server,
   await getButton(page, /^Week 1 review/).click();
   await captureScreen(page, 'student-review-long');
   await getButton(page, 'Set her status').click();
-  await selectOption(page, /^Needs support/);
+  await selectRadio(page, /^Needs support/);
   await getField(page, 'Private note').fill(LONG_TEXT.slice(0, 200));
   await context.setOffline(true);
   await getButton(page, 'Save').click();
@@ -64,7 +64,7 @@ test('students without data', async ({ page, server, openApp }) => {
     getButton(page, /^Amina/).click(),
   );
   await getButton(page, 'Try again').click();
-  await selectOption(page, 'Reviews');
+  await selectRadio(page, 'Reviews');
   await captureScreen(page, 'student-reviews-empty');
   assignStudent(server.dependencies, student.id, null);
   await getText(page, 'She is no longer your student').waitFor();

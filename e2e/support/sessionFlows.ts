@@ -26,16 +26,6 @@ export async function createBookableTrainer(
   return trainer;
 }
 
-export async function selectRadio(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
-export async function selectCheckboxes(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('checkbox', { name, exact: true }).click();
-  }
-}
-
 export async function pickMaterial(
   page: Page,
   name: string,

@@ -1,8 +1,9 @@
 import { setPublishedWeeks } from '../../server/testing/seedStudent';
+import { openNextDraft, openPeople } from '../support/adminFlows';
 import { getButton, getText, openTab } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getField, selectRadio } from '../support/formControls';
 import { signInByEmail } from '../support/studentFlows';
-import { getField, openNextDraft, openPeople, selectOption } from '../support/trainerFlows';
 
 test('publishing turns "Next week coming soon" into an open week without a refresh', async ({
   page,
@@ -29,10 +30,10 @@ test('shows a new practice in the preview of a draft', async ({ page, server, op
   await openNextDraft(page);
 
   await getButton(page, 'Add a practice').click();
-  await selectOption(page, 'Quran');
+  await selectRadio(page, 'Quran');
   await getButton(page, /^Opens/i).click();
   await getField(page, 'Search').fill('al falaq');
-  await selectOption(page, /^Al-Falaq/);
+  await selectRadio(page, /^Al-Falaq/);
   await getField(page, 'Title').fill('Read Al-Falaq at dawn');
   await getField(page, 'Minutes').fill('١٢');
   await getButton(page, 'Save').click();
@@ -66,7 +67,7 @@ test('assigns a student from the waiting list', async ({ page, server, openApp }
   await openPeople(page);
 
   await getButton(page, 'Assign Amina').click();
-  await selectOption(page, /^Ustadha Maryam/);
+  await selectRadio(page, /^Ustadha Maryam/);
   await getButton(page, 'Confirm trainer').click();
   await openTab(page, 'Students');
 

@@ -10,12 +10,8 @@ import {
   waitForCachedQueries,
 } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import {
-  createBookableTrainer,
-  pickMaterial,
-  selectCheckboxes,
-  selectRadio,
-} from '../support/sessionFlows';
+import { getField, selectCheckboxes, selectRadio } from '../support/formControls';
+import { createBookableTrainer, pickMaterial } from '../support/sessionFlows';
 
 const FRIDAY_START = '2027-01-08T16:45:00Z';
 const SUNDAY_START = '2027-01-10T11:00:00Z';
@@ -128,9 +124,7 @@ test('a link, a material and a cancellation reach the student while she watches'
   await openTab(trainerPage, 'Sessions');
 
   await getButton(trainerPage, /^Add a join link/).click();
-  await trainerPage
-    .getByRole('textbox', { name: 'Join link' })
-    .fill('Join me: Meet.example.com/Room1 ');
+  await getField(trainerPage, 'Join link').fill('Join me: Meet.example.com/Room1 ');
   await getButton(trainerPage, 'Save').click();
   await getButton(page, 'Join session').click();
   await expect.poll(() => effects).toContain('open browser https://meet.example.com/Room1');

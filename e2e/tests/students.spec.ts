@@ -1,6 +1,6 @@
 import { getButton, getText } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getField, selectOption } from '../support/trainerFlows';
+import { getField, selectRadio } from '../support/formControls';
 
 test('clears "New review" once the trainer has read the review', async ({
   page,
@@ -27,7 +27,7 @@ test('saves a status with a private note', async ({ page, server, openApp }) => 
   await getButton(page, /^Amina/).click();
 
   await getButton(page, 'Set her status').click();
-  await selectOption(page, /^Thriving/);
+  await selectRadio(page, /^Thriving/);
   await getField(page, 'Private note').fill('Ready for a longer surah.');
   await getButton(page, 'Save').click();
 

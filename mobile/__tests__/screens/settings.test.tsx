@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { User } from '../../src/api/generated';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { createStudentHandlers, createSyncHandler, createUser } from '../support/fixtures';
-import { pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { startSignedInRuntime } from '../support/signedInRuntime';
 
 const OPTIONAL_ROWS = [
@@ -31,10 +31,25 @@ async function openSettingsWithPendingAction(): Promise<FakeServices> {
   return openSettings({}, services);
 }
 
+/** Ends on the Practise tab. */
+async function saveRecording(): Promise<void> {
+  await pressControl('tab', 'Practise');
+  await pressControl('button', /^Recitation/);
+  await pressControl('button', /Al-Fatihah/);
+  await pressControl('button', 'Start recording');
+  await advanceTime(3000);
+  await pressControl('button', 'Stop recording');
+  await pressControl('button', 'Save take');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Back');
+}
+
 describe('SettingsScreen', () => {
   it.each<[string, Partial<User>, string[]]>([
     ['a new account', { role: null, displayName: '', canChangeRole: true }, []],
     ['a newly approved trainer', { role: 'trainer', displayName: '' }, []],
+    ['a parent without a student', { role: 'parent', canChangeRole: true }, ['Change role']],
+    ['a linked parent', { role: 'parent' }, []],
     [
       'a checked-in student',
       { hasCheckedIn: true },
@@ -77,6 +92,17 @@ describe('sign-out', () => {
     await pressControl('button', 'Sign out');
 
     expect(await screen.findByText(/^1 practice update will wait on this phone/)).toBeOnTheScreen();
+  });
+
+  it('warns about a recording that has not been uploaded', async () => {
+    const services = createFakeServices(createStudentHandlers());
+    await renderApp(services, createUser());
+    await saveRecording();
+
+    await pressControl('button', 'Settings');
+    await pressControl('button', 'Sign out');
+
+    expect(await screen.findByText(/^1 recording will wait on this phone/)).toBeOnTheScreen();
   });
 
   it('gives no warning when the flush succeeds', async () => {

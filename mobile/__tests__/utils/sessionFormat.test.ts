@@ -1,6 +1,6 @@
-import { createLocalFileName } from '../../src/utils/materialFileName';
 import {
   formatFileSize,
+  formatNextSession,
   formatTimeRange,
   formatTimezoneName,
   formatWeekRange,
@@ -37,9 +37,10 @@ it.each([
 });
 
 it.each([
-  ['ورقة "1".pdf', 'ورقة "1".pdf'],
-  ['100% [final].pdf', '100_ _final_.pdf'],
-  [`${'و'.repeat(200)}.pdf`, `${'و'.repeat(60)}.pdf`],
-])('createLocalFileName returns a storable name for case %#', (fileName, expectedName) => {
-  expect(createLocalFileName(fileName)).toBe(expectedName);
+  ['2027-01-08T16:45:00Z', 'Today, 4:45 pm'],
+  ['2027-01-09T10:00:00Z', 'Tomorrow, 10:00 am'],
+  ['2027-01-14T17:00:00Z', 'Thu, 5:00 pm'],
+  ['2027-01-15T17:00:00Z', '15 Jan, 5:00 pm'],
+])('formatNextSession(%s) on 2027-01-08 is %s', (startsAt, expectedText) => {
+  expect(formatNextSession(startsAt, '2027-01-08')).toBe(expectedText);
 });
