@@ -1,4 +1,5 @@
 import { PRAYER_STATUSES, PRAYERS } from '@faseela/domain';
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createOwnerColumn } from './accounts';
 import { createBooleanColumn } from './columns';
@@ -10,8 +11,18 @@ import { adhkar, duas, practiceItems, weeks } from './content';
 /** One row per applied action; a repeated clientId is reported as a duplicate. */
 export const syncReceipts = sqliteTable(
   'sync_receipts',
-  { studentId: createOwnerColumn(), clientId: text().notNull() },
-  table => [primaryKey({ columns: [table.studentId, table.clientId] })],
+  {
+    studentId: createOwnerColumn(),
+    clientId: text().notNull(),
+    /** The date of the dhikr count that the action changed. Only these receipts expire. */
+    dhikrDate: text(),
+  },
+  table => [
+    primaryKey({ columns: [table.studentId, table.clientId] }),
+    index('sync_receipts_dhikr_date')
+      .on(table.studentId, table.dhikrDate)
+      .where(isNotNull(table.dhikrDate)),
+  ],
 );
 
 export const practiceCompletions = sqliteTable(
@@ -60,6 +71,8 @@ export const dhikrCounts = sqliteTable(
       .notNull()
       .references(() => adhkar.id),
     count: integer().notNull(),
+    /** Set when its receipts are deleted. No action changes the count after that. */
+    isFinal: createBooleanColumn().default(false),
   },
   table => [primaryKey({ columns: [table.studentId, table.date, table.dhikrId] })],
 );

@@ -1,4 +1,4 @@
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { definePreparedQueries } from '../../db/preparedQueries';
 import {
@@ -13,7 +13,6 @@ import {
   prayerLogs,
   seerahReads,
   sunnahTaps,
-  syncReceipts,
   weekProgress,
 } from '../../db/schema';
 
@@ -54,13 +53,6 @@ const prepareWeeklyEntryUpsert = (database: Database, table: typeof hadithPracti
 
 /** Each statement takes its parameters by name from a ReceivedAction. */
 export const getActionQueries = definePreparedQueries(database => ({
-  findReceipt: database
-    .select({ clientId: syncReceipts.clientId })
-    .from(syncReceipts)
-    .where(and(eq(syncReceipts.studentId, studentId), eq(syncReceipts.clientId, clientId)))
-    .prepare(),
-  insertReceipt: database.insert(syncReceipts).values({ studentId, clientId }).prepare(),
-
   findPracticeItem: database
     .select({ weekNumber: practiceItems.weekNumber })
     .from(practiceItems)
@@ -111,6 +103,7 @@ export const getActionQueries = definePreparedQueries(database => ({
     .onConflictDoUpdate({
       target: [dhikrCounts.studentId, dhikrCounts.date, dhikrCounts.dhikrId],
       set: { count: sql`${dhikrCounts.count} + 1` },
+      setWhere: not(dhikrCounts.isFinal),
     })
     .prepare(),
   decrementDhikrCount: database
@@ -121,6 +114,7 @@ export const getActionQueries = definePreparedQueries(database => ({
         eq(dhikrCounts.studentId, studentId),
         eq(dhikrCounts.date, date),
         eq(dhikrCounts.dhikrId, dhikrId),
+        not(dhikrCounts.isFinal),
       ),
     )
     .prepare(),

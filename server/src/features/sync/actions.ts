@@ -96,9 +96,4 @@ function getQueryParameters(action: ReceivedAction): Record<string, unknown> {
 export function applyAction(database: Database, action: ReceivedAction): void {
   const queries = getActionQueries(database);
   queries[QUERY_NAME_BY_ACTION_TYPE[action.type]].run(getQueryParameters(action));
-  queries.insertReceipt.run(action);
-}
-
-export function isDuplicateAction(database: Database, action: ReceivedAction): boolean {
-  return getActionQueries(database).findReceipt.get(action) !== undefined;
 }

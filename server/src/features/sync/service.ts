@@ -3,8 +3,9 @@ import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { getLocalDate } from '../../utils/timezone';
 import { updateUser } from '../account/service';
-import { applyAction, findRejectionReason, isDuplicateAction } from './actions';
+import { applyAction, findRejectionReason } from './actions';
 import { markStaleProgress, recalculateProgress, type StaleProgress } from './derivedProgress';
+import { deleteExpiredReceipts, hasReceipt, storeReceipt } from './receipts';
 import {
   actionIdentitySchema,
   practiceActionSchema,
@@ -37,7 +38,7 @@ export function syncActions(
       studentId: student.id,
       occurredAtMs: Math.min(Date.parse(occurredAt), now.getTime()),
     };
-    if (isDuplicateAction(database, action)) {
+    if (hasReceipt(database, action)) {
       return { clientId, status: 'duplicate' };
     }
     const reason = findRejectionReason(database, action, today);
@@ -46,6 +47,7 @@ export function syncActions(
     }
     markStaleProgress(database, action, staleProgress);
     applyAction(database, action);
+    storeReceipt(database, action);
     return { clientId, status: 'applied' };
   }
 
@@ -55,6 +57,7 @@ export function syncActions(
     }
     const results = request.actions.map(processAction);
     recalculateProgress(database, student.id, staleProgress);
+    deleteExpiredReceipts(database, student.id, staleProgress.dates);
     return { results, snapshot: readSnapshot(database, student.id, today) };
   });
 }
