@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { extname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
+import { hasVideoTrack } from '../../utils/videoTrack';
 
 const TEXT_EXTENSIONS = ['.txt', '.md', '.csv'];
 const TEXT_SAMPLE_BYTES = 4096;
@@ -28,6 +29,14 @@ const CONTAINED_FORMATS = [
   { container: 'video/3gpp', extension: '.m4a', contentType: 'audio/mp4' },
 ];
 
+function findContainedType(container: string, extension: string): string | null {
+  return (
+    CONTAINED_FORMATS.find(
+      format => format.container === container && format.extension === extension,
+    )?.contentType ?? null
+  );
+}
+
 async function isPlainText(filePath: string): Promise<boolean> {
   const sample = await buffer(createReadStream(filePath, { end: TEXT_SAMPLE_BYTES }));
   return UTF16_BYTE_ORDER_MARKS.includes(sample.toString('hex', 0, 2)) || !sample.includes(0);
@@ -43,11 +52,9 @@ export async function detectMaterialType(
     return (await isPlainText(filePath)) ? 'text/plain' : null;
   }
   const detectedType = (await fileTypeFromFile(filePath))?.mime ?? '';
-  if (ALLOWED_TYPE_PREFIXES.some(prefix => detectedType.startsWith(prefix))) {
-    return detectedType;
-  }
-  const containedFormat = CONTAINED_FORMATS.find(
-    format => format.container === detectedType && format.extension === extension,
-  );
-  return containedFormat?.contentType ?? null;
+  const contentType = ALLOWED_TYPE_PREFIXES.some(prefix => detectedType.startsWith(prefix))
+    ? detectedType
+    : findContainedType(detectedType, extension);
+  const isVideo = contentType?.startsWith('audio/') && (await hasVideoTrack(filePath));
+  return isVideo ? null : contentType;
 }

@@ -41,6 +41,7 @@ describe('POST /sessions/{sessionId}/materials', () => {
   it.each([
     ['an executable named as a PDF', 415, 'Notes.pdf', 'MZ\x90\0'],
     ['binary content named as text', 415, 'Notes.txt', 'MZ\x90\0'],
+    ['a video named as audio', 415, 'Lesson.m4a', '\0\0\0\x18ftypmp42hdlr\0\0\0\0\0\0\0\0vide'],
     ['an HTML page', 415, 'Notes.html', '<html></html>'],
     ['an empty file', 400, 'Notes.txt', ''],
     ['a blank fileName', 400, ' ', PDF_CONTENT],

@@ -1,5 +1,6 @@
 import { fileTypeFromFile } from 'file-type';
 import { ApiError } from '../../http/apiError';
+import { hasVideoTrack } from '../../utils/videoTrack';
 
 /** file-type reports a container as video even when it holds only an audio track. */
 const AUDIO_TYPE_BY_CONTAINER_TYPE: Record<string, string> = {
@@ -14,6 +15,9 @@ export async function detectAudioType(filePath: string): Promise<string> {
   const contentType = AUDIO_TYPE_BY_CONTAINER_TYPE[detectedType] ?? detectedType;
   if (!contentType.startsWith('audio/')) {
     throw new ApiError('unsupported_media_type', `file: type ${detectedType} is not audio`);
+  }
+  if (await hasVideoTrack(filePath)) {
+    throw new ApiError('unsupported_media_type', 'file: has a video track');
   }
   return contentType;
 }

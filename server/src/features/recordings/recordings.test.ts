@@ -73,6 +73,16 @@ describe('POST /recordings', () => {
     expect(response.headers.get('Content-Type')).toBe('audio/mp4');
   });
 
+  it.each([
+    ['soun', 201],
+    ['vide', 415],
+  ])('answers an MP4 file that has a "%s" track with %i', async (handlerType, expectedStatus) => {
+    const student = (await createTestContext()).createStudent();
+    const file = Buffer.from(`\0\0\0\x18ftypmp42hdlr\0\0\0\0\0\0\0\0${handlerType}`);
+
+    expect((await uploadRecording(student, { file })).status).toBe(expectedStatus);
+  });
+
   it.each(['', 'plain text', '%PDF-1.7'])('returns 415 and keeps no file for "%s"', async text => {
     const { createStudent, dependencies } = await createTestContext();
 
