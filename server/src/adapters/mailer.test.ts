@@ -8,7 +8,7 @@ describe('createSmtpMailer', () => {
     const { smtpUrl, receivedMail } = await startSmtpServer();
     const mailer = createSmtpMailer(smtpUrl, 'Faseela <hello@example.com>');
 
-    await mailer.sendMail(buildSignInEmail('maryam@example.com', '042917'));
+    await mailer.sendMail(buildSignInEmail('maryam@example.com', '042917', 'sign_in'));
 
     expect(receivedMail).toMatchObject([{ to: { text: 'maryam@example.com' } }]);
     expect(receivedMail[0]?.text).toContain('Your Faseela code is 042917');

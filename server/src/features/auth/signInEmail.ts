@@ -1,5 +1,6 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@faseela/domain';
 import type { MailMessage } from '../../adapters/mailer';
+import { renderEmailHtml } from '../../utils/emailLayout';
 import type { CodePurpose } from './signInCodes';
 
 const WARNING = 'It works once, and nobody from Faseela will ever ask you for it.';
@@ -19,38 +20,18 @@ const COPY_BY_PURPOSE = {
 };
 
 /** `code` is server-generated digits, so the HTML contains no user text. */
-export function buildSignInEmail(
-  email: string,
-  code: string,
-  purpose: CodePurpose = 'sign_in',
-): MailMessage {
+export function buildSignInEmail(email: string, code: string, purpose: CodePurpose): MailMessage {
   const { subject, instruction, footnote } = COPY_BY_PURPOSE[purpose];
   return {
     to: email,
     subject,
     text: `Salam,\n\n${subject} is ${code}\n\n${instruction}\n\n${footnote}\n`,
-    html: `<!doctype html>
-<html lang="en">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${subject}</title>
-  </head>
-  <body style="margin:0;padding:32px 16px;background:#FFFBF1;color:#0F1B2A;font-family:Nunito,'Segoe UI',Helvetica,Arial,sans-serif">
-    <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:440px">
-      <tr>
-        <td style="padding:20px 28px;background:#25774A;border-radius:20px 20px 0 0;color:#FFFFFF;font-size:24px;font-weight:800">Faseela</td>
-      </tr>
-      <tr>
-        <td style="padding:28px;background:#FFFFFF;border:1px solid #EADFC4;border-top:0;border-radius:0 0 20px 20px;font-size:16px;line-height:24px">
-          <p style="margin:0">Salam. ${subject} is</p>
-          <p style="margin:16px 0;padding:16px;background:#E3F2E8;border-radius:16px;color:#25774A;font-size:34px;font-weight:800;letter-spacing:8px;line-height:40px;text-align:center">${code}</p>
-          <p style="margin:0 0 16px">${instruction}</p>
-          <p style="margin:0;color:#566070;font-size:14px">${footnote}</p>
-        </td>
-      </tr>
-    </table>
-  </body>
-</html>`,
+    html: renderEmailHtml(
+      subject,
+      `<p style="margin:0">Salam. ${subject} is</p>
+      <p style="margin:16px 0;padding:16px;background:#E3F2E8;border-radius:16px;color:#25774A;font-size:34px;font-weight:800;letter-spacing:8px;line-height:40px;text-align:center">${code}</p>
+      <p style="margin:0 0 16px">${instruction}</p>
+      <p style="margin:0;color:#566070;font-size:14px">${footnote}</p>`,
+    ),
   };
 }

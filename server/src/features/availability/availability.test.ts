@@ -205,6 +205,15 @@ describe('PUT /availability/accepting-students', () => {
     expect((await createStudent().client.get('/path')).body).toMatchObject({ trainerName: null });
   });
 
+  it('leaves a student on the waiting list for an admin to assign', async () => {
+    const { createStudent, trainer } = await createSessionFixture();
+    const student = createStudent({ trainerId: null });
+
+    await trainer.client.put('/availability/accepting-students', { acceptingStudents: true });
+
+    expect((await student.client.get('/path')).body).toMatchObject({ trainerName: null });
+  });
+
   it('still opens week 1 when no trainer is accepting', async () => {
     const { createStudent, trainer } = await createSessionFixture();
 

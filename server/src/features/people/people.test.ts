@@ -67,6 +67,25 @@ describe('POST /admin/trainers', () => {
     });
   });
 
+  it('tells the trainer by e-mail to sign in', async () => {
+    const { admin, sentMail } = await createPeopleFixture();
+
+    await admin.client.post('/admin/trainers', { email: 'halima@example.com' });
+
+    expect(sentMail).toMatchObject([
+      { to: 'halima@example.com', subject: 'You can now sign in to Faseela as a trainer' },
+    ]);
+  });
+
+  it('approves the trainer when her e-mail is not delivered', async () => {
+    const { admin, dependencies } = await createPeopleFixture();
+    dependencies.mailer.sendMail = () => Promise.reject(new Error('ECONNREFUSED'));
+
+    const response = await admin.client.post('/admin/trainers', { email: 'halima@example.com' });
+
+    expect(response.status).toBe(200);
+  });
+
   it('returns 409 for the e-mail of a checked-in student', async () => {
     const { admin, createStudent } = await createPeopleFixture();
 

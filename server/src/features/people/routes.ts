@@ -8,7 +8,6 @@ import {
 import { createRouter } from '../../http/router';
 import { emailSchema, studentIdParamsSchema } from '../../http/schemas';
 import { requireAdmin } from '../../middleware/authorization';
-import { approveTrainer } from '../account/trainerAccounts';
 import { assignStudent } from '../assignment/service';
 import { getTrainer, listRoster, listTrainers } from './queries';
 import {
@@ -18,7 +17,7 @@ import {
   trainerPageSchema,
   trainerSchema,
 } from './schemas';
-import { removeTrainerAccess, setAdminRole } from './service';
+import { inviteTrainer, removeTrainerAccess, setAdminRole } from './service';
 
 export const peopleRouter = createRouter();
 
@@ -45,15 +44,14 @@ peopleRouter.openapi(
     middleware: requireAdmin,
     request: { body: describeJsonBody(z.object({ email: emailSchema })) },
     responses: {
-      200: describeJson(trainerSchema, 'The trainer; unchanged if she was already approved'),
+      200: describeJson(
+        trainerSchema,
+        'The trainer; a repeated approval only sends her e-mail again',
+      ),
       ...describeErrors(...COMMON_ERROR_CODES, 'email_in_use'),
     },
   }),
-  c => {
-    const { dependencies } = c.var;
-    const { id } = approveTrainer(dependencies, c.req.valid('json').email);
-    return c.json(getTrainer(dependencies.database, id), 200);
-  },
+  c => c.json(inviteTrainer(c.var.dependencies, c.req.valid('json').email), 200),
 );
 
 peopleRouter.openapi(

@@ -11,9 +11,22 @@ import {
 import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
+import { approveTrainer } from '../account/trainerAccounts';
 import { reassignTrainerStudents } from '../assignment/service';
+import { buildApprovalEmail } from './approvalEmail';
 import { getTrainer } from './queries';
 import type { Trainer } from './schemas';
+
+/** Approves `email` and tells her to sign in. The approval does not depend on that e-mail. */
+export function inviteTrainer(dependencies: Dependencies, email: string): Trainer {
+  const { database, logger, mailer } = dependencies;
+  const { id: trainerId } = approveTrainer(dependencies, email);
+  // The error is not logged: an SMTP message quotes the address.
+  mailer
+    .sendMail(buildApprovalEmail(email))
+    .catch(() => logger.error({ code: 'mail_unavailable' }, 'trainer approval e-mail failed'));
+  return getTrainer(database, trainerId);
+}
 
 /** Throws `last_admin` when `user` is the only admin. */
 export function assertNotLastAdmin(
