@@ -2,7 +2,7 @@ import type { Dependencies } from './dependencies';
 import { ApiError } from './http/apiError';
 import { createRouter, type Router } from './http/router';
 import { handleError } from './middleware/errorHandler';
-import { limitJsonBody } from './middleware/jsonBodyLimit';
+import { receiveBody } from './middleware/requestBody';
 import { logRequest } from './middleware/requestLog';
 import { createApiRouter } from './routes';
 
@@ -15,7 +15,7 @@ export function createApp(dependencies: Dependencies): Router {
     c.header('X-Content-Type-Options', 'nosniff');
     return next();
   });
-  app.use(logRequest, limitJsonBody);
+  app.use(logRequest, receiveBody);
   app.route('/', createApiRouter());
   app.notFound(c => handleError(new ApiError('not_found', 'No route matches the request'), c));
   app.onError(handleError);

@@ -17,13 +17,22 @@ const limitChunkedBody = bodyLimit({
   },
 });
 
-/** Skips multipart bodies: only the upload routes read those, under their own limits. */
-export const limitJsonBody: MiddlewareHandler = (c, next) => {
+/**
+ * Receives the whole body before the route's authorization runs, so that a slow request cannot
+ * outlast its token or its role. Skips multipart bodies: only the upload routes read those, under
+ * their own limits, and they check access again afterwards.
+ */
+export const receiveBody: MiddlewareHandler = async (c, next) => {
   if (c.req.method === 'GET' || c.req.header('Content-Type')?.startsWith('multipart/form-data')) {
     return next();
   }
   if (Number(c.req.header('Content-Length')) > MAX_JSON_BODY_BYTES) {
     throw createSizeError();
   }
-  return c.req.header('Transfer-Encoding') ? limitChunkedBody(c, next) : next();
+  if (c.req.header('Transfer-Encoding')) {
+    return limitChunkedBody(c, next);
+  }
+  // Hono caches the result, so the route's validator reports a failed read.
+  await Promise.allSettled([c.req.text()]);
+  return next();
 };
