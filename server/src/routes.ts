@@ -1,5 +1,6 @@
 import { accountRouter } from './features/account/routes';
 import { accountDeletionRouter } from './features/accountDeletion/routes';
+import { agendaRouter } from './features/agenda/routes';
 import { authRouter } from './features/auth/routes';
 import { availabilityRouter } from './features/availability/routes';
 import { contentRouter } from './features/content/routes';
@@ -23,6 +24,7 @@ import { createRouter, type Router } from './http/router';
 const FEATURE_ROUTERS = [
   accountRouter,
   accountDeletionRouter,
+  agendaRouter,
   authRouter,
   availabilityRouter,
   contentRouter,

@@ -3,8 +3,8 @@ import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import { rateLimits } from '../../src/db/schema';
 import { storeSignInCode } from '../../src/features/auth/signInCodes';
 import { listUndeliveredNotifications } from '../../src/features/notifications/service';
-import { getEditableWeek } from '../../src/features/programme/queries';
 import type { EditableWeek } from '../../src/features/programme/schemas';
+import { getEditableWeek } from '../../src/features/programme/service';
 import { createAudioFile } from '../recordingUpload';
 import { createAction } from '../syncClient';
 import {

@@ -4,8 +4,7 @@ import { describeErrors, describeJson, describeJsonBody } from '../../http/openA
 import { createRouter } from '../../http/router';
 import { emailSchema } from '../../http/schemas';
 import { requireUser } from '../../middleware/authorization';
-import { userSchema } from '../account/schemas';
-import { signInCodeSchema } from './schemas';
+import { credentialsSchema, signInCodeSchema } from './schemas';
 import { sendSignInCode, verifySignInCode } from './service';
 import { revokeToken } from './tokens';
 
@@ -43,10 +42,7 @@ authRouter.openapi(
     security: [],
     request: { body: describeJsonBody(z.object({ email: emailSchema, code: signInCodeSchema })) },
     responses: {
-      200: describeJson(
-        z.object({ token: z.string(), user: userSchema }).openapi('Credentials'),
-        'A bearer token; user.role is null for a new account',
-      ),
+      200: describeJson(credentialsSchema, 'A bearer token; user.role is null for a new account'),
       ...describeErrors('validation_failed', 'sign_in_code_invalid', 'sign_in_locked'),
     },
   }),

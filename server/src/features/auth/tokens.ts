@@ -1,23 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { addHours, differenceInHours } from 'date-fns';
-import { eq, sql } from 'drizzle-orm';
-import { definePreparedQueries } from '../../db/preparedQueries';
-import { authTokens, users, type UserRow } from '../../db/schema';
+import { eq } from 'drizzle-orm';
+import { authTokens, type UserRow } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { hashText } from '../../utils/hash';
+import { getAuthQueries } from './queries';
 
 const TOKEN_BYTE_COUNT = 32;
 const TOKEN_IDLE_LIFETIME_HOURS = 90 * 24;
-
-const getTokenQueries = definePreparedQueries(database => ({
-  findToken: database
-    .select({ expiresAt: authTokens.expiresAt, user: users })
-    .from(authTokens)
-    .leftJoin(users, eq(users.id, authTokens.userId))
-    .where(eq(authTokens.tokenHash, sql.placeholder('tokenHash')))
-    .prepare(),
-}));
 
 export function issueToken({ database, clock }: Dependencies, userId: string): string {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
@@ -35,7 +26,7 @@ export function authenticateToken(
 ): { user: UserRow; tokenHash: string } {
   const now = clock.now();
   const tokenHash = hashText(token);
-  const row = getTokenQueries(database).findToken.get({ tokenHash });
+  const row = getAuthQueries(database).findToken.get({ tokenHash });
   if (!row || row.expiresAt <= now) {
     throw new ApiError('unauthorized', 'The bearer token is missing, revoked or expired');
   }

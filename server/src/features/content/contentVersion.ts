@@ -1,15 +1,11 @@
 import type { Database } from '../../db/database';
-import { definePreparedQueries } from '../../db/preparedQueries';
 import { contentVersions } from '../../db/schema';
 import { hashText } from '../../utils/hash';
+import { getContentQueries } from './queries';
 import { getPublishedContent } from './service';
 
-const getVersionQuery = definePreparedQueries(database =>
-  database.select().from(contentVersions).prepare(),
-);
-
 export function getContentVersion(database: Database): string {
-  return getVersionQuery(database).get()?.version ?? '';
+  return getContentQueries(database).findVersion.get()?.version ?? '';
 }
 
 /** Call it in the transaction of every change to the content tables. */

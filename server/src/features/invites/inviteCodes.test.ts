@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createTestContext } from '../../../testing/testContext';
 import type { TestAccount, TestServer } from '../../../testing/testServer';
-import { createInviteCode } from './inviteCodes';
 import type { InviteCode } from './schemas';
+import { createInviteCode } from './service';
 
 interface CodeFixture {
   server: TestServer;

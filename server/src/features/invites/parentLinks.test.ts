@@ -4,7 +4,7 @@ import { seedParentLink } from '../../../testing/seedFamily';
 import { createTestContext } from '../../../testing/testContext';
 import type { TestAccount, TestServer } from '../../../testing/testServer';
 import { inviteCodes } from '../../db/schema';
-import { createInviteCode } from './inviteCodes';
+import { createInviteCode } from './service';
 
 interface InviteFixture {
   server: TestServer;

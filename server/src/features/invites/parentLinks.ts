@@ -8,8 +8,8 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { consumeRateLimit, type RateLimit } from '../../utils/rateLimit';
 import { sendNotification } from '../notifications/service';
-import { consumeInviteCode } from './inviteCodes';
 import type { ParentLink } from './schemas';
+import { consumeInviteCode } from './service';
 
 const CODE_ENTRY_RATE_LIMIT: RateLimit = {
   name: 'invite_code_entry',

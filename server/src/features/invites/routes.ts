@@ -2,9 +2,9 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { COMMON_ERROR_CODES, describeErrors, describeJson } from '../../http/openApi';
 import { createRouter } from '../../http/router';
 import { requireStudent } from '../../middleware/authorization';
-import { createInviteCode, listInviteCodes, revokeInviteCode } from './inviteCodes';
 import { deleteParentLink, listParentLinks } from './parentLinks';
 import { codeFieldSchema, inviteCodeSchema, parentLinkSchema } from './schemas';
+import { createInviteCode, listInviteCodes, revokeInviteCode } from './service';
 
 export const invitesRouter = createRouter();
 

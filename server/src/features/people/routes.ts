@@ -9,7 +9,7 @@ import { createRouter } from '../../http/router';
 import { emailSchema, studentIdParamsSchema } from '../../http/schemas';
 import { requireAdmin } from '../../middleware/authorization';
 import { assignStudent } from '../assignment/service';
-import { getTrainer, listRoster, listTrainers } from './queries';
+import { getTrainer, listRoster, listTrainers } from './lists';
 import {
   offsetQuerySchema,
   rosterPageSchema,

@@ -14,7 +14,7 @@ import { ApiError } from '../../http/apiError';
 import { approveTrainer } from '../account/trainerAccounts';
 import { reassignTrainerStudents } from '../assignment/service';
 import { buildApprovalEmail } from './approvalEmail';
-import { getTrainer } from './queries';
+import { getTrainer } from './lists';
 import type { Trainer } from './schemas';
 
 /** Approves `email` and tells her to sign in. The approval does not depend on that e-mail. */

@@ -6,8 +6,8 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { renewContentVersion } from '../content/contentVersion';
 import { sendNotification, withdrawNotification } from '../notifications/service';
-import { getEditableWeek, listWaitingStudentIds } from './queries';
 import type { EditableWeek, WeekSummary } from './schemas';
+import { getEditableWeek, listWaitingStudentIds } from './service';
 
 export function assertPublishable(week: WeekSummary): void {
   const missingNames = [

@@ -10,7 +10,6 @@ import { weekNumberParamsSchema } from '../../http/schemas';
 import { requireAdmin } from '../../middleware/authorization';
 import { createPractice, deletePractice, updatePractice } from './practiceEditing';
 import { publishWeek, unpublishWeek } from './publishing';
-import { getEditableWeek, listWeekSummaries } from './queries';
 import {
   editableWeekSchema,
   hadithInputSchema,
@@ -20,6 +19,7 @@ import {
   weekOverviewInputSchema,
   weekSummarySchema,
 } from './schemas';
+import { getEditableWeek, listWeekSummaries } from './service';
 import { saveSeerahChapter, saveWeekHadith, saveWeekOverview } from './weekEditing';
 
 const WEEK_RESPONSES = {

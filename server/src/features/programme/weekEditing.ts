@@ -4,8 +4,8 @@ import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { renewContentVersion } from '../content/contentVersion';
 import { assertPublishable } from './publishing';
-import { getEditableWeek } from './queries';
 import type { EditableWeek, HadithInput, SeerahChapterInput, WeekOverviewInput } from './schemas';
+import { getEditableWeek } from './service';
 
 /**
  * The transaction of every admin edit. `applyChange` receives the week as it was before the edit.

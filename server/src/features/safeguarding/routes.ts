@@ -1,9 +1,8 @@
-import { MAX_SAFEGUARDING_MESSAGE_LENGTH } from '@faseela/domain';
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute } from '@hono/zod-openapi';
 import { COMMON_ERROR_CODES, describeErrors, describeJsonBody } from '../../http/openApi';
 import { createRouter } from '../../http/router';
-import { createTextSchema } from '../../http/schemas';
 import { requireStudent } from '../../middleware/authorization';
+import { safeguardingMessageSchema } from './schemas';
 import { sendSafeguardingMessage } from './service';
 
 export const safeguardingRouter = createRouter();
@@ -14,11 +13,7 @@ safeguardingRouter.openapi(
     method: 'post',
     path: '/safeguarding-messages',
     middleware: requireStudent,
-    request: {
-      body: describeJsonBody(
-        z.object({ message: createTextSchema(1, MAX_SAFEGUARDING_MESSAGE_LENGTH) }),
-      ),
-    },
+    request: { body: describeJsonBody(safeguardingMessageSchema) },
     responses: {
       204: { description: 'The message was e-mailed to the safeguarding address and not stored' },
       ...describeErrors(...COMMON_ERROR_CODES, 'rate_limited', 'mail_unavailable'),

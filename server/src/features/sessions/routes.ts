@@ -8,7 +8,6 @@ import {
 } from '../../http/openApi';
 import { createRouter } from '../../http/router';
 import { requireStudent } from '../../middleware/authorization';
-import { agendaRouter } from './agendaRoutes';
 import { bookSession, bookSessions, rescheduleSession } from './booking';
 import { loadBookingOptions } from './bookingOptions';
 import {
@@ -30,8 +29,6 @@ const BOOKING_ERROR_CODES = [
 ] as const;
 
 export const sessionsRouter = createRouter();
-
-sessionsRouter.route('/', agendaRouter);
 
 sessionsRouter.openapi(
   createRoute({

@@ -7,9 +7,10 @@ import {
 } from '../../http/openApi';
 import { createRouter } from '../../http/router';
 import { requireTrainer } from '../../middleware/authorization';
-import { loadAgenda, setDefaultJoinUrl, setSessionJoinUrl } from './agenda';
-import { cancelSession } from './cancellation';
-import { agendaSchema, joinUrlBodySchema, sessionParamsSchema } from './schemas';
+import { cancelSession } from '../sessions/cancellation';
+import { sessionParamsSchema } from '../sessions/schemas';
+import { agendaSchema, joinUrlBodySchema } from './schemas';
+import { loadAgenda, setDefaultJoinUrl, setSessionJoinUrl } from './service';
 
 const AGENDA_RESPONSES = {
   200: describeJson(agendaSchema, 'The recent and upcoming sessions that are not cancelled'),

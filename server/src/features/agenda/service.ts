@@ -5,8 +5,7 @@ import { sessions } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { getAvailabilityQueries } from '../availability/queries';
 import { updateTrainerProfile } from '../availability/service';
-import { getSessionQueries } from './queries';
-import type { Agenda } from './schemas';
+import { getSessionQueries } from '../sessions/queries';
 import {
   emitSessionChanged,
   getListStartMs,
@@ -14,7 +13,8 @@ import {
   getSessionStatus,
   serializeSession,
   type SessionRow,
-} from './service';
+} from '../sessions/service';
+import type { Agenda } from './schemas';
 
 function listTrainerSessions(
   { database, clock }: Dependencies,

@@ -1,0 +1,6 @@
+import { definePreparedQueries } from '../../db/preparedQueries';
+import { contentVersions } from '../../db/schema';
+
+export const getContentQueries = definePreparedQueries(database => ({
+  findVersion: database.select().from(contentVersions).prepare(),
+}));
