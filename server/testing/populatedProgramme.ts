@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { adhkar, duas } from '../src/db/schema';
 import { uploadRecording } from './recordingUpload';
-import { seedMaterial, seedSession } from './seedSessions';
+import { seedMaterial, seedSession, type SeededSession } from './seedSessions';
 import { seedActions } from './seedStudent';
 import { createTestContext } from './testContext';
 import type { TestAccount, TestServer } from './testServer';
@@ -9,7 +9,7 @@ import type { TestAccount, TestServer } from './testServer';
 interface PopulatedProgramme {
   server: TestServer;
   accounts: Record<'student' | 'parent' | 'trainer', TestAccount>;
-  session: ReturnType<typeof seedSession>;
+  session: SeededSession;
 }
 
 function seedToolHistory({ dependencies }: TestServer, student: TestAccount): void {

@@ -6,7 +6,7 @@ import type { Material } from '../src/features/materials/schemas';
 import { addMaterial } from '../src/features/materials/service';
 import { updateLastSessionTime } from '../src/features/sessions/service';
 
-type SeededSession = typeof sessions.$inferSelect;
+export type SeededSession = typeof sessions.$inferSelect;
 
 interface SlotSeed {
   trainer: Pick<UserRow, 'id'>;

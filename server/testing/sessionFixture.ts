@@ -1,6 +1,6 @@
 import type { Session } from '../src/features/sessions/schemas';
 import type { ApiResponse } from './apiClient';
-import { seedSession, seedSlot } from './seedSessions';
+import { seedSession, seedSlot, type SeededSession } from './seedSessions';
 import { createTestContext } from './testContext';
 import type { TestAccount, TestServer } from './testServer';
 
@@ -9,7 +9,7 @@ export interface SessionFixture extends TestServer {
   student: TestAccount;
   /** Returns the slotId. */
   addSlot: (startsAt: string) => string;
-  addSession: (startsAt: string, student?: TestAccount) => ReturnType<typeof seedSession>;
+  addSession: (startsAt: string, student?: TestAccount) => SeededSession;
   /** Adds a slot at `startsAt`, and requests it for the fixture's student. */
   bookTime: (startsAt: string) => Promise<ApiResponse>;
   listSessions: () => Promise<Session[]>;

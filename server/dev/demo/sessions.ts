@@ -10,7 +10,7 @@ import { bookSessions } from '../../src/features/sessions/booking';
 import { findExceededLimit, listBookings } from '../../src/features/sessions/bookingLimits';
 import { loadBookingOptions } from '../../src/features/sessions/bookingOptions';
 import { getLocalDate } from '../../src/utils/timezone';
-import { seedMaterial, seedSession } from '../../testing/seedSessions';
+import { seedSession, type SeededSession } from '../../testing/seedSessions';
 import { rewindClock } from '../../testing/seedStudent';
 import type { DemoUsers } from './accounts';
 
@@ -19,13 +19,6 @@ const WEEKEND_START_TIMES = ['10:00', '11:00', '14:00', '15:00'];
 const SATURDAY = 6;
 /** Every fourth student books nothing. */
 const UNBOOKED_STUDENT_INTERVAL = 4;
-
-const MATERIAL_TEXT = `Before our session
-
-1. Read this week's surah aloud twice.
-2. Note one word that you find hard to say.
-3. Bring one question, however small.
-`;
 
 function listTrainerStudents({ database }: Dependencies, trainer: UserRow): UserRow[] {
   return database
@@ -55,11 +48,11 @@ function bookSameTimes(dependencies: Dependencies, student: UserRow): void {
   bookSessions(dependencies, student, slotIds);
 }
 
-/** The demo student can join a session at once, and still has next week to book. */
-export async function seedDemoSessions(
+/** Returns a session that the demo student can join at once. She still has next week to book. */
+export function seedDemoSessions(
   dependencies: Dependencies,
   { trainer, student: demoStudent, advancedStudent }: DemoUsers,
-): Promise<void> {
+): SeededSession {
   const weeklyTimes = DAY_INDEXES.flatMap(weekday =>
     (weekday < SATURDAY ? WEEKDAY_START_TIMES : WEEKEND_START_TIMES).map(startTime => ({
       weekday,
@@ -71,7 +64,6 @@ export async function seedDemoSessions(
 
   const startsAt = roundToNearestMinutes(addMinutes(dependencies.clock.now(), 5), { nearestTo: 5 });
   const session = seedSession(dependencies, { student: demoStudent, trainer, startsAt });
-  await seedMaterial(dependencies, session, 'Before our session.txt', MATERIAL_TEXT);
   fillCurrentWeek(dependencies, demoStudent, trainer);
 
   const bookingStudents = listTrainerStudents(dependencies, trainer)
@@ -84,4 +76,5 @@ export async function seedDemoSessions(
     fillCurrentWeek(dependencies, student, trainer);
     bookSameTimes(dependencies, student);
   }
+  return session;
 }
