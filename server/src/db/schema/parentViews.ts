@@ -13,7 +13,8 @@ import { trainerNotes } from './trainers';
 
 const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 
-// calculateOverallPercent, rounded down. It is evaluated here because daysFinished is private.
+// calculateOverallPercent, rounded down. It is evaluated here because daysFinished is private,
+// and parentView.test.ts compares the two for every input.
 const overallPercent = sql<number>`100 * ((${enrollments.currentWeek} - 1) * ${DAYS_PER_WEEK}
   + iif(${weekProgress.closedAt} is null, ${weekProgress.daysFinished}, ${DAYS_PER_WEEK}))
   / ${PROGRAMME_WEEK_COUNT * DAYS_PER_WEEK}`.inlineParams();

@@ -1,9 +1,10 @@
+import { calculateOverallPercent, DAY_INDEXES, PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import { describe, expect, it } from 'vitest';
 import { seedParentLink, seedParentView } from '../../../testing/seedFamily';
 import type { StudentSeed } from '../../../testing/seedStudent';
 import { createTestContext } from '../../../testing/testContext';
 import type { TestAccount, TestServer } from '../../../testing/testServer';
-import { enrollments, sessions } from '../../db/schema';
+import { enrollments, parentViewStudents, sessions, weekProgress } from '../../db/schema';
 import { getParentQueries } from './queries';
 import type { LinkedStudent, ParentView } from './schemas';
 
@@ -139,6 +140,21 @@ describe('parent SQL views', () => {
       .all(viewName);
 
     expect(columns).toEqual(expectedColumns);
+  });
+
+  it('agree with calculateOverallPercent on every day of every week', async () => {
+    const { database } = (await createFamilyFixture({ closedWeekCount: 23 })).server.dependencies;
+
+    for (let currentWeek = 1; currentWeek <= PROGRAMME_WEEK_COUNT; currentWeek += 1) {
+      for (const daysFinished of [0, ...DAY_INDEXES]) {
+        database.update(enrollments).set({ currentWeek }).run();
+        database.update(weekProgress).set({ daysFinished, closedAt: null }).run();
+
+        expect(database.select().from(parentViewStudents).get()?.overallPercent).toBe(
+          Math.floor(calculateOverallPercent(currentWeek - 1, daysFinished)),
+        );
+      }
+    }
   });
 
   it('are the only source of student data in the parent queries', async () => {
