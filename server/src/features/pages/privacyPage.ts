@@ -33,7 +33,8 @@ const OTHER_RECIPIENTS = {
     'Your programme runs its own Faseela server. The people who look after it, and the company that hosts it, can reach what is stored there.',
   'The safeguarding contact':
     'A message sent with “Talk to someone else” is e-mailed to them with the student’s name, e-mail address, time zone and trainer’s name. Faseela keeps no copy.',
-  'The programme’s e-mail provider': 'It carries your codes and safeguarding messages.',
+  'The programme’s e-mail provider':
+    'It carries your codes, trainers’ invitations and safeguarding messages.',
   'Sentry, if the programme uses crash reports':
     'It is told where in the app’s code a fault happened, the app’s version and your account’s random ID. A report never includes your name, e-mail address, location or anything you wrote or recorded.',
 };
