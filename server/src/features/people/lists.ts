@@ -1,14 +1,13 @@
-import { eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { enrollments, trainerProfiles, users } from '../../db/schema';
 import { ApiError } from '../../http/apiError';
+import { getPeopleQueries } from './queries';
 import type { RosterPage, Trainer, TrainerPage } from './schemas';
 
 const PAGE_SIZE = 30;
 
-const nameOrder = sql`${users.displayName} collate nocase`;
+/** The extra row shows that another page exists. */
+const READ_ROW_COUNT = PAGE_SIZE + 1;
 
-/** `rows` was read with the limit PAGE_SIZE + 1; the extra row shows that another page exists. */
 function createPage<Row>(rows: Row[], offset: number): { items: Row[]; nextOffset: number | null } {
   return {
     items: rows.slice(0, PAGE_SIZE),
@@ -16,32 +15,14 @@ function createPage<Row>(rows: Row[], offset: number): { items: Row[]; nextOffse
   };
 }
 
-const selectTrainers = (database: Database) =>
-  database
-    .select({
-      id: users.id,
-      email: users.email,
-      displayName: users.displayName,
-      isAdmin: users.isAdmin,
-      acceptingStudents: trainerProfiles.acceptingStudents,
-      activeStudentCount: trainerProfiles.activeStudentCount,
-    })
-    .from(trainerProfiles)
-    .innerJoin(users, eq(users.id, trainerProfiles.trainerId));
-
 /** Trainers who have not signed in come last. */
 export function listTrainers(database: Database, offset: number): TrainerPage {
-  const rows = selectTrainers(database)
-    .where(eq(users.role, 'trainer'))
-    .orderBy(sql`${users.displayName} = ''`, nameOrder, users.email)
-    .limit(PAGE_SIZE + 1)
-    .offset(offset)
-    .all();
+  const rows = getPeopleQueries(database).listTrainers.all({ offset, rowCount: READ_ROW_COUNT });
   return createPage(rows, offset);
 }
 
 export function getTrainer(database: Database, trainerId: string): Trainer {
-  const trainer = selectTrainers(database).where(eq(users.id, trainerId)).get();
+  const trainer = getPeopleQueries(database).findTrainer.get({ trainerId });
   if (!trainer) {
     throw new ApiError('not_found', `trainerId ${trainerId} is not a trainer`);
   }
@@ -54,14 +35,7 @@ export function listRoster(
   trainerId: string | undefined,
   offset: number,
 ): RosterPage {
-  const rows = database
-    .select({ id: users.id, displayName: users.displayName, currentWeek: enrollments.currentWeek })
-    .from(enrollments)
-    .innerJoin(users, eq(users.id, enrollments.studentId))
-    .where(trainerId ? eq(enrollments.trainerId, trainerId) : isNull(enrollments.trainerId))
-    .orderBy(trainerId ? nameOrder : enrollments.startDate, users.displayName, users.id)
-    .limit(PAGE_SIZE + 1)
-    .offset(offset)
-    .all();
-  return createPage(rows, offset);
+  const queries = getPeopleQueries(database);
+  const pageQuery = trainerId ? queries.listAssignedStudents : queries.listWaitingStudents;
+  return createPage(pageQuery.all({ trainerId, offset, rowCount: READ_ROW_COUNT }), offset);
 }
