@@ -1,10 +1,10 @@
 import { MAX_CONTENT_LENGTHS } from '@faseela/domain';
 import { seedToolHistory } from '../../server/dev/demo/toolHistory';
-import { hadith, seerahChapters } from '../../server/src/db/schema';
+import { hadith, practiceItems, seerahChapters } from '../../server/src/db/schema';
 import { captureScreen } from '../support/capture';
 import { getButton, getText } from '../support/device';
 import { test } from '../support/fixtures';
-import { openLibraryTool } from '../support/libraryFlows';
+import { openTool, openWeek } from '../support/studentFlows';
 
 const LONGEST_TITLE = 'Steadfastness and thankfulness '
   .repeat(2)
@@ -12,7 +12,7 @@ const LONGEST_TITLE = 'Steadfastness and thankfulness '
 
 test('duas', async ({ page, server, openApp }) => {
   await openApp(server.createStudent());
-  await openLibraryTool(page, 'Duas');
+  await openTool(page, 'Duas');
   await page.getByRole('radio', { name: 'Memorized' }).click();
   await captureScreen(page, 'duas-none-memorized');
   await page.getByLabel('Search duas').fill('zebra');
@@ -32,7 +32,7 @@ test('duas', async ({ page, server, openApp }) => {
   await getButton(page, 'Back').click();
   await page.getByLabel('Search duas').fill('thanking');
   await getButton(page, /Thanking someone/).click();
-  await page.getByRole('switch', { name: 'Test yourself' }).click();
+  await getButton(page, 'Hide the words to memorise').click();
   await getButton(page, 'Reveal word 1').first().click();
   await getButton(page, 'Practised today').click();
   await captureScreen(page, 'dua-self-test');
@@ -42,12 +42,16 @@ test('hadith and seerah', async ({ page, server, openApp }) => {
   const student = server.createStudent({ closedWeekCount: 3 });
   seedToolHistory(server.dependencies, student, 2);
   await openApp(student);
-  await openLibraryTool(page, 'Hadith');
+  await openTool(page, 'Hadith');
   await captureScreen(page, 'hadith');
-  await getButton(page, /Intention/).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'Past weeks' }).click();
   await captureScreen(page, 'hadith-archive');
+  await getButton(page, /Intention/).click();
+  await getButton(page, 'Practised').click();
+  await captureScreen(page, 'hadith-past');
   await getButton(page, 'Back').click();
-  await openLibraryTool(page, 'Seerah');
+  await getButton(page, 'Back').click();
+  await openTool(page, 'Seerah');
   await captureScreen(page, 'seerah');
   await getText(page, 'Opens in week 6').scrollIntoViewIfNeeded();
   await captureScreen(page, 'seerah-locked');
@@ -63,12 +67,40 @@ test('hadith and seerah with the longest titles', async ({ page, server, openApp
   database.update(hadith).set({ title: LONGEST_TITLE, narrator: LONGEST_TITLE }).run();
   database.update(seerahChapters).set({ title: LONGEST_TITLE, period: LONGEST_TITLE }).run();
   await openApp(server.createStudent());
-  await openLibraryTool(page, 'Hadith');
-  await getText(page, 'the earlier ones are kept here').scrollIntoViewIfNeeded();
+  await openTool(page, 'Hadith');
   await captureScreen(page, 'hadith-long');
+  await page.getByRole('radio', { name: 'Past weeks' }).click();
+  await captureScreen(page, 'hadith-archive-empty');
   await getButton(page, 'Back').click();
-  await openLibraryTool(page, 'Seerah');
+  await openTool(page, 'Seerah');
   await captureScreen(page, 'seerah-long');
   await getButton(page, 'Read chapter 1').click();
   await captureScreen(page, 'seerah-chapter-long');
 });
+
+test('seerah offline', async ({ page, context, server, openApp }) => {
+  await openApp(server.createStudent({ closedWeekCount: 14 }));
+  await openTool(page, 'Seerah');
+  await context.setOffline(true);
+  await getButton(page, 'Read chapter 15').click();
+  await captureScreen(page, 'seerah-chapter-offline');
+});
+
+for (const [type, refId] of [
+  ['dua', 'unknown'],
+  ['hadith', '2'],
+  ['seerah', '2'],
+] as const) {
+  test(`a practice whose ${type} is unavailable`, async ({ page, server, openApp }) => {
+    server.dependencies.database
+      .update(practiceItems)
+      .set({ type, refId, label: 'Practice' })
+      .run();
+    await openApp(server.createStudent());
+    await openWeek(page, 1);
+    await getButton(page, /^Practice/)
+      .first()
+      .click();
+    await captureScreen(page, `${type}-unavailable`);
+  });
+}

@@ -2,13 +2,8 @@ import type { Page } from '@playwright/test';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText, restartApp } from '../support/device';
 import { test } from '../support/fixtures';
-import {
-  getAyah,
-  openLibraryTool,
-  scrollToAyah,
-  setWeekSurahs,
-  waitForCachedSurahs,
-} from '../support/libraryFlows';
+import { getAyah, scrollToAyah, setWeekSurahs, waitForCachedSurahs } from '../support/libraryFlows';
+import { openTool } from '../support/studentFlows';
 
 /** These have the tanween, hamza and superscript alef forms that the server converts. */
 const TYPOGRAPHY_SURAHS = {
@@ -27,7 +22,7 @@ async function selectTextSize(page: Page, sizeName: string): Promise<void> {
 
 test('quran reader', async ({ page, server, openApp }) => {
   await openApp(server.createStudent({ closedWeekCount: 2 }));
-  await openLibraryTool(page, 'Quran');
+  await openTool(page, 'Quran');
   await getAyah(page, 5).waitFor();
   await captureScreen(page, 'quran');
   await getAyah(page, 3).click();
@@ -42,13 +37,13 @@ test('quran reader', async ({ page, server, openApp }) => {
   await getButton(page, 'Hide the words to memorise').click();
   await getButton(page, 'Reveal ayah 1').click();
   await getButton(page, 'I have read this').click();
-  await captureScreen(page, 'quran-memorise');
+  await captureScreen(page, 'quran-memorize');
 });
 
 test('quran before the surah arrives', async ({ page, server, openApp }) => {
   await captureLoadStates(page, 'quran', /\/surahs\//, async () => {
     await openApp(server.createStudent());
-    await openLibraryTool(page, 'Quran');
+    await openTool(page, 'Quran');
   });
 });
 
@@ -59,13 +54,13 @@ test('quran in Urdu', async ({ page, server, openApp }) => {
   await student.client.patch('/me/settings', { translationLanguage: 'ur' });
   await page.route(/\/surahs\//, route => route.abort());
   await restartApp(page);
-  await openLibraryTool(page, 'Quran');
+  await openTool(page, 'Quran');
   await getAyah(page, 2).click();
   await getText(page, 'The Urdu translation will download').waitFor();
   await captureScreen(page, 'quran-translation-pending');
   await page.unroute(/\/surahs\//);
   await restartApp(page);
-  await openLibraryTool(page, 'Quran');
+  await openTool(page, 'Quran');
   await getAyah(page, 7).click();
   await getText(page, 'Maududi').waitFor();
   await captureScreen(page, 'quran-urdu');
@@ -74,7 +69,7 @@ test('quran in Urdu', async ({ page, server, openApp }) => {
 for (const sizeName of ['Small', 'Largest']) {
   test(`short surahs at the size ${sizeName}`, async ({ page, server, openApp }) => {
     await openApp(server.createStudent({ closedWeekCount: 20 }));
-    await openLibraryTool(page, 'Quran');
+    await openTool(page, 'Quran');
     await selectTextSize(page, sizeName);
     for (const [surahId, name] of Object.entries(TYPOGRAPHY_SURAHS)) {
       await getButton(page, 'Choose a surah').click();
@@ -87,7 +82,7 @@ for (const sizeName of ['Small', 'Largest']) {
   test(`ayah 2:255 at the size ${sizeName}`, async ({ page, server, openApp }) => {
     setWeekSurahs(server, [2]);
     await openApp(server.createStudent());
-    await openLibraryTool(page, 'Quran');
+    await openTool(page, 'Quran');
     await selectTextSize(page, 'Small');
     await scrollToAyah(page, 255);
     await getAyah(page, 255).click();

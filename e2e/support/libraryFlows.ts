@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { weeks } from '../../server/src/db/schema';
 import type { TestServer } from '../../server/testing/testServer';
-import { getButton, openTab } from './device';
+import { getButton } from './device';
 
 export function getAyah(page: Page, ayahNumber: number): Locator {
   return getButton(page, new RegExp(`^Ayah ${ayahNumber}:`));
@@ -13,14 +13,6 @@ export async function scrollToAyah(page: Page, ayahNumber: number): Promise<void
     await page.mouse.wheel(0, 900);
     expect(await page.locator(`[aria-label^="Ayah ${ayahNumber}:"]`).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [100] });
-}
-
-export async function openLibraryTool(
-  page: Page,
-  toolName: 'Quran' | 'Duas' | 'Hadith' | 'Seerah',
-): Promise<void> {
-  await openTab(page, 'Practise');
-  await getButton(page, new RegExp(`^${toolName}`)).click();
 }
 
 /** Gives every week `surahIds`. Call it before the app launches. */

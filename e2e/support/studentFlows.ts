@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { REVIEW_ANSWERS } from '../../server/testing/seedStudent';
-import type { TestServer } from '../../server/testing/testServer';
+import type { TestAccount, TestServer } from '../../server/testing/testServer';
 import { getButton, openTab } from './device';
 
 export async function requestSignInCode(
@@ -44,6 +44,18 @@ export async function writeReview(page: Page): Promise<void> {
     await page.getByLabel('Your answer').fill(answer);
     await getButton(page, /^(Continue|Send review)$/).click();
   }
+}
+
+/** Delays the page's review of week 1 until another device has sent `answer` for each prompt. */
+export async function sendReviewFromOtherDeviceFirst(
+  page: Page,
+  student: TestAccount,
+  answer: string,
+): Promise<void> {
+  await page.route('**/reviews/1', async route => {
+    await student.client.put('/reviews/1', { answers: [answer, answer, answer] });
+    await route.continue();
+  });
 }
 
 export async function openTool(page: Page, toolName: string): Promise<void> {

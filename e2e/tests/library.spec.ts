@@ -2,14 +2,8 @@ import type { Page } from '@playwright/test';
 import { postSync } from '../../server/testing/syncClient';
 import { getButton, getText, restartApp, waitForCachedQueries } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import {
-  getAyah,
-  openLibraryTool,
-  scrollToAyah,
-  setWeekSurahs,
-  waitForCachedSurahs,
-} from '../support/libraryFlows';
-import { openWeek } from '../support/studentFlows';
+import { getAyah, scrollToAyah, setWeekSurahs, waitForCachedSurahs } from '../support/libraryFlows';
+import { openTool, openWeek } from '../support/studentFlows';
 
 async function openQuranPractice(page: Page): Promise<void> {
   await openWeek(page, 1);
@@ -40,7 +34,7 @@ test('ticks the Quran practice from the reader', async ({ page, server, openApp 
   await expect(page.getByRole('checkbox', { name: 'Read Al-Fatihah' })).toBeChecked();
 });
 
-test('reveals only the pressed ayah in memorise mode', async ({ page, server, openApp }) => {
+test('reveals only the pressed ayah in memorize mode', async ({ page, server, openApp }) => {
   await openApp(server.createStudent());
   await openQuranPractice(page);
 
@@ -75,7 +69,7 @@ test('opens an unread surah offline in the changed language', async ({
 test('lays out more of Al-Baqarah as it scrolls', async ({ page, server, openApp }) => {
   setWeekSurahs(server, [2]);
   await openApp(server.createStudent());
-  await openLibraryTool(page, 'Quran');
+  await openTool(page, 'Quran');
   await getAyah(page, 1).waitFor();
   await expect(getAyah(page, 30)).toHaveCount(0);
 
@@ -87,7 +81,7 @@ test('lays out more of Al-Baqarah as it scrolls', async ({ page, server, openApp
 test('syncs Memorized for a dua found by unvowelled Arabic', async ({ page, server, openApp }) => {
   const student = server.createStudent();
   await openApp(student);
-  await openLibraryTool(page, 'Duas');
+  await openTool(page, 'Duas');
 
   await page.getByLabel('Search duas').fill('اعوذ');
   await getButton(page, /^When you are angry/).click();
@@ -96,4 +90,14 @@ test('syncs Memorized for a dua found by unvowelled Arabic', async ({ page, serv
   await expect
     .poll(async () => (await postSync(student)).snapshot.duaStates)
     .toEqual([{ duaId: 'when-angry', memorizedOn: '2027-01-08', lastPractisedOn: null }]);
+});
+
+test('opens a past hadith from the archive', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ closedWeekCount: 1 }));
+  await openTool(page, 'Hadith');
+
+  await page.getByRole('radio', { name: 'Past weeks' }).click();
+  await getButton(page, /Intention/).click();
+
+  await expect(page.getByRole('heading', { name: 'Intention' })).toBeVisible();
 });

@@ -1,8 +1,13 @@
 import { setPublishedWeeks } from '../../server/testing/seedStudent';
 import { postSync } from '../../server/testing/syncClient';
-import { getButton, getText, restartApp, waitForCachedQueries } from '../support/device';
+import { getButton, getText, openTab, restartApp, waitForCachedQueries } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { finishDay, openWeek, writeReview } from '../support/studentFlows';
+import {
+  finishDay,
+  openWeek,
+  sendReviewFromOtherDeviceFirst,
+  writeReview,
+} from '../support/studentFlows';
 
 test('acceptance 2: a review on day 7 closes week 1 and opens week 2', async ({
   page,
@@ -83,6 +88,49 @@ test('keeps the review draft across a restart', async ({ page, server, openApp }
   await getButton(page, 'Review').click();
 
   await expect(page.getByLabel('Your answer')).toHaveValue('Half a thought');
+});
+
+test('sends a review again after a failure offline', async ({ page, context, server, openApp }) => {
+  await openApp(server.createStudent({ dayIndex: 7 }));
+  await openWeek(page, 1);
+  await context.setOffline(true);
+  await writeReview(page);
+  await getText(page, 'This needs a connection').waitFor();
+
+  await context.setOffline(false);
+  await getButton(page, 'Send review').click();
+
+  await expect(getText(page, 'Week 1 is done')).toBeVisible();
+});
+
+test('opens the review that another device has already sent', async ({ page, server, openApp }) => {
+  const student = server.createStudent({ dayIndex: 7 });
+  await openApp(student);
+  await openWeek(page, 1);
+  await sendReviewFromOtherDeviceFirst(page, student, 'This was written on another phone.');
+
+  await writeReview(page);
+  await getButton(page, 'Read your review').click();
+
+  await expect(getText(page, 'This was written on another phone.')).toHaveCount(3);
+});
+
+test('omits the day count from the celebration when it is 0', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ dayIndex: 7 }));
+  await openWeek(page, 1);
+
+  await writeReview(page);
+  await getText(page, 'Week 1 is done').waitFor();
+
+  await expect(getText(page, '0/7')).toHaveCount(0);
+});
+
+test('shows the finished days in Progress', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ dayIndex: 4, finishedDayCount: 3 }));
+
+  await openTab(page, 'Progress');
+
+  await expect(page.getByLabel('3/7 days this week')).toBeVisible();
 });
 
 test('opens the Path at the current week', async ({ page, server, openApp }) => {

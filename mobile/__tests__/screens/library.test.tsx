@@ -70,11 +70,21 @@ describe('weekly items', () => {
   });
 });
 
+describe('HadithScreen', () => {
+  it('leaves a later published week out of the archive', async () => {
+    await openPractice('hadith', '1');
+
+    await pressControl('radio', 'Past weeks');
+
+    expect(screen.getByRole('heading', { name: 'No past weeks yet' })).toBeOnTheScreen();
+  });
+});
+
 describe('DuaScreen', () => {
   it('hides the transliteration while a word is masked', async () => {
     await openPractice('dua', 'knowledge');
 
-    await pressControl('switch', /Test yourself/);
+    await pressControl('button', 'Hide the words to memorise');
     await pressControl('button', 'Reveal word 1');
 
     expect(screen.queryByText('Rabbi zidni ‘ilma')).toBeNull();
@@ -82,11 +92,11 @@ describe('DuaScreen', () => {
 
   it('masks a revealed word again when the self-test restarts', async () => {
     await openPractice('dua', 'knowledge');
-    await pressControl('switch', /Test yourself/);
+    await pressControl('button', 'Hide the words to memorise');
     await pressControl('button', 'Reveal word 1');
 
-    await pressControl('switch', /Test yourself/);
-    await pressControl('switch', /Test yourself/);
+    await pressControl('button', 'Show the words');
+    await pressControl('button', 'Hide the words to memorise');
 
     expect(screen.getByRole('button', { name: 'Reveal word 1' })).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { DeviceEventEmitter } from 'react-native';
 import type { FakeHandlers } from '../support/fakeApi';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -28,6 +29,19 @@ describe('SignInScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Enter an e-mail address, like you@example.com',
     );
+  });
+
+  it('hides the tagline while the keyboard is open', async () => {
+    await renderApp(createFakeServices());
+
+    act(() =>
+      DeviceEventEmitter.emit('keyboardWillShow', {
+        endCoordinates: { screenY: 500, height: 344 },
+      }),
+    );
+    await advanceTime(0);
+
+    expect(screen.queryByText(/Grow a steady practice/)).toBeNull();
   });
 });
 

@@ -1,10 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
-import { createStudentHandlers, createUser } from '../support/fixtures';
+import {
+  createContent,
+  createPractice,
+  createStudentHandlers,
+  createUser,
+} from '../support/fixtures';
 import { pressControl, renderApp } from '../support/renderApp';
 
-async function openWeekScreen(): Promise<FakeServices> {
-  const services = createFakeServices(createStudentHandlers());
+const PRAYER_CONTENT = createContent({
+  weeks: [
+    {
+      number: 1,
+      title: 'Week',
+      introduction: '',
+      surahIds: [1],
+      practices: [createPractice({ id: 1, type: 'prayer', detail: 'Instructions' })],
+    },
+  ],
+});
+
+async function openWeekScreen(content = createContent()): Promise<FakeServices> {
+  const services = createFakeServices(createStudentHandlers(content));
   await renderApp(services, createUser());
   await pressControl('button', 'Continue');
   return services;
@@ -26,6 +43,24 @@ describe('WeekScreen', () => {
     await pressControl('checkbox', 'Practice 1');
 
     expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the instructions of a practice that was just ticked', async () => {
+    await openWeekScreen(PRAYER_CONTENT);
+
+    await pressControl('checkbox', 'Practice 1');
+
+    expect(screen.getByText('Instructions')).toBeOnTheScreen();
+  });
+
+  it('collapses a ticked practice when its day is shown again', async () => {
+    await openWeekScreen(PRAYER_CONTENT);
+    await pressControl('checkbox', 'Practice 1');
+
+    await pressControl('tab', 'Day 2');
+    await pressControl('tab', 'Day 1, finished');
+
+    expect(screen.queryByText('Instructions')).toBeNull();
   });
 
   it('says when the disabled review button opens', async () => {

@@ -2,6 +2,7 @@ import {
   layOutMushafLines,
   listAyahLineIndexes,
   listMushafTokens,
+  scaleQuranFontSize,
   type MeasuredToken,
   type MushafLineLayout,
 } from '../../src/utils/mushafLayout';
@@ -70,5 +71,16 @@ describe('listAyahLineIndexes', () => {
     const lines = layOutMushafLines(createTokens(['a b c d', 'e f']), 4);
 
     expect(listAyahLineIndexes(lines, 2)).toEqual([1, 2]);
+  });
+});
+
+describe('scaleQuranFontSize', () => {
+  it.each([
+    [22, 1, 22],
+    [22, 2, 35],
+    [42, 2, 45],
+    [42, 3.5, 45],
+  ])('scales %i points at the font scale %f to %i', (fontSize, fontScale, expectedFontSize) => {
+    expect(scaleQuranFontSize(fontSize, fontScale)).toBe(expectedFontSize);
   });
 });

@@ -11,12 +11,13 @@ export const authCopy = {
   privacyLink: 'How we keep things private',
   codeHeader: 'Sign in',
   codeTitle: 'Check your e-mail',
-  codeSentTo: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to`,
   codeLabel: `${SIGN_IN_CODE_LENGTH}-digit code`,
   codeHint: `It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Can’t find it? Look in your spam folder.`,
   codeIncomplete: `Enter all ${SIGN_IN_CODE_LENGTH} digits.`,
   signIn: 'Sign in',
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',
+  formatCodeSent: (email: string): string =>
+    `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}`,
   formatResendCountdown: (secondCount: number): string => `Send a new code in ${secondCount} s`,
 };

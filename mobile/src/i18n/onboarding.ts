@@ -64,10 +64,12 @@ const OPTION_LABELS: Partial<Record<CheckInQuestionId, Record<string, string>>> 
 } satisfies OptionLabels;
 
 export const checkInCopy = {
+  title: 'Check-in',
+  changeRole: 'I’m a parent, not a student',
   questions: {
     ageGroup: {
       title: 'How old are you?',
-      hint: 'Eight quick questions help your trainer get to know you.',
+      hint: 'Your answers help your trainer get to know you.',
     },
     prayersPerDay: {
       title: 'How many prayers do you pray on most days?',
@@ -93,6 +95,7 @@ export const checkInCopy = {
   choiceRequired: 'Choose the answer that fits best.',
   textRequired: 'Write a few words to continue.',
   submit: 'Start week 1',
+  formatQuestionCount: (questionCount: number): string => `${questionCount} quick questions`,
 };
 
 /** Returns the label of a chosen option, or the text of a written answer. */

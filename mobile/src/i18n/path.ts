@@ -7,6 +7,7 @@ export const pathCopy = {
   todayProgress: 'Today’s practices',
   dayFinished: 'All done for today',
   reviewReady: 'Your review is ready',
+  reviewOpen: `Day ${DAYS_PER_WEEK} · Review open`,
   viewWeek: 'View',
   writeReview: 'Review',
   comingSoon: 'Next week coming soon',
@@ -18,8 +19,8 @@ export const pathCopy = {
   formatStage: (stageNumber: number): string =>
     `Stage ${stageNumber} · Weeks ${(stageNumber - 1) * WEEKS_PER_STAGE + 1}–${stageNumber * WEEKS_PER_STAGE}`,
   formatToday: (dayIndex: number): string => `Today · Day ${dayIndex}`,
-  formatRemaining: (practiceCount: number, minutes: number): string =>
-    `${formatCount(practiceCount, 'practice')} left · ${minutes}\u00A0min`,
+  formatRemaining: (practiceCount: number): string =>
+    `${formatCount(practiceCount, 'practice')} left`,
   formatLockedReason: (weekNumber: number): string =>
     `Week ${weekNumber} opens after your review of week ${weekNumber - 1}.`,
   formatUnpublishedReason: (weekNumber: number): string =>

@@ -3,8 +3,6 @@ export const practiseCopy = {
   subtitle: 'A little, every day',
   hadithNew: 'New this week',
   hadithPractised: 'Practised',
-  formatDone: (doneCount: number, totalCount: number): string =>
-    `${doneCount} of ${totalCount} done`,
   formatMemorized: (count: number): string => `${count} memorized`,
   formatDuaCount: (count: number): string => `${count} to discover`,
   formatChapter: (weekNumber: number, isRead: boolean): string =>

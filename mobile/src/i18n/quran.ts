@@ -2,7 +2,7 @@ import { formatCount } from './plural';
 
 export const quranCopy = {
   readingHint: 'Tap an ayah to see its meaning',
-  memoriseHint: 'Say each ayah, then tap it to check',
+  revealHint: 'Say each ayah, then tap it to check',
   markRead: 'I have read this',
   readConfirmation: 'Finished',
   recite: 'Recite this surah',

@@ -6,6 +6,9 @@ const CENTRED_WORD_GAP = 0.35;
 /** A line that needs a wider gap to reach both margins is centred instead. */
 const MAX_WORD_GAP = 2;
 
+/** Above this size the longest words do not fit a 320-point screen. */
+const MAX_FONT_SIZE = 48;
+
 const END_OF_AYAH_SIGN = '\u06DD';
 const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 
@@ -32,6 +35,11 @@ export interface AyahSegment {
 export interface MushafLineLayout {
   segments: AyahSegment[];
   wordGap: number;
+}
+
+/** A `fontScale` of 2 moves `fontSize` halfway to MAX_FONT_SIZE, so distinct sizes stay distinct. */
+export function scaleQuranFontSize(fontSize: number, fontScale: number): number {
+  return fontSize + ((MAX_FONT_SIZE - fontSize) * (Math.min(fontScale, 2) - 1)) / 2;
 }
 
 /** The font encloses the digits in the sign only if both are in one text run. */

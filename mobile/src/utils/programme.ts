@@ -34,6 +34,14 @@ export function findWeek(content: Content, weekNumber: number): Week | undefined
   return content.weeks.find(week => week.number === weekNumber);
 }
 
+/** Returns null unless week `weekNumber` is the open one. */
+export function findOpenWeek(
+  programme: Programme | undefined,
+  weekNumber: number,
+): OpenWeek | null {
+  return programme?.openWeek?.week.number === weekNumber ? programme.openWeek : null;
+}
+
 export function listDayPractices(week: Week, dayIndex: number): PracticeItem[] {
   return week.practices.filter(practice => practice.dayIndex === dayIndex);
 }

@@ -1,12 +1,14 @@
 import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import type { SeerahChapter, WeeklyEntry } from '../api/generated';
-import { findUnlockedItem } from './weeklyItems';
 
 const WORDS_PER_MINUTE = 160;
 
-export type TimelineEntry =
-  | { weekNumber: number; status: 'read' | 'current' | 'unread'; chapter: SeerahChapter }
-  | { weekNumber: number; status: 'locked'; chapter: null };
+export interface TimelineEntry {
+  weekNumber: number;
+  status: 'read' | 'current' | 'unread' | 'locked';
+  /** Undefined for an unpublished week. */
+  chapter: SeerahChapter | undefined;
+}
 
 export function calculateReadingMinutes({ paragraphs }: SeerahChapter): number {
   return Math.ceil(paragraphs.join(' ').split(/\s+/).length / WORDS_PER_MINUTE);
@@ -20,9 +22,9 @@ export function buildSeerahTimeline(
 ): TimelineEntry[] {
   return Array.from({ length: PROGRAMME_WEEK_COUNT }, (_, index): TimelineEntry => {
     const weekNumber = index + 1;
-    const chapter = findUnlockedItem(chapters, weekNumber, currentWeekNumber);
-    if (!chapter) {
-      return { weekNumber, chapter: null, status: 'locked' };
+    const chapter = chapters.find(entry => entry.weekNumber === weekNumber);
+    if (!chapter || weekNumber > currentWeekNumber) {
+      return { weekNumber, chapter, status: 'locked' };
     }
     if (seerahReads.some(entry => entry.weekNumber === weekNumber)) {
       return { weekNumber, chapter, status: 'read' };

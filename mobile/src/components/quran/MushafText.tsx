@@ -13,6 +13,7 @@ import {
   layOutMushafLines,
   listAyahLineIndexes,
   listMushafTokens,
+  scaleQuranFontSize,
   type MeasuredToken,
   type MushafLineLayout,
 } from '../../utils/mushafLayout';
@@ -26,8 +27,6 @@ const FIRST_TOKEN_BATCH_SIZE = 20;
 const TOKEN_BATCH_SIZE = 60;
 /** More than any screen shows, so that a list with unmeasured tokens can always scroll. */
 const MIN_MEASURED_LINE_COUNT = 24;
-/** Above this size the longest words do not fit a 320-point screen. */
-const MAX_SCALED_FONT_SIZE = 48;
 /** In em. The basmala shrinks where necessary to stay on one line. */
 const BASMALA_WIDTH = 7.5;
 
@@ -46,7 +45,7 @@ interface MushafTextProps {
 /** The surah in justified right-to-left lines. It fills its parent and scrolls. */
 export function MushafText(props: MushafTextProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const fontSize = Math.min(props.fontSize * fontScale, MAX_SCALED_FONT_SIZE);
+  const fontSize = scaleQuranFontSize(props.fontSize, fontScale);
   return <MushafLineList key={props.surah.id} {...props} fontSize={fontSize} />;
 }
 

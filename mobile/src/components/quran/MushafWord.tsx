@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { MushafToken } from '../../utils/mushafLayout';
 import { WordMask } from '../WordMask';
 import { QuranText } from './QuranText';
@@ -16,7 +16,11 @@ interface MushafWordProps {
  * Android clips glyphs to the bounds of their text view. A no-break space on each side makes room
  * for overhanging strokes and marks, and a negative margin cancels its width.
  */
-export function MushafWord({ token, fontSize, isMasked = false }: MushafWordProps): ReactNode {
+export const MushafWord = memo(function MushafWord({
+  token,
+  fontSize,
+  isMasked = false,
+}: MushafWordProps): ReactNode {
   return (
     <WordMask isMasked={isMasked && !token.isMarker} color="accentShadow">
       <QuranText
@@ -28,4 +32,4 @@ export function MushafWord({ token, fontSize, isMasked = false }: MushafWordProp
       </QuranText>
     </WordMask>
   );
-}
+});

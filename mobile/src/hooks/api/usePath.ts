@@ -54,10 +54,17 @@ export function useSubmitReview(weekNumber: number): Submission<string[]> {
   return useSubmission(async (answers: string[]) => {
     // The server decides from the synced completions whether the review is open.
     await syncEngine.flushQueue();
-    storePath(
-      queryClient,
-      (await submitReview({ client, path: { weekNumber }, body: { answers } })).data,
-    );
-    void queryClient.invalidateQueries({ queryKey: REVIEWS_QUERY_KEY });
+    try {
+      const { data: path } = await submitReview({
+        client,
+        path: { weekNumber },
+        body: { answers },
+      });
+      storePath(queryClient, path);
+    } finally {
+      // After a failure the week may be closed too: by another device, or if the response was lost.
+      void queryClient.invalidateQueries({ queryKey: PATH_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: REVIEWS_QUERY_KEY });
+    }
   });
 }

@@ -9,6 +9,7 @@ import { Prompt } from '../../components/Prompt';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useRequestSignInCode, useVerifySignInCode } from '../../hooks/api/useSignIn';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useShowToast } from '../../hooks/useRuntime';
 import { authCopy } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/types';
@@ -24,6 +25,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
   const verification = useVerifySignInCode(email);
   const codeRequest = useRequestSignInCode();
   const showToast = useShowToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   function handleChange(newCode: string): void {
     setCode(newCode);
@@ -61,9 +63,9 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
       }
     >
       <Prompt
-        art={<EnvelopeArt width={150} />}
+        art={!isKeyboardVisible && <EnvelopeArt width={150} />}
         title={authCopy.codeTitle}
-        hint={`${authCopy.codeSentTo} ${email}`}
+        hint={authCopy.formatCodeSent(email)}
       />
       <CodeInput
         code={code}
@@ -72,10 +74,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
       />
       {isIncomplete && <Notice variant="error" message={authCopy.codeIncomplete} />}
       <ErrorNotice error={verification.error ?? codeRequest.error} />
-      <ResendButton key={resendCount} onPress={handleResend} />
       <Text variant="caption" color="textSecondary" align="center">
         {authCopy.codeHint}
       </Text>
+      <ResendButton key={resendCount} onPress={handleResend} />
     </Screen>
   );
 }

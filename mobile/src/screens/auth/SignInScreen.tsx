@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useRequestSignInCode } from '../../hooks/api/useSignIn';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { authCopy } from '../../i18n/auth';
 import { commonCopy } from '../../i18n/common';
 import type { ScreenProps } from '../../navigation/types';
@@ -21,6 +22,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [emailInput, setEmailInput] = useState('');
   const [emailError, setEmailError] = useState<string | null>(null);
   const codeRequest = useRequestSignInCode();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const email = normalizeEmail(emailInput);
   const openCodeScreen = (): void => navigation.navigate('SignInCode', { email });
 
@@ -54,15 +56,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               onPress={handleSubmit}
             />
           )}
-          <View style={styles.privacyRow}>
-            <Text variant="caption" color="textSecondary">
-              {authCopy.noPassword}
-            </Text>
-            <TextButton
-              label={authCopy.privacyLink}
-              onPress={() => navigation.navigate('Privacy')}
-            />
-          </View>
+          {!isKeyboardVisible && (
+            <View style={styles.privacyRow}>
+              <Text variant="caption" color="textSecondary">
+                {authCopy.noPassword}
+              </Text>
+              <TextButton
+                label={authCopy.privacyLink}
+                onPress={() => navigation.navigate('Privacy')}
+              />
+            </View>
+          )}
         </>
       }
     >
@@ -70,13 +74,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <View style={styles.form}>
         <View style={styles.brand}>
           <LogoArt width={46} />
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="display" allowFontScaling={false}>
             {commonCopy.appName}
           </Text>
         </View>
-        <Text color="textSecondary" align="center" style={styles.tagline}>
-          {authCopy.tagline}
-        </Text>
+        {!isKeyboardVisible && (
+          <Text color="textSecondary" align="center" style={styles.tagline}>
+            {authCopy.tagline}
+          </Text>
+        )}
         <TextField
           label={authCopy.emailLabel}
           placeholder={authCopy.emailPlaceholder}

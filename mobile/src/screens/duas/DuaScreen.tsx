@@ -1,11 +1,12 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState, type ReactNode } from 'react';
+import { LanternArt } from '../../components/art/LanternArt';
 import { CompletionButton } from '../../components/CompletionButton';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { HideWordsButton } from '../../components/HideWordsButton';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
+import { NotFoundState } from '../../components/NotFoundState';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -13,7 +14,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useContent } from '../../hooks/api/useContent';
 import { useEnqueueAction, usePracticeState } from '../../hooks/api/usePracticeState';
-import { useToday } from '../../hooks/useRuntime';
+import { useServices, useToday } from '../../hooks/useRuntime';
 import { commonCopy } from '../../i18n/common';
 import { duaCopy } from '../../i18n/duas';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,6 +23,7 @@ import { DuaCard } from './components/DuaCard';
 
 export function DuaScreen({ route }: ScreenProps<'Dua'>): ReactNode {
   const { duaId, practiceItemId } = route.params;
+  const { haptics } = useServices();
   const today = useToday();
   const contentQuery = useContent();
   const enqueueAction = useEnqueueAction();
@@ -30,9 +32,19 @@ export function DuaScreen({ route }: ScreenProps<'Dua'>): ReactNode {
   const dua = contentQuery.data?.duas.find(entry => entry.id === duaId);
   const memorizedOn = duaState?.memorizedOn;
 
+  function handleMemorizedChange(memorized: boolean): void {
+    enqueueAction({ type: 'dua_memorized', duaId, memorized });
+    haptics.playTap();
+  }
+
   return (
     <Screen
-      header={<Header title={dua ? duaCopy.filterNames[dua.category] : commonCopy.toolNames.dua} />}
+      header={
+        <Header
+          title={dua ? duaCopy.filterNames[dua.category] : commonCopy.toolNames.dua}
+          action={dua && <HideWordsButton isHidden={isHidden} onChange={setIsHidden} />}
+        />
+      }
       footer={
         dua && (
           <CompletionButton
@@ -62,19 +74,16 @@ export function DuaScreen({ route }: ScreenProps<'Dua'>): ReactNode {
                       : duaCopy.notMemorizedHint
                   }
                   value={Boolean(memorizedOn)}
-                  onChange={memorized => enqueueAction({ type: 'dua_memorized', duaId, memorized })}
-                />
-                <SwitchRow
-                  leading={<IconTile icon={EyeSlashIcon} tone="purple" />}
-                  title={duaCopy.selfTest}
-                  subtitle={duaCopy.selfTestHint}
-                  value={isHidden}
-                  onChange={setIsHidden}
+                  onChange={handleMemorizedChange}
                 />
               </ListGroup>
             </>
           ) : (
-            <EmptyState title={duaCopy.missingTitle} message={duaCopy.missingMessage} />
+            <NotFoundState
+              art={<LanternArt width={140} />}
+              title={duaCopy.missingTitle}
+              message={duaCopy.missingMessage}
+            />
           )
         }
       </QueryState>

@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 import type { Dua } from '../../api/generated';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { useContent } from '../../hooks/api/useContent';
 import { usePracticeState } from '../../hooks/api/usePracticeState';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -23,6 +20,7 @@ import {
 } from '../../utils/duaFilter';
 import { DuaFilterChips } from './components/DuaFilterChips';
 import { DuaRow } from './components/DuaRow';
+import { DuasEmptyState } from './components/DuasEmptyState';
 import { styles } from './DuasScreen.styles';
 
 export function DuasScreen({ navigation, route }: ScreenProps<'Duas'>): ReactNode {
@@ -45,16 +43,17 @@ export function DuasScreen({ navigation, route }: ScreenProps<'Duas'>): ReactNod
   }
 
   return (
-    <Screen header={<Header title={commonCopy.toolNames.dua} />} isScrollable={false}>
-      <View style={styles.gutter}>
-        <SearchField label={duaCopy.search} value={query} onChangeText={changeQuery} />
-      </View>
-      <DuaFilterChips value={filter} onChange={changeFilter} />
-      <QueryState
-        query={contentQuery}
-        skeleton={<Skeleton blocks={[68, 68, 68, 68]} style={styles.gutter} />}
-      >
-        {({ duas }) => (
+    <QueryScreen
+      title={commonCopy.toolNames.dua}
+      query={contentQuery}
+      skeletonBlocks={[52, 44, 68, 68, 68]}
+    >
+      {({ duas }) => (
+        <Screen header={<Header title={commonCopy.toolNames.dua} />} isScrollable={false}>
+          <View style={styles.search}>
+            <SearchField label={duaCopy.search} value={query} onChangeText={changeQuery} />
+          </View>
+          <DuaFilterChips value={filter} onChange={changeFilter} />
           <SectionList<Dua, DuaSection>
             // Each new result starts at scroll offset 0.
             key={`${filter}:${query}`}
@@ -74,28 +73,17 @@ export function DuasScreen({ navigation, route }: ScreenProps<'Duas'>): ReactNod
               </View>
             )}
             ListEmptyComponent={
-              <EmptyState
-                title={filter === 'memorized' ? duaCopy.noMemorizedTitle : duaCopy.noMatchTitle}
-                message={
-                  filter === 'memorized' ? duaCopy.noMemorizedMessage : duaCopy.noMatchMessage
-                }
-                action={
-                  <Button
-                    label={duaCopy.showAll}
-                    variant="secondary"
-                    onPress={() => changeFilter('all')}
-                  />
-                }
-              />
+              <DuasEmptyState filter={filter} onShowAll={() => changeFilter('all')} />
             }
             initialNumToRender={14}
             stickySectionHeadersEnabled={false}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             refreshControl={refreshControl}
             contentContainerStyle={styles.list}
           />
-        )}
-      </QueryState>
-    </Screen>
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }

@@ -3,20 +3,25 @@ import { useState, type ReactNode } from 'react';
 import { PalmArt } from '../../components/art/PalmArt';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { OptionCard } from '../../components/OptionCard';
+import { OptionGroup } from '../../components/OptionGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TabHeader } from '../../components/TabHeader';
 import { TextField } from '../../components/TextField';
 import { useUpdateProfile } from '../../hooks/api/useUserAccount';
 import { useUser } from '../../hooks/useAccount';
 import { commonCopy } from '../../i18n/common';
 import { profileCopy } from '../../i18n/onboarding';
 import type { ScreenProps } from '../../navigation/types';
-import { ProfileHeader } from './components/ProfileHeader';
 import { WelcomeBanner } from './components/WelcomeBanner';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile' | 'ChangeRole'>): ReactNode {
+export function ProfileScreen({
+  navigation,
+  route,
+}: ScreenProps<'Profile' | 'ChangeRole'>): ReactNode {
   const user = useUser();
   const [displayName, setDisplayName] = useState(user.displayName);
   const [role, setRole] = useState(user.role);
@@ -24,12 +29,21 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile' | 'ChangeRol
   const profileUpdate = useUpdateProfile();
   const nameLength = countCharacters(displayName);
   const isTrainer = role === 'trainer';
+  const isEditing = route.name === 'ChangeRole';
+  const header = isEditing ? (
+    <Header title={profileCopy.editTitle} />
+  ) : (
+    <TabHeader
+      title={profileCopy.title}
+      subtitle={isTrainer ? profileCopy.trainerSubtitle : profileCopy.subtitle}
+    />
+  );
 
   function handleSubmit(): void {
     setHasSubmitted(true);
     if (role && nameLength > 0 && nameLength <= MAX_DISPLAY_NAME_LENGTH) {
       // A changed role replaces the navigator, which leaves this screen by itself.
-      const shouldGoBack = role === user.role && navigation.canGoBack();
+      const shouldGoBack = isEditing && role === user.role;
       profileUpdate.submit(
         { role, displayName },
         { onSuccess: shouldGoBack ? () => navigation.goBack() : undefined },
@@ -39,13 +53,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile' | 'ChangeRol
 
   return (
     <Screen
-      header={<ProfileHeader />}
+      header={header}
       footer={
         <>
           {hasSubmitted && !role && <Notice variant="error" message={profileCopy.roleRequired} />}
           <ErrorNotice error={profileUpdate.error} />
           <Button
-            label={commonCopy.continue}
+            label={isEditing ? commonCopy.save : commonCopy.continue}
             isLoading={profileUpdate.isPending}
             onPress={handleSubmit}
           />
@@ -68,18 +82,20 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile' | 'ChangeRol
       {!isTrainer && (
         <>
           <SectionHeader variant="label" title={profileCopy.roleLabel} />
-          <OptionCard
-            {...profileCopy.roles.student}
-            leading={<PalmArt stageNumber={2} width={56} />}
-            isSelected={role === 'student'}
-            onPress={() => setRole('student')}
-          />
-          <OptionCard
-            {...profileCopy.roles.parent}
-            leading={<PalmArt stageNumber={4} width={56} />}
-            isSelected={role === 'parent'}
-            onPress={() => setRole('parent')}
-          />
+          <OptionGroup label={profileCopy.roleLabel}>
+            <OptionCard
+              {...profileCopy.roles.student}
+              leading={<PalmArt stageNumber={2} width={56} />}
+              isSelected={role === 'student'}
+              onPress={() => setRole('student')}
+            />
+            <OptionCard
+              {...profileCopy.roles.parent}
+              leading={<PalmArt stageNumber={4} width={56} />}
+              isSelected={role === 'parent'}
+              onPress={() => setRole('parent')}
+            />
+          </OptionGroup>
         </>
       )}
     </Screen>

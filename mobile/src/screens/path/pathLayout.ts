@@ -5,6 +5,7 @@ import { findWeek, type Programme } from '../../utils/programme';
 const BASE_ROW_HEIGHT = 104;
 /** The furthest distance of a node from the centre, as a share of the window's width. */
 const AMPLITUDE_RATIO = 0.23;
+const STRAIGHT_PATH_X = 64;
 
 export interface StageRowData {
   kind: 'stage';
@@ -53,10 +54,17 @@ export function calculateRowHeight(fontScale: number): number {
   return Math.round(BASE_ROW_HEIGHT * Math.min(Math.max(fontScale, 1), 2));
 }
 
-/** The path is one sine period per stage. `weekPosition` may lie between two week numbers. */
-export function calculatePathX(weekPosition: number, windowWidth: number): number {
+/**
+ * The path is one sine period per stage, or a line along the left edge if `isStraight`.
+ * `weekPosition` may lie between two week numbers.
+ */
+export function calculatePathX(
+  weekPosition: number,
+  windowWidth: number,
+  isStraight: boolean,
+): number {
   const angle = ((weekPosition - 0.5) / WEEKS_PER_STAGE) * 2 * Math.PI;
-  return windowWidth * (0.5 - AMPLITUDE_RATIO * Math.sin(angle));
+  return isStraight ? STRAIGHT_PATH_X : windowWidth * (0.5 - AMPLITUDE_RATIO * Math.sin(angle));
 }
 
 /** Starts at the stage card when `weekNumber` is visible from there, and else centres that week. */

@@ -16,7 +16,7 @@ import { LinkedParentsCard } from '../invite/components/LinkedParentsCard';
 import { ProgrammeCard } from './components/ProgrammeCard';
 import { StatCard } from './components/StatCard';
 import { WeekGrid } from './components/WeekGrid';
-import { styles } from './ProgressScreen.styles';
+import { SKELETON_BLOCKS, styles } from './ProgressScreen.styles';
 
 export function ProgressScreen(): ReactNode {
   const programmeQuery = useProgramme();
@@ -35,11 +35,14 @@ export function ProgressScreen(): ReactNode {
       header={<TabHeader title={progressCopy.title} subtitle={subtitle} />}
       onRefresh={programmeQuery.refetch}
     >
-      <QueryState query={programmeQuery} skeleton={<Skeleton blocks={[190, 88, 88, 220]} />}>
+      <QueryState
+        query={programmeQuery}
+        skeleton={<Skeleton blocks={SKELETON_BLOCKS} style={styles.grid} />}
+      >
         {({ path, currentWeek, completedPracticeIds, overallPercent }) => (
           <>
             <ProgrammeCard weekNumber={path.currentWeek} overallPercent={overallPercent} />
-            <View style={styles.stats}>
+            <View style={styles.grid}>
               <StatCard
                 icon={CheckCircleIcon}
                 tone="primary"
@@ -53,8 +56,7 @@ export function ProgressScreen(): ReactNode {
                 label={progressCopy.dayStreak}
               />
               <StatCard
-                icon={TOOL_APPEARANCE.hadith.icon}
-                tone="accent"
+                {...TOOL_APPEARANCE.hadith}
                 value={hadithCount}
                 label={progressCopy.hadithPractised}
               />

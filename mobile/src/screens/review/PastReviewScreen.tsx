@@ -1,6 +1,7 @@
 import { getStageNumber } from '@faseela/domain';
 import type { ReactNode } from 'react';
 import { PalmArt } from '../../components/art/PalmArt';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PrivacyNote } from '../../components/PrivacyNote';
@@ -44,7 +45,17 @@ export function PastReviewScreen({ route }: ScreenProps<'PastReview'>): ReactNod
               <PrivacyNote message={commonCopy.visibleToTrainer} />
             </>
           ) : (
-            <EmptyState title={reviewCopy.missingTitle} message={reviewCopy.missingMessage} />
+            <EmptyState
+              title={reviewCopy.missingTitle}
+              message={reviewCopy.missingMessage}
+              action={
+                <Button
+                  label={commonCopy.retry}
+                  variant="secondary"
+                  onPress={() => void reviewsQuery.refetch()}
+                />
+              }
+            />
           );
         }}
       </QueryState>

@@ -6,23 +6,34 @@ import {
   REVIEW_ANSWER_COUNT,
 } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
+import { GateArt } from '../../components/art/GateArt';
 import { LanternArt } from '../../components/art/LanternArt';
+import { OasisArt } from '../../components/art/OasisArt';
 import { Button } from '../../components/Button';
-import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { PrivacyNote } from '../../components/PrivacyNote';
 import { Prompt } from '../../components/Prompt';
 import { Screen } from '../../components/Screen';
 import { StepHeader } from '../../components/StepHeader';
+import { SubmissionDialog } from '../../components/SubmissionDialog';
 import { TextField } from '../../components/TextField';
 import { useSubmitReview } from '../../hooks/api/usePath';
 import { useProgramme } from '../../hooks/api/useProgramme';
 import { useFormSteps } from '../../hooks/useFormSteps';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { commonCopy } from '../../i18n/common';
 import { reviewCopy, weekCopy } from '../../i18n/week';
 import type { ScreenProps } from '../../navigation/types';
+import { findOpenWeek } from '../../utils/programme';
 import { useReviewDraft } from './useReviewDraft';
+
+/** Each drawing is 110 points high. */
+const ART_BY_STEP_INDEX: Record<number, ReactNode> = {
+  0: <OasisArt width={200} />,
+  1: <LanternArt width={110} />,
+  2: <GateArt width={130} />,
+};
 
 export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactNode {
   const { weekNumber } = route.params;
@@ -30,13 +41,14 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
   const { stepIndex, isLastStep, isErrorVisible, submitStep, goToPreviousStep, markEdited } =
     useFormSteps(REVIEW_ANSWER_COUNT);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { data: programme, refetch } = useProgramme();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const programme = useProgramme().data;
   const review = useSubmitReview(weekNumber);
   const prompt = reviewCopy.prompts[stepIndex];
   const answer = answers[stepIndex] ?? '';
   const missingCount = MIN_REVIEW_ANSWER_LENGTH - countCharacters(answer);
   const isAnswerValid = missingCount <= 0 && countCharacters(answer) <= MAX_REVIEW_ANSWER_LENGTH;
-  const openWeek = programme?.openWeek?.week.number === weekNumber ? programme.openWeek : null;
+  const openWeek = findOpenWeek(programme, weekNumber);
   const isEarly = openWeek !== null && openWeek.dayIndex < DAYS_PER_WEEK;
   const unfinishedDayCount = openWeek ? DAYS_PER_WEEK - openWeek.daysFinished : 0;
   const isAlreadySent = programme !== undefined && openWeek === null && !review.isPending;
@@ -46,17 +58,18 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
     saveAnswer(stepIndex, newAnswer);
   }
 
-  function submitReview(): void {
-    setIsConfirming(false);
-    review.submit(answers, {
-      onSuccess: () => {
-        clearDraft();
-        navigation.popTo('StudentTabs');
-        navigation.navigate('Celebration', { weekNumber });
-      },
-      // Another phone, or a request whose response was lost, may have closed the week.
-      onError: () => void refetch(),
-    });
+  function handleSuccess(): void {
+    clearDraft();
+    navigation.popTo('StudentTabs');
+    navigation.navigate('Celebration', { weekNumber });
+  }
+
+  function handleFinish(): void {
+    if (isEarly) {
+      setIsConfirming(true);
+    } else {
+      review.submit(answers, { onSuccess: handleSuccess });
+    }
   }
 
   const footer = isAlreadySent ? (
@@ -69,14 +82,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
     </>
   ) : (
     <>
-      <ErrorNotice error={review.error} />
+      {!isConfirming && <ErrorNotice error={review.error} />}
       <PrivacyNote message={commonCopy.visibleToTrainer} />
       <Button
         label={isLastStep ? reviewCopy.submit : commonCopy.continue}
         isLoading={review.isPending}
-        onPress={() =>
-          submitStep(isAnswerValid, isEarly ? () => setIsConfirming(true) : submitReview)
-        }
+        onPress={() => submitStep(isAnswerValid, handleFinish)}
       />
     </>
   );
@@ -94,7 +105,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
     >
       {prompt && (
         <Prompt
-          art={<LanternArt width={96} />}
+          art={!isKeyboardVisible && ART_BY_STEP_INDEX[stepIndex]}
           overline={reviewCopy.formatTitle(weekNumber)}
           {...prompt}
         />
@@ -112,11 +123,14 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       {isLastStep && unfinishedDayCount > 0 && (
         <Notice message={reviewCopy.formatUnfinishedDays(unfinishedDayCount)} />
       )}
-      {isConfirming && (
-        <ConfirmationDialog
+      {isConfirming && !isAlreadySent && (
+        <SubmissionDialog
           {...reviewCopy.earlyDialog}
-          onConfirm={submitReview}
-          onCancel={() => setIsConfirming(false)}
+          isDestructive={false}
+          submission={review}
+          input={answers}
+          onSuccess={handleSuccess}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

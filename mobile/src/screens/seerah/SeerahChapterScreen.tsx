@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CompletionButton } from '../../components/CompletionButton';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { NotFoundState } from '../../components/NotFoundState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -46,7 +46,7 @@ export function SeerahChapterScreen({ route }: ScreenProps<'SeerahChapter'>): Re
           chapter ? (
             <ChapterText chapter={chapter} />
           ) : (
-            <EmptyState
+            <NotFoundState
               art={<MakkahArt width={200} />}
               title={seerahCopy.lockedTitle}
               message={seerahCopy.formatLockedMessage(weekNumber)}

@@ -11,7 +11,7 @@ import { useServices, useShowToast } from '../../hooks/useRuntime';
 import { commonCopy } from '../../i18n/common';
 import { weekCopy } from '../../i18n/week';
 import type { ScreenProps } from '../../navigation/types';
-import { findWeek, isDayFinishedBy } from '../../utils/programme';
+import { findOpenWeek, findWeek, isDayFinishedBy } from '../../utils/programme';
 import { ReviewButton } from './components/ReviewButton';
 import { WeekPlan } from './components/WeekPlan';
 
@@ -24,7 +24,7 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
   const openPracticeTool = useOpenPracticeTool();
   const programme = programmeQuery.data;
   const week = programme && findWeek(programme.content, weekNumber);
-  const openWeek = programme?.openWeek?.week.number === weekNumber ? programme.openWeek : null;
+  const openWeek = findOpenWeek(programme, weekNumber);
   // A locked button scrolls with the list, which leaves the screen to the practices.
   const isReviewLocked = openWeek?.canSubmitReview === false;
   const reviewButton = week && <ReviewButton weekNumber={weekNumber} openWeek={openWeek} />;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { authCopy } from '../../../i18n/auth';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
 interface CodeInputProps {
   code: string;
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,
-    borderWidth: 1.5,
+    borderWidth: sizes.border,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },

@@ -15,7 +15,7 @@ export function ResendButton({ onPress }: { onPress: () => void }): ReactNode {
     if (!isWaiting) {
       return;
     }
-    // Timers pause while she is in her mail app, so the elapsed time is read from the clock.
+    // Timers pause while the app is in the background, so the elapsed time is read from the clock.
     const startTime = clock.getNow().getTime();
     const interval = setInterval(
       () =>

@@ -19,7 +19,9 @@ interface DuaWordingProps {
 export function DuaWording({ wording, isHidden }: DuaWordingProps): ReactNode {
   const { isItemMasked, revealItem } = useRevealState(isHidden);
   const words = wording.arabic.split(' ');
-  const fontSize = words.length <= MAX_WORD_COUNT_FOR_LARGE_TEXT ? 34 : 26;
+  const isShort = words.length <= MAX_WORD_COUNT_FOR_LARGE_TEXT;
+  const fontSize = isShort ? 34 : 26;
+  const transliterationVariant = isShort ? 'bodyStrong' : 'body';
   const hasMaskedWord = words.some((_word, index) => isItemMasked(index));
 
   return (
@@ -44,7 +46,11 @@ export function DuaWording({ wording, isHidden }: DuaWordingProps): ReactNode {
       ) : (
         <ArabicText fontSize={fontSize}>{wording.arabic}</ArabicText>
       )}
-      <Text variant={hasMaskedWord ? 'caption' : 'bodyStrong'} color="pink" align="center">
+      <Text
+        variant={hasMaskedWord ? 'caption' : transliterationVariant}
+        color="pink"
+        align="center"
+      >
         {hasMaskedWord ? duaCopy.revealHint : wording.transliteration}
       </Text>
     </View>

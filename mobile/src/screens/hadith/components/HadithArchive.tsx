@@ -1,12 +1,13 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
-import type { Hadith, WeeklyEntry } from '../../../api/generated';
-import { LanternArt } from '../../../components/art/LanternArt';
+import type { Hadith } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { TOOL_APPEARANCE } from '../../../components/toolAppearance';
+import { usePracticeState } from '../../../hooks/api/usePracticeState';
 import { commonCopy } from '../../../i18n/common';
 import { hadithCopy } from '../../../i18n/hadith';
 import { formatSource } from '../../../i18n/sources';
@@ -14,15 +15,17 @@ import { formatDate } from '../../../utils/dateFormat';
 
 interface HadithArchiveProps {
   pastHadith: readonly Hadith[];
-  hadithPractices: readonly WeeklyEntry[];
   onOpen: (weekNumber: number) => void;
+  onShowCurrent: () => void;
 }
 
 export function HadithArchive({
   pastHadith,
-  hadithPractices,
   onOpen,
+  onShowCurrent,
 }: HadithArchiveProps): ReactNode {
+  const hadithPractices = usePracticeState(state => state.hadithPractices);
+
   function renderRow({ weekNumber, title, source }: Hadith): ReactNode {
     const practisedOn = hadithPractices.find(entry => entry.weekNumber === weekNumber)?.date;
     return (
@@ -47,20 +50,12 @@ export function HadithArchive({
     );
   }
 
-  return (
-    <>
-      <SectionHeader title={hadithCopy.archive} />
-      <ListGroup>
-        {pastHadith.length > 0 ? (
-          pastHadith.map(renderRow)
-        ) : (
-          <ListRow
-            leading={<LanternArt width={64} />}
-            title={hadithCopy.emptyArchiveTitle}
-            subtitle={hadithCopy.emptyArchiveMessage}
-          />
-        )}
-      </ListGroup>
-    </>
+  return pastHadith.length > 0 ? (
+    <ListGroup>{pastHadith.map(renderRow)}</ListGroup>
+  ) : (
+    <EmptyState
+      {...hadithCopy.emptyArchive}
+      action={<Button label={hadithCopy.showCurrent} variant="secondary" onPress={onShowCurrent} />}
+    />
   );
 }

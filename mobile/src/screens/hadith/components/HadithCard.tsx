@@ -13,6 +13,9 @@ import { hadithCopy } from '../../../i18n/hadith';
 import { formatSource } from '../../../i18n/sources';
 import { spacing, useTheme } from '../../../theme';
 
+/** About five lines. Longer text is easier to read when it is left-aligned. */
+const MAX_CENTERED_TEXT_LENGTH = 180;
+
 export function HadithCard({ hadith }: { hadith: Hadith }): ReactNode {
   const { colors } = useTheme();
   return (
@@ -36,7 +39,10 @@ export function HadithCard({ hadith }: { hadith: Hadith }): ReactNode {
           </Text>
         </View>
         <ArabicText fontSize={24}>{hadith.arabic}</ArabicText>
-        <Text variant="reading" align="center">
+        <Text
+          variant="reading"
+          align={hadith.text.length > MAX_CENTERED_TEXT_LENGTH ? 'left' : 'center'}
+        >
           {hadith.text}
         </Text>
         <View>

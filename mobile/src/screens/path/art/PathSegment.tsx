@@ -15,6 +15,7 @@ interface PathSegmentProps {
   weekNumber: number;
   width: number;
   height: number;
+  isStraight: boolean;
   isIncomingReached: boolean;
   isOutgoingReached: boolean;
 }
@@ -24,6 +25,7 @@ export function PathSegment({
   weekNumber,
   width,
   height,
+  isStraight,
   isIncomingReached,
   isOutgoingReached,
 }: PathSegmentProps): ReactNode {
@@ -34,9 +36,9 @@ export function PathSegment({
     return DASHES.map(([start, end]) => (
       <Line
         key={start}
-        x1={calculatePathX(weekNumber + direction * start, width)}
+        x1={calculatePathX(weekNumber + direction * start, width, isStraight)}
         y1={height * (0.5 + direction * start)}
-        x2={calculatePathX(weekNumber + direction * end, width)}
+        x2={calculatePathX(weekNumber + direction * end, width, isStraight)}
         y2={height * (0.5 + direction * end)}
         stroke={isReached ? colors.accentShadow : unreachedColor}
         strokeWidth={5}

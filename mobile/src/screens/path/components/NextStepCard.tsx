@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { LanternArt } from '../../../components/art/LanternArt';
 import { PalmArt } from '../../../components/art/PalmArt';
 import { ListRow } from '../../../components/ListRow';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { pathCopy } from '../../../i18n/path';
 import type { Programme } from '../../../utils/programme';
 import { TodayCard } from './TodayCard';
@@ -14,6 +15,8 @@ export function NextStepCard({
   programme: Programme;
 }): ReactNode {
   const navigation = useNavigation();
+  // The card does not scroll, so with large text it keeps only its title.
+  const isTextLarge = useIsTextLarge();
   if (openWeek) {
     return <TodayCard openWeek={openWeek} completedPracticeIds={completedPracticeIds} />;
   }
@@ -21,9 +24,9 @@ export function NextStepCard({
     return (
       <ListRow
         variant="card"
-        leading={<PalmArt stageNumber={4} width={60} />}
+        leading={!isTextLarge && <PalmArt stageNumber={4} width={60} />}
         title={pathCopy.completed}
-        subtitle={pathCopy.completedMessage}
+        subtitle={isTextLarge ? undefined : pathCopy.completedMessage}
         onPress={() => navigation.navigate('Celebration', { weekNumber: PROGRAMME_WEEK_COUNT })}
       />
     );
@@ -31,9 +34,9 @@ export function NextStepCard({
   return (
     <ListRow
       variant="card"
-      leading={<LanternArt width={60} />}
+      leading={!isTextLarge && <LanternArt width={60} />}
       title={pathCopy.comingSoon}
-      subtitle={pathCopy.comingSoonMessage}
+      subtitle={isTextLarge ? undefined : pathCopy.comingSoonMessage}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { GradientFill } from '../../../components/art/GradientFill';
@@ -18,11 +18,16 @@ import { formatHijriDate } from '../../../utils/hijriCalendar';
 import { PrayerShortcut } from '../../prayer/components/PrayerShortcut';
 import { useStyles } from './PathHeader.styles';
 
+/** The header does not scroll, so larger text would leave no room for the path. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+const MIN_WIDTH_FOR_LARGE_GREETING = 360;
+
 export function PathHeader(): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const { displayName, hijriOffset } = useUser();
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const streak = useStreak();
   const hasSnapshot = useSyncState(state => state.hasSnapshot);
@@ -41,15 +46,24 @@ export function PathHeader(): ReactNode {
       </View>
       <View style={styles.titleRow}>
         <View style={styles.greeting}>
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={width / fontScale >= MIN_WIDTH_FOR_LARGE_GREETING ? 'heading' : 'subheading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {pathCopy.formatGreeting(displayName)}
           </Text>
-          <Text variant="caption">{formatHijriDate(today, hijriOffset)}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {formatHijriDate(today, hijriOffset)}
+          </Text>
         </View>
         {hasSnapshot && (
           <View accessible aria-label={pathCopy.formatStreak(streak)} style={styles.streak}>
             <Icon glyph={FireIcon} color="streak" />
-            <Text variant="subheading">{streak}</Text>
+            <Text variant="subheading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {streak}
+            </Text>
           </View>
         )}
         <SettingsButton />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import type { Programme } from '../../../utils/programme';
+import { EdgeFade } from '../art/EdgeFade';
 import { calculateRowHeight, findInitialRowIndex, listPathRows } from '../pathLayout';
 import { styles } from '../PathScreen.styles';
 import { StageRow } from './StageRow';
@@ -24,24 +25,28 @@ export function PathList({ programme, onRefresh }: PathListProps): ReactNode {
   const initialRowIndex = findInitialRowIndex(rows, programme.path.currentWeek, visibleRowCount);
 
   return (
-    <FlatList
-      // The list is mounted again, at the new position, when the current week moves on.
-      key={initialRowIndex}
-      data={rows}
-      renderItem={({ item }) =>
-        item.kind === 'stage' ? (
-          <StageRow {...item} height={rowHeight} />
-        ) : (
-          <WeekRow {...item} width={width} height={rowHeight} />
-        )
-      }
-      getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      initialScrollIndex={initialRowIndex}
-      initialNumToRender={visibleRowCount + 1}
-      windowSize={5}
-      showsVerticalScrollIndicator={false}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.listContent}
-    />
+    <>
+      <FlatList
+        // The list is mounted again, at the new position, when the current week moves on.
+        key={initialRowIndex}
+        data={rows}
+        renderItem={({ item }) =>
+          item.kind === 'stage' ? (
+            <StageRow {...item} height={rowHeight} />
+          ) : (
+            <WeekRow {...item} width={width} height={rowHeight} />
+          )
+        }
+        getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        initialScrollIndex={initialRowIndex}
+        initialNumToRender={visibleRowCount + 1}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.listContent}
+      />
+      <EdgeFade edge="top" />
+      <EdgeFade edge="bottom" />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PalmArt } from '../../../components/art/PalmArt';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { pathCopy } from '../../../i18n/path';
 import { spacing } from '../../../theme';
@@ -14,18 +15,23 @@ export const StageRow = memo(function StageRow({
   closedWeekCount,
   height,
 }: StageRowData & { height: number }): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  const closedWeeksText = commonCopy.formatFraction(closedWeekCount, WEEKS_PER_STAGE);
   return (
-    <View style={[styles.row, { height }]}>
+    <View accessible style={[styles.row, { height }]}>
       <ListRow
         variant="card"
-        leading={<PalmArt stageNumber={stageNumber} width={52} />}
+        leading={!isTextLarge && <PalmArt stageNumber={stageNumber} width={52} />}
         overline={pathCopy.formatStage(stageNumber)}
         title={commonCopy.stageNames[stageNumber]}
+        subtitle={isTextLarge ? closedWeeksText : undefined}
         trailing={
-          <Chip
-            tone={closedWeekCount === WEEKS_PER_STAGE ? 'accent' : 'primary'}
-            label={commonCopy.formatFraction(closedWeekCount, WEEKS_PER_STAGE)}
-          />
+          !isTextLarge && (
+            <Chip
+              tone={closedWeekCount === WEEKS_PER_STAGE ? 'accent' : 'primary'}
+              label={closedWeeksText}
+            />
+          )
         }
       />
     </View>

@@ -1,71 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import { commonCopy } from '../../../i18n/common';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { pathCopy } from '../../../i18n/path';
+import { weekCopy } from '../../../i18n/week';
 import { spacing } from '../../../theme';
-import { listDayPractices, type OpenWeek } from '../../../utils/programme';
+import type { OpenWeek } from '../../../utils/programme';
+import { getTodayStep } from '../todayStep';
 
 interface TodayCardProps {
   openWeek: OpenWeek;
   completedPracticeIds: ReadonlySet<number>;
 }
 
-export function TodayCard({
-  openWeek: { week, dayIndex, canSubmitReview },
-  completedPracticeIds,
-}: TodayCardProps): ReactNode {
+export function TodayCard({ openWeek, completedPracticeIds }: TodayCardProps): ReactNode {
   const navigation = useNavigation();
-  const requiredPractices = listDayPractices(week, dayIndex).filter(practice => practice.required);
-  const remainingPractices = requiredPractices.filter(
-    practice => !completedPracticeIds.has(practice.id),
-  );
+  const isTextLarge = useIsTextLarge();
+  const step = getTodayStep(openWeek, completedPracticeIds);
+  const openStep = (): void =>
+    navigation.navigate(step.routeName, { weekNumber: openWeek.week.number });
 
-  function getNextStep(): { summary: string; buttonLabel: string; routeName: 'Week' | 'Review' } {
-    if (remainingPractices.length > 0) {
-      const minutes = remainingPractices.reduce((sum, practice) => sum + practice.minutes, 0);
-      return {
-        summary: pathCopy.formatRemaining(remainingPractices.length, minutes),
-        buttonLabel: commonCopy.continue,
-        routeName: 'Week',
-      };
-    }
-    return canSubmitReview
-      ? { summary: pathCopy.reviewReady, buttonLabel: pathCopy.writeReview, routeName: 'Review' }
-      : { summary: pathCopy.dayFinished, buttonLabel: pathCopy.viewWeek, routeName: 'Week' };
-  }
-
-  const { summary, buttonLabel, routeName } = getNextStep();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <Text variant="label" color="textSecondary">
-          {pathCopy.formatToday(dayIndex)}
+          {step.overline}
         </Text>
-        <Text variant="subheading">{summary}</Text>
-        <ProgressBar
-          label={pathCopy.todayProgress}
-          fraction={1 - remainingPractices.length / requiredPractices.length}
-          style={styles.progress}
-        />
+        <Text variant="subheading">{step.summary}</Text>
+        <View style={styles.progress}>
+          <ProgressBar
+            label={pathCopy.todayProgress}
+            fraction={step.fraction}
+            style={styles.progressBar}
+          />
+          {step.remainingMinutes > 0 && (
+            <Text variant="badge" color="textSecondary">
+              {weekCopy.formatMinutes(step.remainingMinutes)}
+            </Text>
+          )}
+        </View>
       </View>
-      <Button
-        size="small"
-        label={buttonLabel}
-        onPress={() => navigation.navigate(routeName, { weekNumber: week.number })}
-        style={styles.button}
-      />
+      {isTextLarge ? (
+        <IconButton
+          icon={CaretRightIcon}
+          color="primary"
+          label={step.buttonLabel}
+          onPress={openStep}
+        />
+      ) : (
+        <Button size="small" label={step.buttonLabel} onPress={openStep} style={styles.button} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  summary: { flex: 1, gap: spacing.xs },
-  progress: { marginTop: spacing.xs },
+  summary: { flex: 1, gap: 2 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 18 },
+  progressBar: { flex: 1 },
   button: { minWidth: 88 },
 });

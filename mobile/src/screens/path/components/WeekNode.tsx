@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { RaisedPressable } from '../../../components/RaisedPressable';
 import { Text } from '../../../components/Text';
-import { useReducedMotion, useServices, useShowToast } from '../../../hooks/useRuntime';
 import { commonCopy } from '../../../i18n/common';
 import { pathCopy } from '../../../i18n/path';
 import { radii } from '../../../theme';
@@ -19,14 +17,17 @@ const COLORS_BY_STATE = {
   locked: { surfaceColor: 'disabled', edgeColor: 'disabledShadow' },
 } as const;
 
-const SHAKE_OFFSETS = [-7, 7, -4, 4, 0];
+interface WeekNodeProps {
+  week: WeekRowData;
+  translateX: Animated.Value;
+  onPress: () => void;
+}
 
-export function WeekNode({ weekNumber, title, state, daysFinished }: WeekRowData): ReactNode {
-  const navigation = useNavigation();
-  const { haptics } = useServices();
-  const showToast = useShowToast();
-  const isMotionReduced = useReducedMotion();
-  const [translateX] = useState(() => new Animated.Value(0));
+export function WeekNode({
+  week: { weekNumber, title, state, daysFinished },
+  translateX,
+  onPress,
+}: WeekNodeProps): ReactNode {
   const labelParts = [
     commonCopy.formatWeek(weekNumber),
     pathCopy.weekStates[state],
@@ -34,34 +35,13 @@ export function WeekNode({ weekNumber, title, state, daysFinished }: WeekRowData
     state !== 'locked' && pathCopy.formatDaysFinished(daysFinished),
   ];
 
-  function handlePress(): void {
-    if (state !== 'locked') {
-      navigation.navigate('Week', { weekNumber });
-      return;
-    }
-    haptics.playWarning();
-    showToast(
-      title === null
-        ? pathCopy.formatUnpublishedReason(weekNumber)
-        : pathCopy.formatLockedReason(weekNumber),
-      'info',
-    );
-    if (!isMotionReduced) {
-      Animated.sequence(
-        SHAKE_OFFSETS.map(toValue =>
-          Animated.timing(translateX, { toValue, duration: 55, useNativeDriver: true }),
-        ),
-      ).start();
-    }
-  }
-
   return (
     <Animated.View style={[styles.frame, { transform: [{ translateX }] }]}>
       {state === 'open' && <DayRing daysFinished={daysFinished} />}
       <RaisedPressable
         {...COLORS_BY_STATE[state]}
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={handlePress}
+        onPress={onPress}
         borderRadius={radii.pill}
         edgeHeight={7}
         surfaceStyle={styles.surface}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { pathCopy } from '../../../i18n/path';
 import { spacing } from '../../../theme';
@@ -8,6 +9,7 @@ import { RING_SIZE } from '../art/DayRing';
 import { PathScenery } from '../art/PathScenery';
 import { PathSegment } from '../art/PathSegment';
 import { calculatePathX, type WeekRowData } from '../pathLayout';
+import { useWeekPress } from '../useWeekPress';
 import { WeekNode } from './WeekNode';
 
 const MAX_SCENERY_WIDTH = 96;
@@ -18,7 +20,9 @@ export const WeekRow = memo(function WeekRow({
   ...week
 }: WeekRowData & { width: number; height: number }): ReactNode {
   const { weekNumber, title, state } = week;
-  const nodeX = calculatePathX(weekNumber, width);
+  const { handlePress, shakeOffset } = useWeekPress(week);
+  const isStraight = useIsTextLarge();
+  const nodeX = calculatePathX(weekNumber, width, isStraight);
   const isNodeOnLeft = nodeX < width / 2;
   const sceneryWidth = Math.min(nodeX, width - nodeX) - RING_SIZE / 2;
   const align = isNodeOnLeft ? 'left' : 'right';
@@ -28,17 +32,31 @@ export const WeekRow = memo(function WeekRow({
         weekNumber={weekNumber}
         width={width}
         height={height}
+        isStraight={isStraight}
         isIncomingReached={state !== 'locked'}
         isOutgoingReached={state === 'closed'}
       />
       <View style={[styles.scenery, { width: sceneryWidth }]}>
-        <PathScenery
-          weekNumber={weekNumber}
-          width={Math.min(sceneryWidth - spacing.md, MAX_SCENERY_WIDTH)}
-        />
+        {!isStraight && (
+          <PathScenery
+            weekNumber={weekNumber}
+            width={Math.min(sceneryWidth - spacing.md, MAX_SCENERY_WIDTH)}
+          />
+        )}
       </View>
-      <WeekNode {...week} />
-      <View aria-hidden style={isNodeOnLeft ? styles.rightLabel : styles.leftLabel}>
+      <WeekNode week={week} translateX={shakeOffset} onPress={handlePress} />
+      {/* Screen readers skip the label, because the node has the same text and action. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={handlePress}
+        style={({ pressed }) => [
+          styles.label,
+          isNodeOnLeft ? styles.rightLabel : styles.leftLabel,
+          pressed && styles.pressedLabel,
+        ]}
+      >
         <Text variant="label" color="textSecondary" align={align}>
           {commonCopy.formatWeek(weekNumber)}
         </Text>
@@ -46,11 +64,11 @@ export const WeekRow = memo(function WeekRow({
           variant="bodyStrong"
           color={title === null ? 'textSecondary' : 'textPrimary'}
           align={align}
-          numberOfLines={3}
+          numberOfLines={4}
         >
           {title ?? pathCopy.unpublishedTitle}
         </Text>
-      </View>
+      </Pressable>
     </View>
   );
 });
@@ -58,6 +76,8 @@ export const WeekRow = memo(function WeekRow({
 const styles = StyleSheet.create({
   row: { alignItems: 'center' },
   scenery: { alignItems: 'center' },
-  leftLabel: { flex: 1, paddingLeft: spacing.gutter, paddingRight: spacing.sm },
-  rightLabel: { flex: 1, paddingLeft: spacing.sm, paddingRight: spacing.gutter },
+  label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  pressedLabel: { opacity: 0.6 },
+  leftLabel: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },
+  rightLabel: { paddingLeft: spacing.sm, paddingRight: spacing.gutter },
 });

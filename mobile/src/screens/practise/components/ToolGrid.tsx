@@ -7,6 +7,7 @@ import { useUser } from '../../../hooks/useAccount';
 import { useToday } from '../../../hooks/useRuntime';
 import { calendarCopy } from '../../../i18n/calendar';
 import { practiseCopy } from '../../../i18n/practise';
+import { weekCopy } from '../../../i18n/week';
 import { isDhikrDone } from '../../../utils/dhikrProgress';
 import { findNextKeyDay } from '../../../utils/keyDayDates';
 import type { Programme } from '../../../utils/programme';
@@ -69,7 +70,7 @@ export function ToolGrid({
       />
       <ToolTile
         tool="tasbih"
-        status={practiseCopy.formatDone(doneDhikrCount, content.adhkar.length)}
+        status={weekCopy.formatDoneCount(doneDhikrCount, content.adhkar.length)}
         onPress={() => navigation.navigate('Tasbih', { dhikrId: nextDhikrId })}
       />
       <ToolTile

@@ -5,6 +5,7 @@ import { IconTile } from '../../../components/IconTile';
 import { RaisedPressable } from '../../../components/RaisedPressable';
 import { Text } from '../../../components/Text';
 import { TOOL_APPEARANCE } from '../../../components/toolAppearance';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { radii, spacing, TONES, useTheme } from '../../../theme';
 
@@ -16,6 +17,7 @@ interface ToolTileProps {
 
 export function ToolTile({ tool, status, onPress }: ToolTileProps): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const appearance = TOOL_APPEARANCE[tool];
   const name = commonCopy.toolNames[tool];
   return (
@@ -23,7 +25,7 @@ export function ToolTile({ tool, status, onPress }: ToolTileProps): ReactNode {
       aria-label={`${name}, ${status}`}
       onPress={onPress}
       borderRadius={radii.card}
-      style={styles.tile}
+      style={[styles.tile, isTextLarge && styles.fullWidthTile]}
       surfaceStyle={styles.surface}
     >
       <StarShape
@@ -44,6 +46,7 @@ export function ToolTile({ tool, status, onPress }: ToolTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthTile: { flexBasis: '100%' },
   surface: {
     overflow: 'hidden',
     paddingVertical: spacing.md,

@@ -5,6 +5,7 @@ import { PalmArt } from '../../../components/art/PalmArt';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SceneCard } from '../../../components/SceneCard';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { progressCopy } from '../../../i18n/progress';
 import { spacing, useTheme, useWidthScale } from '../../../theme';
@@ -22,14 +23,12 @@ export function ProgrammeCard({
   const stageNumber = getStageNumber(weekNumber);
   const widthScale = useWidthScale();
   const { isDark } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <SceneCard contentStyle={styles.content}>
-      <View style={styles.palm}>
-        <PalmArt stageNumber={stageNumber} width={PALM_WIDTHS[stageNumber] * widthScale} />
-      </View>
       <Text variant="label">{commonCopy.formatStage(stageNumber)}</Text>
       <Text variant="title">{commonCopy.formatProgrammeWeek(weekNumber)}</Text>
-      <View style={styles.progress}>
+      <View style={[styles.progress, !isTextLarge && styles.narrowProgress]}>
         <Text variant="caption">
           {progressCopy.formatProgrammeShare(commonCopy.formatPercent(overallPercent))}
         </Text>
@@ -39,12 +38,17 @@ export function ProgrammeCard({
           trackColor={isDark ? 'background' : 'surface'}
         />
       </View>
+      <View style={isTextLarge ? styles.stackedPalm : styles.cornerPalm}>
+        <PalmArt stageNumber={stageNumber} width={PALM_WIDTHS[stageNumber] * widthScale} />
+      </View>
     </SceneCard>
   );
 }
 
 const styles = StyleSheet.create({
   content: { minHeight: 190, gap: spacing.xs, paddingTop: spacing.gutter },
-  palm: { position: 'absolute', right: 0, bottom: spacing.xs },
-  progress: { width: '56%', gap: spacing.sm },
+  stackedPalm: { alignSelf: 'flex-end', marginBottom: -spacing.md },
+  cornerPalm: { position: 'absolute', right: 0, bottom: spacing.xs },
+  progress: { gap: spacing.sm },
+  narrowProgress: { width: '56%' },
 });

@@ -1,6 +1,6 @@
 import { getStageNumber } from '@faseela/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { WeekProgress } from '../../../api/generated';
 import { StarShape } from '../../../components/art/StarShape';
 import { Card } from '../../../components/Card';
@@ -10,6 +10,7 @@ import { pathCopy } from '../../../i18n/path';
 import { spacing, useTheme, useWidthScale } from '../../../theme';
 
 const STAGE_NUMBERS = [1, 2, 3, 4] as const;
+const STAGE_NAME_WIDTH = 66;
 
 const COLORS_BY_STATE = {
   closed: { fill: 'accent', text: 'onAccent' },
@@ -24,6 +25,7 @@ interface WeekGridProps {
 
 export function WeekGrid({ title, weeks }: WeekGridProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const starSize = 36 * useWidthScale();
   return (
     <Card style={styles.card}>
@@ -32,7 +34,11 @@ export function WeekGrid({ title, weeks }: WeekGridProps): ReactNode {
       </Text>
       {STAGE_NUMBERS.map(stageNumber => (
         <View key={stageNumber} style={styles.stage}>
-          <Text variant="caption" color="textSecondary" style={styles.stageName}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={{ minWidth: STAGE_NAME_WIDTH * fontScale }}
+          >
             {commonCopy.stageNames[stageNumber]}
           </Text>
           <View style={styles.weeks}>
@@ -65,6 +71,5 @@ export function WeekGrid({ title, weeks }: WeekGridProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   stage: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  stageName: { minWidth: 66 },
   weeks: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Surah } from '../../../api/generated';
 import { MushafText } from '../../../components/quran/MushafText';
-import { readerStore, type QuranTextSize } from '../../../store/readerStore';
+import { QURAN_FONT_SIZES, readerStore } from '../../../store/readerStore';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 import { SurahHeading } from './SurahHeading';
-
-const FONT_SIZES: Record<QuranTextSize, number> = { small: 22, medium: 27, large: 34, largest: 42 };
 
 interface MushafPageProps {
   surah: Surah;
@@ -26,7 +24,7 @@ export function MushafPage({ surah, action, ...textProps }: MushafPageProps): Re
         <MushafText
           {...textProps}
           surah={surah}
-          fontSize={FONT_SIZES[textSize]}
+          fontSize={QURAN_FONT_SIZES[textSize]}
           header={<SurahHeading arabicName={surah.arabicName} />}
           footer={action ? <View style={styles.action}>{action}</View> : null}
         />

@@ -13,7 +13,7 @@ export function MushafSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: spacing.xxl, padding: spacing.xxl, overflow: 'hidden' },
+  page: { gap: spacing.xxl, padding: spacing.md },
   heading: { height: 54, borderRadius: spacing.sm },
   shortLine: { alignSelf: 'center', width: '55%', height: 32 },
 });

@@ -1,19 +1,15 @@
-import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Surah } from '../../../api/generated';
 import { CompletionButton } from '../../../components/CompletionButton';
+import { HideWordsButton } from '../../../components/HideWordsButton';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { TextButton } from '../../../components/TextButton';
 import { quranCopy } from '../../../i18n/quran';
 import { spacing } from '../../../theme';
 
 interface ReaderToolbarProps {
-  /** Undefined until the surah has loaded; only the picker is then offered. */
-  surah: Surah | undefined;
+  surahId: number;
   practiceItemId: number | undefined;
   isHidden: boolean;
   isRead: boolean;
@@ -23,7 +19,7 @@ interface ReaderToolbarProps {
 }
 
 export function ReaderToolbar({
-  surah,
+  surahId,
   practiceItemId,
   isHidden,
   isRead,
@@ -31,13 +27,10 @@ export function ReaderToolbar({
   onRead,
   onOpenPicker,
 }: ReaderToolbarProps): ReactNode {
-  if (!surah) {
-    return <TextButton label={quranCopy.chooseSurah} onPress={onOpenPicker} />;
-  }
   return (
     <View style={styles.toolbar}>
       <Text variant="caption" color="textSecondary" align="center">
-        {isHidden ? quranCopy.memoriseHint : quranCopy.readingHint}
+        {isHidden ? quranCopy.revealHint : quranCopy.readingHint}
       </Text>
       <View style={styles.controls}>
         <IconButton icon={ListBulletsIcon} label={quranCopy.chooseSurah} onPress={onOpenPicker} />
@@ -46,17 +39,13 @@ export function ReaderToolbar({
             label={quranCopy.markRead}
             confirmation={quranCopy.readConfirmation}
             hasIcon={false}
-            result={{ type: 'quran', surahId: surah.id }}
+            result={{ type: 'quran', surahId }}
             practiceItemId={practiceItemId}
             isRecorded={isRead}
             onRecord={onRead}
           />
         </View>
-        <IconButton
-          icon={isHidden ? EyeIcon : EyeSlashIcon}
-          label={isHidden ? quranCopy.showWords : quranCopy.hideWords}
-          onPress={() => onHiddenChange(!isHidden)}
-        />
+        <HideWordsButton isHidden={isHidden} onChange={onHiddenChange} />
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StarShape } from '../../../components/art/StarShape';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { OptionCard } from '../../../components/OptionCard';
+import { OptionGroup } from '../../../components/OptionGroup';
 import { Text } from '../../../components/Text';
 import { commonCopy } from '../../../i18n/common';
 import { quranCopy } from '../../../i18n/quran';
@@ -35,27 +36,29 @@ export function SurahPickerSheet({
       <Text variant="caption" color="textSecondary">
         {quranCopy.chooseSurahHint}
       </Text>
-      {surahs.map(({ id, name, meaning, ayahCount, weekNumber }) => (
-        <OptionCard
-          key={id}
-          overline={
-            currentWeek.surahIds.includes(id)
-              ? quranCopy.thisWeek
-              : commonCopy.formatWeek(weekNumber)
-          }
-          title={name}
-          subtitle={quranCopy.formatSurahDetails(meaning, ayahCount)}
-          leading={
-            <StarShape size={46} color={colors.accent}>
-              <Text variant="badge" color="onAccent" maxFontSizeMultiplier={1.2}>
-                {id}
-              </Text>
-            </StarShape>
-          }
-          isSelected={id === selectedSurahId}
-          onPress={() => selectSurah(id)}
-        />
-      ))}
+      <OptionGroup label={quranCopy.chooseSurah}>
+        {surahs.map(({ id, name, meaning, ayahCount, weekNumber }) => (
+          <OptionCard
+            key={id}
+            overline={
+              currentWeek.surahIds.includes(id)
+                ? quranCopy.thisWeek
+                : commonCopy.formatWeek(weekNumber)
+            }
+            title={name}
+            subtitle={quranCopy.formatSurahDetails(meaning, ayahCount)}
+            leading={
+              <StarShape size={46} color={colors.accent}>
+                <Text variant="badge" color="onAccent" maxFontSizeMultiplier={1.2}>
+                  {id}
+                </Text>
+              </StarShape>
+            }
+            isSelected={id === selectedSurahId}
+            onPress={() => selectSurah(id)}
+          />
+        ))}
+      </OptionGroup>
     </BottomSheet>
   );
 }

@@ -7,6 +7,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { TextButton } from '../../../components/TextButton';
 import { useSurah } from '../../../hooks/api/useSurah';
 import { commonCopy } from '../../../i18n/common';
 import { quranCopy } from '../../../i18n/quran';
@@ -37,7 +38,7 @@ export function SurahReader({
   const [isHidden, setIsHidden] = useState(false);
   const [isRead, setIsRead] = useState(false);
   const [openSheet, setOpenSheet] = useState<'textSize' | 'surahPicker' | null>(null);
-  const surahName = programme.content.surahs.find(surah => surah.id === surahId)?.name;
+  const summary = programme.content.surahs.find(surah => surah.id === surahId);
   const selectedAyah = surahQuery.data?.ayahs.find(ayah => ayah.number === selectedAyahNumber);
   const closeSheet = (): void => setOpenSheet(null);
   const reciteButton = (
@@ -53,10 +54,10 @@ export function SurahReader({
   return (
     <Screen
       background="pathBackground"
-      isScrollable={false}
+      isScrollable={!surahQuery.data}
       header={
         <Header
-          title={surahName ?? commonCopy.toolNames.quran}
+          title={summary?.name ?? commonCopy.toolNames.quran}
           action={
             <IconButton
               icon={TextAaIcon}
@@ -69,35 +70,45 @@ export function SurahReader({
     >
       <QueryState query={surahQuery} skeleton={<MushafSkeleton />}>
         {surah => (
-          <MushafPage
-            surah={surah}
-            isHidden={isHidden}
-            selectedAyahNumber={selectedAyahNumber}
-            onAyahPress={setSelectedAyahNumber}
-            action={!selectedAyah && reciteButton}
-          />
+          <>
+            <MushafPage
+              surah={surah}
+              isHidden={isHidden}
+              selectedAyahNumber={selectedAyahNumber}
+              onAyahPress={setSelectedAyahNumber}
+              action={!selectedAyah && reciteButton}
+            />
+            {selectedAyah ? (
+              <TranslationPanel
+                surah={surah}
+                ayah={selectedAyah}
+                onAyahChange={setSelectedAyahNumber}
+                onClose={() => setSelectedAyahNumber(null)}
+                action={reciteButton}
+              />
+            ) : (
+              <ReaderToolbar
+                surahId={surahId}
+                practiceItemId={practiceItemId}
+                isHidden={isHidden}
+                isRead={isRead}
+                onHiddenChange={setIsHidden}
+                onRead={() => setIsRead(true)}
+                onOpenPicker={() => setOpenSheet('surahPicker')}
+              />
+            )}
+          </>
         )}
       </QueryState>
-      {surahQuery.data && selectedAyah ? (
-        <TranslationPanel
-          surah={surahQuery.data}
-          ayah={selectedAyah}
-          onAyahChange={setSelectedAyahNumber}
-          onClose={() => setSelectedAyahNumber(null)}
-          action={reciteButton}
-        />
-      ) : (
-        <ReaderToolbar
-          surah={surahQuery.data}
-          practiceItemId={practiceItemId}
-          isHidden={isHidden}
-          isRead={isRead}
-          onHiddenChange={setIsHidden}
-          onRead={() => setIsRead(true)}
-          onOpenPicker={() => setOpenSheet('surahPicker')}
+      {!surahQuery.data && surahQuery.error && (
+        <TextButton label={quranCopy.chooseSurah} onPress={() => setOpenSheet('surahPicker')} />
+      )}
+      {openSheet === 'textSize' && (
+        <TextSizeSheet
+          sampleText={quranCopy.formatArabicTitle(summary?.arabicName ?? '')}
+          onClose={closeSheet}
         />
       )}
-      {openSheet === 'textSize' && <TextSizeSheet onClose={closeSheet} />}
       {openSheet === 'surahPicker' && (
         <SurahPickerSheet
           programme={programme}

@@ -8,6 +8,7 @@ import { Chip } from '../../../components/Chip';
 import { FadeIn } from '../../../components/FadeIn';
 import { IconButton } from '../../../components/IconButton';
 import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { quranCopy } from '../../../i18n/quran';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 import { TranslationText } from './TranslationText';
@@ -17,7 +18,7 @@ interface TranslationPanelProps {
   ayah: Ayah;
   onAyahChange: (ayahNumber: number) => void;
   onClose: () => void;
-  /** Stands between the previous and next buttons. */
+  /** Stands between the previous and next buttons, unless large text needs the room. */
   action: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function TranslationPanel({
   action,
 }: TranslationPanelProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   useBackHandler(onClose);
   return (
     <FadeIn style={styles.panel}>
@@ -47,7 +49,7 @@ export function TranslationPanel({
           disabled={ayah.number === 1}
           onPress={() => onAyahChange(ayah.number - 1)}
         />
-        <View style={styles.action}>{action}</View>
+        <View style={styles.action}>{!isTextLarge && action}</View>
         <IconButton
           icon={CaretRightIcon}
           label={quranCopy.nextAyah}

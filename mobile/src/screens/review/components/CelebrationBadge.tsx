@@ -6,6 +6,10 @@ import { StarShape } from '../../../components/art/StarShape';
 import { FadeIn } from '../../../components/FadeIn';
 import { lightColors, overlayColors } from '../../../theme';
 
+/** The approximate height of the text, the figures and the button together. */
+const SURROUNDING_HEIGHT = 410;
+const MIN_SIZE = 140;
+
 /** A younger palm fills less of its canvas, so it is drawn larger and higher. */
 const PALM_LAYOUT = {
   1: { width: 0.66, rise: 0.3 },
@@ -16,7 +20,7 @@ const PALM_LAYOUT = {
 
 export function CelebrationBadge({ stageNumber }: { stageNumber: StageNumber }): ReactNode {
   const { width, height } = useWindowDimensions();
-  const size = Math.min(width * 0.88, height * 0.38);
+  const size = Math.min(width * 0.84, Math.max(height - SURROUNDING_HEIGHT, MIN_SIZE));
   const palmLayout = PALM_LAYOUT[stageNumber];
   return (
     <FadeIn durationMs={700} initialScale={0.6} style={styles.badge}>

@@ -1,8 +1,9 @@
-import { DAYS_PER_WEEK } from '@faseela/domain';
+import { DAYS_PER_WEEK, PROGRAMME_WEEK_COUNT } from '@faseela/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { usePracticeState } from '../../../hooks/api/usePracticeState';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { celebrationCopy } from '../../../i18n/week';
 import { overlayColors, radii, spacing } from '../../../theme';
 import type { Programme } from '../../../utils/programme';
@@ -16,12 +17,6 @@ function countSurahsRead({ content, completedPracticeIds }: Programme): number {
   return new Set(surahIds).size;
 }
 
-function formatFinishedDays({ path }: Programme, weekNumber: number): string {
-  return path.status === 'completed'
-    ? String(path.weeks.reduce((sum, week) => sum + week.daysFinished, 0))
-    : `${path.weeks[weekNumber - 1]?.daysFinished ?? 0}/${DAYS_PER_WEEK}`;
-}
-
 export function CelebrationStats({
   programme,
   weekNumber,
@@ -31,19 +26,24 @@ export function CelebrationStats({
 }): ReactNode {
   const duaCount = usePracticeState(state => state.duaStates.filter(dua => dua.memorizedOn).length);
   const surahCount = countSurahsRead(programme);
+  const isTextLarge = useIsTextLarge();
+  const isProgrammeEnd = weekNumber === PROGRAMME_WEEK_COUNT;
+  const dayCount = programme.path.weeks
+    .filter(week => isProgrammeEnd || week.weekNumber === weekNumber)
+    .reduce((sum, week) => sum + week.daysFinished, 0);
   const stats = [
-    { value: formatFinishedDays(programme, weekNumber), label: celebrationCopy.days },
-    { value: surahCount, label: celebrationCopy.formatSurahsRead(surahCount) },
-    { value: duaCount, label: celebrationCopy.formatDuasLearnt(duaCount) },
+    { count: dayCount, total: isProgrammeEnd ? null : DAYS_PER_WEEK, label: celebrationCopy.days },
+    { count: surahCount, label: celebrationCopy.formatSurahsRead(surahCount) },
+    { count: duaCount, label: celebrationCopy.formatDuasLearnt(duaCount) },
   ];
   return (
     <View style={styles.stats}>
       {stats
-        .filter(({ value }) => value !== 0)
-        .map(({ value, label }) => (
-          <View key={label} accessible style={styles.stat}>
+        .filter(({ count }) => count > 0)
+        .map(({ count, total, label }) => (
+          <View key={label} accessible style={[styles.stat, isTextLarge && styles.fullWidthStat]}>
             <Text variant="title" color="accent" align="center">
-              {value}
+              {total ? `${count}/${total}` : count}
             </Text>
             <Text variant="caption" align="center">
               {label}
@@ -55,12 +55,14 @@ export function CelebrationStats({
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.md },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
   stat: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '25%',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: overlayColors.surface,
   },
+  fullWidthStat: { flexBasis: '100%' },
 });

@@ -8,13 +8,18 @@ import { Text } from '../../../components/Text';
 import { seerahCopy } from '../../../i18n/seerah';
 import { spacing } from '../../../theme';
 import { calculateReadingMinutes } from '../../../utils/seerahChapters';
+import { MadinahArt } from '../art/MadinahArt';
 import { MakkahArt } from '../art/MakkahArt';
 
+/** Matches a `period` whose setting is Madinah or its surroundings. */
+const MADINAH_PATTERN = /Madinah|Badr|Uhud/i;
+
 export function ChapterText({ chapter }: { chapter: SeerahChapter }): ReactNode {
+  const SettingArt = MADINAH_PATTERN.test(chapter.period) ? MadinahArt : MakkahArt;
   return (
     <View style={styles.container}>
       <SceneCard contentStyle={styles.scene}>
-        <MakkahArt width={190} />
+        <SettingArt width={190} />
       </SceneCard>
       <Text role="heading" variant="title">
         {chapter.title}

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { SceneCard } from '../../../components/SceneCard';
+import { SceneIntro } from '../../../components/SceneIntro';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { seerahCopy } from '../../../i18n/seerah';
-import { spacing, useWidthScale } from '../../../theme';
 import { MakkahArt } from '../art/MakkahArt';
 
 interface SeerahSummaryProps {
@@ -14,18 +11,9 @@ interface SeerahSummaryProps {
 }
 
 export function SeerahSummary({ readCount, chapterCount }: SeerahSummaryProps): ReactNode {
-  const widthScale = useWidthScale();
   return (
     <>
-      <SceneCard contentStyle={styles.scene}>
-        <View style={styles.heading}>
-          <Text role="heading" variant="heading">
-            {seerahCopy.title}
-          </Text>
-          <Text variant="caption">{seerahCopy.salutation}</Text>
-        </View>
-        <MakkahArt width={140 * widthScale} />
-      </SceneCard>
+      <SceneIntro title={seerahCopy.title} message={seerahCopy.salutation} art={MakkahArt} />
       <SectionHeader
         title={seerahCopy.chapters}
         detail={seerahCopy.formatReadCount(readCount, chapterCount)}
@@ -34,14 +22,3 @@ export function SeerahSummary({ readCount, chapterCount }: SeerahSummaryProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  scene: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    minHeight: 124,
-    paddingRight: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
-  heading: { flex: 1, alignSelf: 'flex-start', paddingBottom: spacing.lg },
-});

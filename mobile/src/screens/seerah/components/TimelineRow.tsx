@@ -42,8 +42,8 @@ export function TimelineRow({
           style={[styles.connector, weekNumber === PROGRAMME_WEEK_COUNT && styles.hiddenConnector]}
         />
       </View>
-      <View accessible={!chapter} style={styles.content}>
-        {chapter ? (
+      <View accessible={status === 'locked'} style={styles.content}>
+        {chapter && status !== 'locked' ? (
           <ListRow
             variant="card"
             overline={`${chapterName} · ${seerahCopy.statusNames[status]}`}
@@ -52,7 +52,11 @@ export function TimelineRow({
             onPress={() => onOpen(weekNumber)}
           />
         ) : (
-          <ListRow title={chapterName} subtitle={seerahCopy.formatOpeningWeek(weekNumber)} />
+          <ListRow
+            overline={chapter && chapterName}
+            title={chapter?.title ?? chapterName}
+            subtitle={seerahCopy.formatOpeningWeek(weekNumber)}
+          />
         )}
       </View>
     </View>

@@ -9,11 +9,17 @@ import { createThemedStyles, radii, sizes } from '../../../theme';
 
 interface DayTabsProps {
   selectedDayIndex: number;
+  todayIndex?: number;
   isDayFinished: (dayIndex: number) => boolean;
   onSelect: (dayIndex: number) => void;
 }
 
-export function DayTabs({ selectedDayIndex, isDayFinished, onSelect }: DayTabsProps): ReactNode {
+export function DayTabs({
+  selectedDayIndex,
+  todayIndex,
+  isDayFinished,
+  onSelect,
+}: DayTabsProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={weekCopy.days} style={styles.tabs}>
@@ -37,6 +43,7 @@ export function DayTabs({ selectedDayIndex, isDayFinished, onSelect }: DayTabsPr
               style={[
                 styles.tab,
                 isFinished && styles.finishedTab,
+                dayIndex === todayIndex && styles.todayTab,
                 isSelected && styles.selectedTab,
               ]}
             >
@@ -74,6 +81,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
   },
   finishedTab: { borderColor: colors.accentContainer, backgroundColor: colors.accentContainer },
+  todayTab: { borderWidth: 2, borderColor: colors.primary },
   selectedTab: {
     borderColor: colors.primary,
     backgroundColor: colors.primary,

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
+  card: { zIndex: 1 },
   detail: { paddingHorizontal: 14, paddingBottom: spacing.md },
   checkboxSpace: { width: 32 },
   checkbox: {
     position: 'absolute',
+    zIndex: 1,
     top: 0,
     right: 0,
     width: 62,
@@ -14,6 +16,4 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pressedCheckbox: { transform: [{ scale: 0.9 }] },
-  alternativeSpace: { height: sizes.touchTarget - spacing.lg },
-  alternative: { position: 'absolute', left: spacing.md, bottom: sizes.raisedEdge },
 });

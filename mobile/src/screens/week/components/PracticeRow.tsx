@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { PracticeItem } from '../../../api/generated';
 import { CheckMark } from '../../../components/CheckMark';
@@ -6,12 +6,13 @@ import { IconTile } from '../../../components/IconTile';
 import { RaisedPressable } from '../../../components/RaisedPressable';
 import { RowContent } from '../../../components/RowContent';
 import { Text } from '../../../components/Text';
-import { TextButton } from '../../../components/TextButton';
 import { TOOL_APPEARANCE } from '../../../components/toolAppearance';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { weekCopy } from '../../../i18n/week';
 import { radii } from '../../../theme';
 import { PRACTICE_ALTERNATIVES, type PracticeGoal } from '../../../utils/practiceMatching';
+import { AlternativeButton } from './AlternativeButton';
 import { styles } from './PracticeRow.styles';
 
 export interface PracticeHandlers {
@@ -33,6 +34,10 @@ export function PracticeRow({
   onOpenTool,
 }: PracticeRowProps): ReactNode {
   const { type, label, detail, minutes, required } = practice;
+  const isTextLarge = useIsTextLarge();
+  // A new tick does not collapse the row, which would move the next checkbox during a tap.
+  const [wasCompletedAtMount] = useState(isCompleted);
+  const isCollapsed = onToggle !== undefined && isCompleted && wasCompletedAtMount;
   const alternative = PRACTICE_ALTERNATIVES[type];
   const subtitleParts = [
     commonCopy.toolNames[type],
@@ -45,19 +50,23 @@ export function PracticeRow({
 
   return (
     <View>
-      <RaisedPressable onPress={handlePress} disabled={!handlePress} borderRadius={radii.card}>
+      <RaisedPressable
+        onPress={handlePress}
+        disabled={!handlePress}
+        borderRadius={radii.card}
+        style={styles.card}
+      >
         <RowContent
-          leading={<IconTile {...TOOL_APPEARANCE[type]} />}
+          leading={!isTextLarge && <IconTile {...TOOL_APPEARANCE[type]} />}
           title={label}
           subtitle={subtitleParts.filter(Boolean).join(' · ')}
           trailing={<View style={styles.checkboxSpace} />}
         />
-        {detail !== '' && (
+        {detail !== '' && !isCollapsed && (
           <Text variant="caption" color="textSecondary" style={styles.detail}>
             {detail}
           </Text>
         )}
-        {alternative && onToggle && <View style={styles.alternativeSpace} />}
       </RaisedPressable>
       {/* Siblings of the card, because a screen reader cannot reach a control inside another. */}
       <Pressable
@@ -70,13 +79,8 @@ export function PracticeRow({
       >
         <CheckMark isChecked={isCompleted} />
       </Pressable>
-      {alternative && onToggle && (
-        <View style={styles.alternative}>
-          <TextButton
-            label={alternative.type === 'dua' ? weekCopy.duaAlternative : weekCopy.dhikrAlternative}
-            onPress={() => onOpenTool?.(practice, alternative)}
-          />
-        </View>
+      {alternative && onToggle && !isCollapsed && (
+        <AlternativeButton goal={alternative} onPress={() => onOpenTool?.(practice, alternative)} />
       )}
     </View>
   );

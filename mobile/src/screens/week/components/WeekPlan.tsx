@@ -5,6 +5,7 @@ import type { Week } from '../../../api/generated';
 import { GateArt } from '../../../components/art/GateArt';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { weekCopy } from '../../../i18n/week';
 import { spacing, useWidthScale } from '../../../theme';
@@ -28,6 +29,7 @@ export function WeekPlan({
 }: WeekPlanProps): ReactNode {
   const [chosenDayIndex, setChosenDayIndex] = useState<number | null>(null);
   const widthScale = useWidthScale();
+  const isTextLarge = useIsTextLarge();
   const dayIndex = chosenDayIndex ?? todayIndex ?? 1;
   const practices = listDayPractices(week, dayIndex);
   const requiredPractices = practices.filter(practice => practice.required);
@@ -48,10 +50,11 @@ export function WeekPlan({
             {week.introduction}
           </Text>
         </View>
-        <GateArt width={84 * widthScale} />
+        {!isTextLarge && <GateArt width={84 * widthScale} />}
       </View>
       <DayTabs
         selectedDayIndex={dayIndex}
+        todayIndex={todayIndex}
         isDayFinished={isFinished}
         onSelect={setChosenDayIndex}
       />

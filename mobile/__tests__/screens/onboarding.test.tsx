@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../support/fakeServices';
+import { createUser } from '../support/fixtures';
+import { pressControl, renderApp } from '../support/renderApp';
+
+async function openCheckIn(): Promise<void> {
+  await renderApp(createFakeServices(), createUser({ hasCheckedIn: false, canChangeRole: true }));
+}
+
+describe('CheckInScreen', () => {
+  it('shows an error for an unanswered question', async () => {
+    await openCheckIn();
+
+    await pressControl('button', 'Continue');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose the answer that fits best.');
+  });
+
+  it('does not validate the next question on a double tap', async () => {
+    await openCheckIn();
+    await pressControl('radio', '13 or 14');
+
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Continue');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it.each(['Sign out', 'Delete account'])('offers "%s" in Settings', async name => {
+    await openCheckIn();
+
+    await pressControl('button', 'Settings');
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('ProfileScreen', () => {
+  it('goes back from a change of role', async () => {
+    await openCheckIn();
+    await pressControl('button', 'I’m a parent, not a student');
+
+    await pressControl('button', 'Back');
+
+    expect(screen.getByRole('heading', { name: 'How old are you?' })).toBeOnTheScreen();
+  });
+});
