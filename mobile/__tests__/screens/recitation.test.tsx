@@ -94,11 +94,16 @@ describe('RecitationScreen', () => {
     expect(fileUris.size).toBe(0);
   });
 
-  it('restores a draft after an expired sign-in', async () => {
+  it.each([
+    ['an active recording', []],
+    ['a draft', ['Stop recording']],
+  ])('restores %s after an expired sign-in', async (_description, buttonNames) => {
     const services = createServices();
     const watchConnection = jest.spyOn(services.network, 'watchConnection');
     await startRecording(services, 3000);
-    await pressControl('button', 'Stop recording');
+    for (const buttonName of buttonNames) {
+      await pressControl('button', buttonName);
+    }
     services.api.handlers['GET /recordings'] = () => ({
       status: 401,
       data: { code: 'unauthorized' },
@@ -115,10 +120,14 @@ describe('RecitationScreen', () => {
     expect(screen.getByRole('button', { name: 'Save take' })).toBeOnTheScreen();
   });
 
-  it('deletes the file of a recording that another phone deleted', async () => {
+  it.each([
+    [0, 'another phone deleted', { status: 410, data: { code: 'recording_deleted' } }],
+    [1, 'a restored server lacks', { status: 201 }],
+  ])('keeps %i files of a recording that %s', async (expectedCount, _description, response) => {
     const fileUris = new Set<string>();
     const services = createServices({ recordingFiles: createFakeRecordingFiles({ fileUris }) });
-    services.api.handlers['POST /recordings'] = () => ({ status: 201 });
+    const handleUpload = jest.fn(() => response).mockReturnValueOnce({ status: 201 });
+    services.api.handlers['POST /recordings'] = handleUpload;
     services.api.handlers['GET /recordings'] = () => ({
       data: { recordings: [], nextCursor: null },
     });
@@ -128,10 +137,9 @@ describe('RecitationScreen', () => {
 
     await pressControl('button', 'Back');
     await pressControl('button', /^Practice 1/);
-    await advanceTime(0);
 
-    expect(await screen.findByText('No takes yet')).toBeOnTheScreen();
-    expect(fileUris.size).toBe(0);
+    expect(handleUpload).toHaveBeenCalledTimes(2);
+    expect(fileUris.size).toBe(expectedCount);
   });
 
   it('streams a recording from the second page with the bearer token', async () => {

@@ -48,7 +48,7 @@ interface RecordingList {
 
 export function useRecordings(): RecordingList {
   const account = useAccount();
-  const { removeLocalCopy } = useUploadQueue();
+  const { retryUpload } = useUploadQueue();
   const queueState = uploadQueueStore.useSelector(state => state);
   const serverQuery = useQuery({
     queryKey: RECORDINGS_QUERY_KEY,
@@ -57,11 +57,12 @@ export function useRecordings(): RecordingList {
       const serverRecordings = await fetchAllPages(query =>
         listRecordings({ client: account.client, query }),
       );
-      // Uploaded before the request and absent from its response: another phone deleted it.
+      // An uploaded recording that is absent was deleted on another phone, or lost when the server
+      // was restored from a backup. Only the response to a new upload distinguishes the two.
       const serverIds = new Set(serverRecordings.map(({ id }) => id));
       localRecordings
         .filter(({ id, uploadState }) => uploadState === 'uploaded' && !serverIds.has(id))
-        .forEach(({ id }) => removeLocalCopy(id));
+        .forEach(({ id }) => retryUpload(id));
       return serverRecordings;
     },
   });

@@ -29,7 +29,7 @@ export interface Recorder {
 /** Records `surahId` into a draft. Leaving the screen discards whatever has not been saved. */
 export function useRecorder(surahId: number): Recorder {
   const { audioRecorder, recordingFiles, clock, device } = useServices();
-  const { userId, signal } = useAccount();
+  const { userId, signal, addCloseTask } = useAccount();
   const uploadQueue = useUploadQueue();
   const isScreenActive = useIsScreenActive();
   const draft = uploadQueueStore.useSelector(state =>
@@ -39,12 +39,16 @@ export function useRecorder(surahId: number): Recorder {
   const [stopReason, setStopReason] = useState<StopReason>('manual');
   const [failure, setFailure] = useState<RecorderFailure | null>(null);
   const isMountedRef = useRef(false);
+  const lastStopRef = useRef(Promise.resolve());
+
+  // An expired sign-in also unmounts the screen, without a confirmation, so it discards nothing.
+  const isDiscarded = (): boolean => !isMountedRef.current && !signal.aborted;
 
   async function finishRecording(recording: ActiveRecording): Promise<void> {
     const id = device.createUuid();
     const { uri, durationMs } = await recording.stopRecording();
     const sizeBytes = await recordingFiles.storeFile(userId, id, uri);
-    if (isMountedRef.current && durationMs >= MIN_DURATION_MS && sizeBytes >= MIN_SIZE_BYTES) {
+    if (!isDiscarded() && durationMs >= MIN_DURATION_MS && sizeBytes >= MIN_SIZE_BYTES) {
       const durationSec = Math.min(Math.floor(durationMs / 1000), MAX_RECORDING_SECONDS);
       uploadQueue.addDraft({ id, surahId, durationSec, createdAt: clock.getNow().toISOString() });
     } else {
@@ -66,17 +70,24 @@ export function useRecorder(surahId: number): Recorder {
   const stopSubmission = useSubmission(async (reason: StopReason) => {
     if (activeRecording) {
       setStopReason(reason);
-      await finishRecording(activeRecording).finally(() => setActiveRecording(null));
+      lastStopRef.current = finishRecording(activeRecording);
+      await lastStopRef.current.finally(() => setActiveRecording(null));
     }
   });
 
   const discardUnsavedRecording = useEffectEvent(() => {
     stopSubmission.submit('interruption');
-    // An expired sign-in also unmounts the screen, without a confirmation, so it keeps the draft.
-    if (draft && !signal.aborted) {
+    if (draft && isDiscarded()) {
       uploadQueue.removeLocalCopy(draft.id);
     }
   });
+
+  const storeActiveRecording = useEffectEvent(() => {
+    stopSubmission.submit('interruption');
+    return lastStopRef.current;
+  });
+
+  useEffect(() => addCloseTask(() => storeActiveRecording()), [addCloseTask]);
 
   useEffect(() => {
     isMountedRef.current = true;
