@@ -1,7 +1,10 @@
 import { App } from '@faseela/mobile/App';
 import type { ReactNode } from 'react';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { ignoreNativeDriverWarning } from './browser/nativeDriverWarning';
 import { DemoSignIn } from './DemoSignIn';
+
+ignoreNativeDriverWarning();
 
 // Each end-to-end test passes the port of its own server, which has no demo accounts.
 const testApiPort = new URLSearchParams(location.search).get('apiPort');
