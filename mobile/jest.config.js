@@ -8,7 +8,10 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   globalSetup: '<rootDir>/__tests__/support/setTimezone.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setQueryScheduler.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/setQueryScheduler.ts',
+    '<rootDir>/__tests__/support/failOnConsoleOutput.ts',
+  ],
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(?!(', `(?!(${SOURCE_PACKAGES.join('|')}|`),
   ),
