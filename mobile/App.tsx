@@ -48,6 +48,7 @@ function LaunchedApp({ runtime, children }: { runtime: Runtime; children: ReactN
   const appearance = useStore(runtime.appearanceStore, state => state.appearance);
   const systemScheme = useSystemScheme();
   useEffect(() => watchDeviceStatus(runtime), [runtime]);
+  useEffect(() => runtime.services.device.setAppearance(appearance), [runtime, appearance]);
   return (
     <RuntimeContext value={runtime}>
       <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>

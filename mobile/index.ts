@@ -11,7 +11,8 @@ if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
 }
 
-const services = createNativeServices(apiUrl);
+// The origin has no trailing slash, which would be doubled in each request's path.
+const services = createNativeServices(new URL(apiUrl).origin);
 defineBackgroundTask(() => deliverNotificationsInBackground(services));
 
 void preventAutoHideAsync();

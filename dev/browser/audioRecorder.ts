@@ -42,18 +42,16 @@ async function startRecording(): Promise<ActiveRecording> {
   };
 }
 
-export function createBrowserAudioRecorder(): AudioRecorder {
-  return {
-    hasPermission: async () =>
-      (await navigator.permissions.query({ name: 'microphone' })).state === 'granted',
-    async requestPermission() {
-      try {
-        closeMicrophone(await openMicrophone());
-        return true;
-      } catch {
-        return false;
-      }
-    },
-    startRecording,
-  };
-}
+export const browserAudioRecorder: AudioRecorder = {
+  hasPermission: async () =>
+    (await navigator.permissions.query({ name: 'microphone' })).state === 'granted',
+  async requestPermission() {
+    try {
+      closeMicrophone(await openMicrophone());
+      return true;
+    } catch {
+      return false;
+    }
+  },
+  startRecording,
+};

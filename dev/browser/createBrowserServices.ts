@@ -4,17 +4,17 @@ import { asyncKeyValueStorage } from '@faseela/mobile/src/services/keyValueStora
 import { socketRealtime } from '@faseela/mobile/src/services/realtime';
 import type { Services } from '@faseela/mobile/src/services/types';
 import { getAdapter } from 'axios';
-import { createBrowserAudioPlayer } from './audioPlayer';
-import { createBrowserAudioRecorder } from './audioRecorder';
-import { createBrowserCompass } from './compass';
+import { browserAudioPlayer } from './audioPlayer';
+import { browserAudioRecorder } from './audioRecorder';
+import { browserCompass } from './compass';
 import { createBrowserCrashReporter } from './crashReporter';
-import { createBrowserGeolocation } from './geolocation';
+import { browserGeolocation } from './geolocation';
 import { browserHaptics } from './haptics';
 import { browserLinks } from './links';
 import { createBrowserMaterialFiles } from './materialFiles';
 import { browserNetwork } from './network';
 import { createBrowserNotifications } from './notifications';
-import { createBrowserRecordingFiles } from './recordingFiles';
+import { browserRecordingFiles } from './recordingFiles';
 import { browserTokenStorage } from './tokenStorage';
 
 /** Uses the app's own adapter where its library runs in a browser, and a stand-in elsewhere. */
@@ -23,19 +23,19 @@ export function createBrowserServices(apiUrl: string): Services {
     apiUrl,
     httpAdapter: getAdapter('xhr'),
     clock: deviceClock,
-    device: nativeDevice,
+    device: { ...nativeDevice, setAppearance: () => undefined },
     haptics: browserHaptics,
     links: browserLinks,
     network: browserNetwork,
     realtime: socketRealtime,
-    audioPlayer: createBrowserAudioPlayer(),
-    audioRecorder: createBrowserAudioRecorder(),
-    compass: createBrowserCompass(),
+    audioPlayer: browserAudioPlayer,
+    audioRecorder: browserAudioRecorder,
+    compass: browserCompass,
     crashReporter: createBrowserCrashReporter(),
-    geolocation: createBrowserGeolocation(),
+    geolocation: browserGeolocation,
     materialFiles: createBrowserMaterialFiles(),
     notifications: createBrowserNotifications(),
-    recordingFiles: createBrowserRecordingFiles(),
+    recordingFiles: browserRecordingFiles,
     storage: asyncKeyValueStorage,
     tokenStorage: browserTokenStorage,
   };

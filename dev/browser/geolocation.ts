@@ -19,12 +19,10 @@ async function getPermission(): Promise<LocationPermission> {
   return state === 'prompt' ? 'undetermined' : state;
 }
 
-export function createBrowserGeolocation(): Geolocation {
-  return {
-    getPermission,
-    // A browser prompts for the permission only when a position is requested.
-    requestPermission: () => getPosition().then(getPermission),
-    hasServicesEnabled: () => Promise.resolve(true),
-    getPosition,
-  };
-}
+export const browserGeolocation: Geolocation = {
+  getPermission,
+  // A browser prompts for the permission only when a position is requested.
+  requestPermission: () => getPosition().then(getPermission),
+  hasServicesEnabled: () => Promise.resolve(true),
+  getPosition,
+};

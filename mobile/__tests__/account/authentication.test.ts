@@ -22,7 +22,7 @@ describe('launch', () => {
 
   it('deletes a keychain token that survived a reinstall', async () => {
     const services = createFakeServices();
-    await services.tokenStorage.writeToken('leftover');
+    await services.tokenStorage.writeToken('obsolete-token');
 
     await startRuntime(services);
 

@@ -32,6 +32,7 @@ export function createFakeServices(handlers?: FakeHandlers): FakeServices {
       getRegionCode: () => 'GB',
       loadFonts: () => Promise.resolve(),
       hideSplashScreen: jest.fn(),
+      setAppearance: jest.fn(),
       watchForeground: watchNothing,
       watchReducedMotion(listener) {
         listener(true);

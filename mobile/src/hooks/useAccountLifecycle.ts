@@ -1,8 +1,27 @@
 import { useEffect } from 'react';
 import { refreshActiveQueries } from '../account/queryClient';
+import { getUser } from '../api/generated';
 import { useUserRefresh } from './api/useUserAccount';
 import { useAccount, useAccountEvent } from './useAccount';
 import { useIsForeground, useRuntime } from './useRuntime';
+
+const PROBE_INTERVAL_MS = 15_000;
+
+/** Ends the offline state after a timeout, when neither the network nor the socket reconnects. */
+function useServerProbe(): void {
+  const { deviceStatusStore } = useRuntime();
+  const { client, events } = useAccount();
+
+  useEffect(() => {
+    const interval = setInterval(() => {
+      const { isForeground, isConnected, isServerReachable } = deviceStatusStore.getState();
+      if (isForeground && isConnected && !isServerReachable) {
+        void Promise.allSettled([getUser({ client }).then(() => events.emitEvent('refresh'))]);
+      }
+    }, PROBE_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [deviceStatusStore, client, events]);
+}
 
 /** Holds the socket open in the foreground, and emits `refresh` whenever data may have been missed. */
 export function useAccountLifecycle(): void {
@@ -11,6 +30,7 @@ export function useAccountLifecycle(): void {
   const isForeground = useIsForeground();
 
   useUserRefresh();
+  useServerProbe();
   useAccountEvent('refresh', () => refreshActiveQueries(queryClient));
   useAccountEvent('connect', () => events.emitEvent('refresh'));
 

@@ -26,10 +26,6 @@ export function useLaunch(services: Services): Launch {
 
   useEffect(() => {
     let launchedRuntime: Runtime | undefined;
-    function retryLaunch(): void {
-      setLaunch({ status: 'pending' });
-      setRetryCount(retryCount + 1);
-    }
     launchApp(services).then(
       runtime => {
         launchedRuntime = runtime;
@@ -37,12 +33,15 @@ export function useLaunch(services: Services): Launch {
       },
       (error: unknown) => {
         services.crashReporter.reportError(error);
-        setLaunch({ status: 'failed', retryLaunch });
+        setLaunch({ status: 'failed', retryLaunch: () => setRetryCount(retryCount + 1) });
       },
     );
-    // Android unmounts the app with its activity and keeps the JavaScript runtime. An account that
-    // stayed open would overwrite the queues of the next launch.
-    return () => void launchedRuntime?.authStore.getState().account?.closeAccount();
+    return () => {
+      // Android unmounts the app with its activity and keeps the JavaScript runtime. An account
+      // that stayed open would overwrite the queues of the next launch.
+      void launchedRuntime?.authStore.getState().account?.closeAccount();
+      setLaunch({ status: 'pending' });
+    };
   }, [services, retryCount]);
 
   useEffect(() => {

@@ -38,26 +38,25 @@ function getPlaybackState(status: AudioStatus): PlaybackStatus['state'] {
   return status.playing ? 'playing' : 'paused';
 }
 
-export function createNativeAudioPlayer(): AudioPlayer {
-  return {
-    async openPlayback(source, onStatus) {
-      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
-      const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
-      const subscription = player.addListener('playbackStatusUpdate', status =>
-        onStatus({ state: getPlaybackState(status), positionSec: status.currentTime }),
-      );
-      return {
-        play: () => player.play(),
-        pause: () => player.pause(),
-        seekTo: positionSec => void player.seekTo(positionSec),
-        release() {
-          subscription.remove();
-          // No pause() here: on iOS it deactivates the audio session 100 ms later, which would
-          // end a recording that has started in the meantime.
-          player.remove();
-          player.release();
-        },
-      };
-    },
-  };
-}
+export const nativeAudioPlayer: AudioPlayer = {
+  async openPlayback(source, onStatus) {
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+    const subscription = player.addListener('playbackStatusUpdate', status =>
+      onStatus({ state: getPlaybackState(status), positionSec: status.currentTime }),
+    );
+    return {
+      play: () => player.play(),
+      pause: () => player.pause(),
+      // On iOS the tolerances before and after positionSec are infinite by default.
+      seekTo: positionSec => void player.seekTo(positionSec, 0, 0),
+      release() {
+        subscription.remove();
+        // No pause() here: on iOS it deactivates the audio session 100 ms later, which would
+        // end a recording that has started in the meantime.
+        player.remove();
+        player.release();
+      },
+    };
+  },
+};

@@ -9,12 +9,12 @@ import {
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const KEEP_AWAKE_TAG = 'recording';
 
 interface RecorderStatus {
-  /** False once the system has paused or stopped the recorder, for example for a call. */
+  /** False after an interruption, such as a call or the app switcher. */
   isRecording: boolean;
   durationMs: number;
   /** In dBFS: 0 is the maximum. */
@@ -64,6 +64,11 @@ async function releaseRecorder(recorder: ExpoAudioRecorder): Promise<void> {
 function createActiveRecording(recorder: ExpoAudioRecorder, uri: string): ActiveRecording {
   let durationMs = 0;
   let isStopped = false;
+  let isInterrupted = false;
+  // An MP4 file is unplayable until stop(), and iOS's app switcher can terminate an inactive app.
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    isInterrupted ||= state !== 'active';
+  });
 
   function getStatus(): RecorderStatus {
     // Every call on a released recorder throws.
@@ -73,7 +78,7 @@ function createActiveRecording(recorder: ExpoAudioRecorder, uri: string): Active
     const { isRecording, durationMillis, metering = -Infinity } = recorder.getStatus();
     // durationMillis is 0 once the recorder has stopped.
     durationMs = Math.max(durationMs, durationMillis);
-    return { isRecording, durationMs, levelDb: metering };
+    return { isRecording: isRecording && !isInterrupted, durationMs, levelDb: metering };
   }
 
   return {
@@ -85,6 +90,7 @@ function createActiveRecording(recorder: ExpoAudioRecorder, uri: string): Active
         await recorder.stop();
         return { uri, durationMs: finalStatus.durationMs };
       } finally {
+        appStateSubscription.remove();
         await releaseRecorder(recorder);
       }
     },
@@ -117,10 +123,8 @@ async function startRecording(): Promise<ActiveRecording> {
   }
 }
 
-export function createNativeAudioRecorder(): AudioRecorder {
-  return {
-    hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
-    startRecording,
-  };
-}
+export const nativeAudioRecorder: AudioRecorder = {
+  hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
+  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+  startRecording,
+};

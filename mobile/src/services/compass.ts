@@ -62,23 +62,21 @@ async function subscribeToHeading(listener: CompassListener): Promise<Subscripti
   );
 }
 
-export function createNativeCompass(): Compass {
-  return {
-    watchHeading(listener) {
-      let isStopped = false;
-      const notifyListener: CompassListener = reading => {
-        if (!isStopped) {
-          listener(reading);
-        }
-      };
-      const pendingSubscription = subscribeToHeading(notifyListener).catch(() => {
-        notifyListener(null);
-        return null;
-      });
-      return () => {
-        isStopped = true;
-        void pendingSubscription.then(subscription => subscription?.remove());
-      };
-    },
-  };
-}
+export const nativeCompass: Compass = {
+  watchHeading(listener) {
+    let isStopped = false;
+    const notifyListener: CompassListener = reading => {
+      if (!isStopped) {
+        listener(reading);
+      }
+    };
+    const pendingSubscription = subscribeToHeading(notifyListener).catch(() => {
+      notifyListener(null);
+      return null;
+    });
+    return () => {
+      isStopped = true;
+      void pendingSubscription.then(subscription => subscription?.remove());
+    };
+  },
+};

@@ -1,19 +1,19 @@
 import { getAdapter } from 'axios';
-import { createNativeAudioPlayer } from './audioPlayer';
-import { createNativeAudioRecorder } from './audioRecorder';
+import { nativeAudioPlayer } from './audioPlayer';
+import { nativeAudioRecorder } from './audioRecorder';
 import { deviceClock } from './clock';
-import { createNativeCompass } from './compass';
+import { nativeCompass } from './compass';
 import { createNativeCrashReporter } from './crashReporter';
 import { nativeDevice } from './device';
-import { createNativeGeolocation } from './geolocation';
+import { nativeGeolocation } from './geolocation';
 import { nativeHaptics } from './haptics';
 import { asyncKeyValueStorage } from './keyValueStorage';
 import { nativeLinks } from './links';
-import { createNativeMaterialFiles } from './materialFiles';
+import { nativeMaterialFiles } from './materialFiles';
 import { nativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
 import { socketRealtime } from './realtime';
-import { createNativeRecordingFiles } from './recordingFiles';
+import { nativeRecordingFiles } from './recordingFiles';
 import { keychainTokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
@@ -27,14 +27,14 @@ export function createNativeServices(apiUrl: string): Services {
     links: nativeLinks,
     network: nativeNetwork,
     realtime: socketRealtime,
-    audioPlayer: createNativeAudioPlayer(),
-    audioRecorder: createNativeAudioRecorder(),
-    compass: createNativeCompass(),
+    audioPlayer: nativeAudioPlayer,
+    audioRecorder: nativeAudioRecorder,
+    compass: nativeCompass,
     crashReporter: createNativeCrashReporter(),
-    geolocation: createNativeGeolocation(),
-    materialFiles: createNativeMaterialFiles(),
+    geolocation: nativeGeolocation,
+    materialFiles: nativeMaterialFiles,
     notifications: createNativeNotifications(),
-    recordingFiles: createNativeRecordingFiles(),
+    recordingFiles: nativeRecordingFiles,
     storage: asyncKeyValueStorage,
     tokenStorage: keychainTokenStorage,
   };

@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { loadAsync } from 'expo-font';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState } from 'react-native';
+import type { AppearanceState } from '../store/appearanceStore';
 import { fontFiles } from '../theme/fontFiles';
 
 export interface Device {
@@ -11,6 +12,8 @@ export interface Device {
   getRegionCode(): string | null;
   loadFonts(): Promise<void>;
   hideSplashScreen(): void;
+  /** Themes what the system draws inside the app: menus, pickers and the share sheet. */
+  setAppearance(appearance: AppearanceState['appearance']): void;
   /** Each watch function returns the function that stops it. */
   watchForeground(listener: (isForeground: boolean) => void): () => void;
   watchReducedMotion(listener: (isMotionReduced: boolean) => void): () => void;
@@ -21,6 +24,8 @@ export const nativeDevice: Device = {
   getRegionCode: () => getLocales()[0].regionCode,
   loadFonts: () => loadAsync(fontFiles),
   hideSplashScreen: hide,
+  setAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', state =>
       listener(state !== 'background'),

@@ -34,16 +34,14 @@ function getCurrentPositionWithTimeout(): Promise<LocationObject | null> {
   });
 }
 
-export function createNativeGeolocation(): Geolocation {
-  return {
-    getPermission: async () => (await getForegroundPermissionsAsync()).status,
-    requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
-    hasServicesEnabled: hasServicesEnabledAsync,
-    async getPosition() {
-      const position =
-        (await getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS })) ??
-        (await getCurrentPositionWithTimeout());
-      return position?.coords ?? null;
-    },
-  };
-}
+export const nativeGeolocation: Geolocation = {
+  getPermission: async () => (await getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  hasServicesEnabled: hasServicesEnabledAsync,
+  async getPosition() {
+    const position =
+      (await getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS })) ??
+      (await getCurrentPositionWithTimeout());
+    return position?.coords ?? null;
+  },
+};

@@ -52,34 +52,32 @@ function getLocalFile(userId: string, material: Material): File {
   return new File(getAccountDirectory(userId), material.id, createLocalFileName(material.fileName));
 }
 
-export function createNativeMaterialFiles(): MaterialFiles {
-  return {
-    async pickFile() {
-      const asset = (await getDocumentAsync({ type: PICKER_MEDIA_TYPES })).assets?.[0];
-      if (!asset) {
-        return null;
-      }
-      const { uri, name, mimeType = 'application/octet-stream' } = asset;
-      const formPart = convertToFormPart({ uri, name, type: mimeType });
-      return { fileName: name, sizeBytes: asset.size ?? new File(uri).size, formPart };
-    },
-    async downloadFile(userId, material, { url, headers, signal }) {
-      const file = getLocalFile(userId, material);
-      // On Android an interrupted download leaves a partial file.
-      if (!file.exists || file.size !== material.sizeBytes) {
-        file.parentDirectory.create({ intermediates: true, idempotent: true });
-        await File.downloadFileAsync(url, file, { headers, signal, idempotent: true });
-      }
-    },
-    openFile: (userId, material) =>
-      shareAsync(getLocalFile(userId, material).uri, {
-        mimeType: material.contentType,
-        dialogTitle: material.fileName,
-      }),
-    deleteAccountFiles: userId =>
-      runAsync(() => {
-        deleteIfPresent(getAccountDirectory(userId));
-        deleteIfPresent(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
-      }),
-  };
-}
+export const nativeMaterialFiles: MaterialFiles = {
+  async pickFile() {
+    const asset = (await getDocumentAsync({ type: PICKER_MEDIA_TYPES })).assets?.[0];
+    if (!asset) {
+      return null;
+    }
+    const { uri, name, mimeType = 'application/octet-stream' } = asset;
+    const formPart = convertToFormPart({ uri, name, type: mimeType });
+    return { fileName: name, sizeBytes: asset.size ?? new File(uri).size, formPart };
+  },
+  async downloadFile(userId, material, { url, headers, signal }) {
+    const file = getLocalFile(userId, material);
+    // On Android an interrupted download leaves a partial file.
+    if (!file.exists || file.size !== material.sizeBytes) {
+      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      await File.downloadFileAsync(url, file, { headers, signal, idempotent: true });
+    }
+  },
+  openFile: (userId, material) =>
+    shareAsync(getLocalFile(userId, material).uri, {
+      mimeType: material.contentType,
+      dialogTitle: material.fileName,
+    }),
+  deleteAccountFiles: userId =>
+    runAsync(() => {
+      deleteIfPresent(getAccountDirectory(userId));
+      deleteIfPresent(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
+    }),
+};

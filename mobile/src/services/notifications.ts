@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
@@ -103,7 +104,16 @@ async function displayNotification(notification: SystemNotification): Promise<bo
   return true;
 }
 
+/** An inexact alarm can be an hour late, but notifee drops an exact one that is not permitted. */
+async function getAlarmType(): Promise<AlarmType> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.DISABLED
+    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+}
+
 async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
+  const alarmType = await getAlarmType();
   await notifee.cancelTriggerNotifications();
   for (const { timestamp, ...notification } of notifications) {
     const preparedNotification = await prepareNotification(notification);
@@ -111,8 +121,7 @@ async function replaceTriggers(notifications: readonly ScheduledNotification[]):
       await notifee.createTriggerNotification(preparedNotification, {
         type: TriggerType.TIMESTAMP,
         timestamp,
-        // An inexact alarm fires during Doze and needs no exact-alarm permission.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        alarmManager: { type: alarmType },
       });
     }
   }
@@ -122,6 +131,8 @@ async function replaceTriggers(notifications: readonly ScheduledNotification[]):
 export function createNativeNotifications(): Notifications {
   const pressEmitter = createPressEmitter();
   const enqueueTask = createTaskQueue();
+  // iOS reports the launching press as an event. Android can return it again for each query.
+  let shouldQueryInitialPress = Platform.OS === 'android';
 
   function emitPress(notification: NotifeeNotification | undefined): void {
     if (notification?.data?.target) {
@@ -151,8 +162,8 @@ export function createNativeNotifications(): Notifications {
         await unregisterBackgroundTask();
       }),
     watchPresses(listener) {
-      // iOS reports the launching press as an event; reading it here too would repeat it.
-      if (Platform.OS === 'android') {
+      if (shouldQueryInitialPress) {
+        shouldQueryInitialPress = false;
         void notifee.getInitialNotification().then(press => emitPress(press?.notification));
       }
       return pressEmitter.watchPresses(listener);

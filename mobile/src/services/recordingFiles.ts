@@ -21,26 +21,24 @@ function getFile(userId: string, recordingId: string): File {
   return new File(getDirectory(userId), `${recordingId}.m4a`);
 }
 
-export function createNativeRecordingFiles(): RecordingFiles {
-  return {
-    async storeFile(userId, recordingId, sourceUri) {
-      getDirectory(userId).create({ intermediates: true, idempotent: true });
-      const file = getFile(userId, recordingId);
-      await new File(sourceUri).move(file);
-      return file.size;
-    },
-    findFileUri: (userId, recordingId) =>
-      runAsync(() => {
-        const { exists, uri } = getFile(userId, recordingId);
-        return exists ? uri : null;
-      }),
-    createFormPart: (userId, recordingId) =>
-      runAsync(() => {
-        const { exists, uri, name } = getFile(userId, recordingId);
-        return exists ? convertToFormPart({ uri, name, type: 'audio/mp4' }) : null;
-      }),
-    deleteFile: (userId, recordingId) =>
-      runAsync(() => deleteIfPresent(getFile(userId, recordingId))),
-    deleteAccountFiles: userId => runAsync(() => deleteIfPresent(getDirectory(userId))),
-  };
-}
+export const nativeRecordingFiles: RecordingFiles = {
+  async storeFile(userId, recordingId, sourceUri) {
+    getDirectory(userId).create({ intermediates: true, idempotent: true });
+    const file = getFile(userId, recordingId);
+    await new File(sourceUri).move(file);
+    return file.size;
+  },
+  findFileUri: (userId, recordingId) =>
+    runAsync(() => {
+      const { exists, uri } = getFile(userId, recordingId);
+      return exists ? uri : null;
+    }),
+  createFormPart: (userId, recordingId) =>
+    runAsync(() => {
+      const { exists, uri, name } = getFile(userId, recordingId);
+      return exists ? convertToFormPart({ uri, name, type: 'audio/mp4' }) : null;
+    }),
+  deleteFile: (userId, recordingId) =>
+    runAsync(() => deleteIfPresent(getFile(userId, recordingId))),
+  deleteAccountFiles: userId => runAsync(() => deleteIfPresent(getDirectory(userId))),
+};
