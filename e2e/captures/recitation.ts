@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createAudioFile, uploadRecording } from '../../server/testing/recordingUpload';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText } from '../support/device';
@@ -11,6 +12,13 @@ import {
 } from '../support/recitationFlows';
 
 const LONG_TRAINER_NAME = 'Ustadha Fatimah az-Zahra bint Abdullah';
+
+/** Scrolls again after each change of viewport size that a capture makes. */
+async function scrollToSharedRecordings(page: Page): Promise<void> {
+  await page.getByRole('heading', { name: 'Shared recordings' }).evaluate(heading => {
+    addEventListener('resize', () => heading.scrollIntoView());
+  });
+}
 
 test('recording and saved recordings', async ({ page, context, server, openApp }) => {
   server.createTrainer({ displayName: LONG_TRAINER_NAME });
@@ -84,6 +92,13 @@ test('recitation before data arrives', async ({ page, server, openApp }) => {
   });
 });
 
+test('recitation of a short surah', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ closedWeekCount: 4 }));
+  await openSurahList(page);
+  await getButton(page, /Al-Kawthar/).click();
+  await captureScreen(page, 'recitation-short-surah');
+});
+
 test('shared recordings', async ({ page, context, server, openApp }) => {
   const trainer = server.createTrainer();
   const student = server.createStudent({ displayName: 'Amina' });
@@ -101,7 +116,7 @@ test('shared recordings', async ({ page, context, server, openApp }) => {
     .first()
     .click();
   await expectPlaybackProgress(page);
-  await getButton(page, 'Show all 4 recordings').scrollIntoViewIfNeeded();
+  await scrollToSharedRecordings(page);
   await captureScreen(page, 'recitation-shared');
   await context.setOffline(true);
   await getButton(page, /^Play /)
@@ -117,7 +132,7 @@ test('shared recordings before data arrives, and empty', async ({ page, server, 
   await captureLoadStates(page, 'recitation-shared', '**/recordings', async () => {
     await openApp(trainer);
     await getButton(page, /Amina/).click();
-    await getText(page, 'Shared recordings').evaluate(heading => heading.scrollIntoView());
+    await scrollToSharedRecordings(page);
   });
   await getButton(page, 'Try again').click();
   await getText(page, /will appear here/).scrollIntoViewIfNeeded();

@@ -67,6 +67,19 @@ describe('RecitationScreen', () => {
     expect(await screen.findByText(/^Recording was interrupted/)).toBeOnTheScreen();
   });
 
+  it('releases the playback of a draft that is deleted', async () => {
+    const playback = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(), release: jest.fn() };
+    const audioPlayer = { openPlayback: () => Promise.resolve(playback) };
+    await startRecording(createServices({ audioPlayer }), 3000);
+    await pressControl('button', 'Stop recording');
+    await pressControl('button', 'Play your new take');
+
+    await pressControl('button', 'Delete');
+    await pressControl('button', 'Yes, delete it');
+
+    expect(playback.release).toHaveBeenCalledTimes(1);
+  });
+
   it('rejects a 28-byte file', async () => {
     const recordingFiles = createFakeRecordingFiles({ sizeBytes: 28 });
     await startRecording(createServices({ recordingFiles }), 3000);

@@ -96,6 +96,16 @@ describe('TasbihScreen', () => {
     expect(screen.getByRole('button', { name: 'Count SubhanAllah, 33 of 100' })).toBeOnTheScreen();
   });
 
+  it('offers a dhikr that is done as the next one in a second round', async () => {
+    await openTasbihScreen();
+    await tapCounter(2);
+    await pressControl('button', /^Next: Alhamdulillah/);
+
+    await tapCounter(3);
+
+    expect(screen.getByRole('button', { name: /^Next: SubhanAllah/ })).toBeOnTheScreen();
+  });
+
   it('undoes one tap', async () => {
     await openTasbihScreen();
     await tapCounter(2);

@@ -59,7 +59,7 @@ export const prayerCopy = {
   formatStartTime: (dayName: string, time: string): string => `${dayName}, from ${time}`,
   formatSunrise: (time: string): string => `Sunrise ${time}`,
   formatStatusCount: (status: PrayerStatus, count: number): string =>
-    `${count} ${STATUS_NAMES[status].toLowerCase()}`,
+    `${count}\u00A0${STATUS_NAMES[status].toLowerCase()}`,
   formatTimezoneWarning: (cityName: string | null): string =>
     `${cityName ?? 'Your saved location'} is far from your phone’s time zone. These times follow your phone’s clock.`,
 };

@@ -5,7 +5,7 @@ export const sunnahCopy = {
   hint: 'Tap each time you follow a sunnah.',
   today: 'today',
   historyTitle: 'Last 7 days',
-  historyEmpty: 'Tap to begin',
+  historyEmpty: 'Nothing yet',
   historyFailed: 'We couldn’t load your last 7 days. Your taps still count.',
   ideasTitle: 'Ideas for today',
   privacy: 'Only you see your count',

@@ -15,7 +15,7 @@ export const tasbihCopy = {
   resetNote: 'Counts start again at midnight. Only you see them.',
   current: 'Counting now',
   othersDone: 'All your other adhkar are done today. MashaAllah.',
-  alreadyCounted: 'You’ve already counted enough for this practice today.',
+  alreadyCounted: 'Today’s count covers this practice.',
   tickPractice: 'Tick it off',
   targetTitle: 'Daily target',
   presetTargetsLabel: 'Pick a number',

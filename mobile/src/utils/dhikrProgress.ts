@@ -27,3 +27,20 @@ export function calculateDhikrRound(count: number, target: number): DhikrRound {
   const roundNumber = Math.max(Math.ceil(count / target), 1);
   return { roundNumber, countInRound: count - (roundNumber - 1) * target };
 }
+
+/** The first dhikr after `currentDhikr`, wrapping at the end, that has not finished its round. */
+export function findNextDhikr(
+  state: PracticeSnapshot,
+  adhkar: readonly Dhikr[],
+  currentDhikr: Dhikr,
+  date: LocalDate,
+): Dhikr | undefined {
+  const { roundNumber } = calculateDhikrRound(
+    getDhikrCount(state, currentDhikr, date),
+    getDhikrTarget(state, currentDhikr),
+  );
+  const currentIndex = adhkar.indexOf(currentDhikr);
+  return [...adhkar.slice(currentIndex + 1), ...adhkar.slice(0, currentIndex)].find(
+    dhikr => getDhikrCount(state, dhikr, date) < roundNumber * getDhikrTarget(state, dhikr),
+  );
+}

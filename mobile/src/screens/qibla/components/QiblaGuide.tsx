@@ -14,6 +14,8 @@ import { CompassFace } from './CompassFace';
 
 /** Within this distance, a city centre or an approximate position can give any bearing. */
 const MIN_RELIABLE_DISTANCE_KM = 10;
+/** At a larger scale some headings wrap, which would move the dial as the phone turns. */
+const MAX_GUIDANCE_FONT_SCALE = 1.2;
 
 export function QiblaGuide({ location }: { location: SavedLocation }): ReactNode {
   const bearing = calculateQiblaBearing(location);
@@ -28,6 +30,7 @@ export function QiblaGuide({ location }: { location: SavedLocation }): ReactNode
           role="heading"
           aria-live="polite"
           variant="title"
+          maxFontSizeMultiplier={MAX_GUIDANCE_FONT_SCALE}
           color={status === 'aligned' ? 'primary' : 'textPrimary'}
           align="center"
         >

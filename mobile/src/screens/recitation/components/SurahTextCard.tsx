@@ -9,13 +9,16 @@ import { useSurah } from '../../../hooks/api/useSurah';
 import { commonCopy } from '../../../i18n/common';
 import { recitationCopy } from '../../../i18n/recitation';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { BottomFade } from '../art/BottomFade';
 
 const FONT_SIZE = 22;
-const MIN_LINE_COUNT = 2;
+const MIN_LINE_COUNTS = { collapsed: 2, expanded: 3 };
 /** A partly visible line shows that the text scrolls. */
-const PARTIAL_LINE_FRACTION = 0.6;
+const PARTIAL_LINE_FRACTION = 0.7;
 /** The window height that is left for everything else; `collapsed` includes the first recordings. */
 const RESERVED_HEIGHTS = { collapsed: 640, expanded: 490 };
+/** At a larger scale the expanded card would push the stop button off the screen. */
+const MAX_EXPANDED_FONT_SCALE = 1.3;
 const SKELETON_LINES = [24, 24, 24];
 
 interface SurahTextCardProps {
@@ -32,14 +35,16 @@ export const SurahTextCard = memo(function SurahTextCard({
 }: SurahTextCardProps): ReactNode {
   const styles = useStyles();
   const { data: surah, error, refetch } = useSurah(surahId);
-  const reservedHeight = RESERVED_HEIGHTS[isExpanded ? 'expanded' : 'collapsed'];
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const mode = isExpanded && fontScale <= MAX_EXPANDED_FONT_SCALE ? 'expanded' : 'collapsed';
   const lineHeight = calculateQuranLineHeight(FONT_SIZE);
-  const lineCount = Math.round((useWindowDimensions().height - reservedHeight) / lineHeight);
-  const height = (Math.max(lineCount, MIN_LINE_COUNT) + PARTIAL_LINE_FRACTION) * lineHeight;
+  const lineCount = Math.round((windowHeight - RESERVED_HEIGHTS[mode]) / lineHeight);
+  const height = (Math.max(lineCount, MIN_LINE_COUNTS[mode]) + PARTIAL_LINE_FRACTION) * lineHeight;
 
   return (
     <View style={[styles.card, { height }]}>
       {surah && <MushafText surah={surah} fontSize={FONT_SIZE} isHidden={isHidden} />}
+      {surah && <BottomFade />}
       {!surah && !error && <Skeleton blocks={SKELETON_LINES} style={styles.fallback} />}
       {!surah && error && (
         <ScrollView contentContainerStyle={styles.fallback}>

@@ -1,0 +1,27 @@
+import { useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useTheme } from '../../../theme';
+
+/** Fades the content at the bottom edge of its parent into the surface colour. */
+export function BottomFade(): ReactNode {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={colors.surface} stopOpacity={0} />
+            <Stop offset={1} stopColor={colors.surface} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 24, pointerEvents: 'none' },
+});
