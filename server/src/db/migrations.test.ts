@@ -87,7 +87,9 @@ function createInitialSchemaCopy(source: Database): Database {
   database.$client.prepare('ATTACH ? AS source').run(source.$client.name);
   for (const tableName of listAppTableNames(database)) {
     const columns = database.values(`SELECT name FROM pragma_table_info('${tableName}')`).join();
-    database.run(`INSERT INTO main.${tableName} SELECT ${columns} FROM source.${tableName}`);
+    database.run(
+      `INSERT INTO main.${tableName} SELECT ${columns} FROM source.${tableName} ORDER BY rowid`,
+    );
   }
   return database;
 }

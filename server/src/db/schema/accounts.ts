@@ -26,8 +26,6 @@ export const users = sqliteTable(
       sql`display_name collate nocase`,
       table.email,
     ),
-    // Covers the sort of a trainer's students by name.
-    index('users_display_name').on(table.id, table.displayName),
   ],
 );
 

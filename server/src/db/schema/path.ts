@@ -16,12 +16,25 @@ export const enrollments = sqliteTable(
     /** The last week that was opened; it may already be closed. */
     currentWeek: integer().notNull(),
     status: text({ enum: ['active', 'completed'] }).notNull(),
+    /** Her displayName in the form that sorts, derived by each change to it. */
+    sortName: text().notNull().default(''),
     /** The latest of her activity_dates, derived by each sync. */
     lastActiveOn: text(),
     /** The latest startsAt of her sessions that are not cancelled, derived by each change to them. */
     lastSessionAt: createTimestampColumn(),
   },
-  table => [index('enrollments_trainer').on(table.trainerId)],
+  table => [
+    // Holds every column by which a trainer's students are ranked.
+    index('enrollments_trainer').on(
+      table.trainerId,
+      table.sortName,
+      table.status,
+      table.startDate,
+      table.lastActiveOn,
+      table.lastSessionAt,
+      table.studentId,
+    ),
+  ],
 );
 
 export const checkIns = sqliteTable('check_ins', {

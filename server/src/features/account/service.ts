@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { enrollments, parentLinks, users, type UserRow } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import type { AccountSettings, Profile, User } from './schemas';
@@ -55,13 +56,29 @@ export function serializeUser(database: Database, user: UserRow): User {
   };
 }
 
+/** Ignores case, accents and punctuation, so that ‘Āisha sorts as aisha. */
+export function createSortName(displayName: string): string {
+  return displayName
+    .normalize('NFKD')
+    .replace(/[\p{M}\p{P}\p{Lm}]/gu, '')
+    .toLowerCase();
+}
+
 export function updateUser(
   { database }: Dependencies,
   user: UserRow,
   changes: AccountSettings | Profile,
 ): User {
-  database.update(users).set(changes).where(eq(users.id, user.id)).run();
-  return serializeUser(database, { ...user, ...changes });
+  const updatedUser = { ...user, ...changes };
+  runTransaction(database, () => {
+    database.update(users).set(changes).where(eq(users.id, user.id)).run();
+    database
+      .update(enrollments)
+      .set({ sortName: createSortName(updatedUser.displayName) })
+      .where(eq(enrollments.studentId, user.id))
+      .run();
+  });
+  return serializeUser(database, updatedUser);
 }
 
 export function updateProfile(dependencies: Dependencies, user: UserRow, profile: Profile): User {

@@ -5,6 +5,7 @@ import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
+import { createSortName } from '../account/service';
 import { findLeastLoadedTrainerId, setEnrollmentTrainer } from '../assignment/service';
 import { getContentVersion } from '../content/contentVersion';
 import { getPathQueries } from './queries';
@@ -87,6 +88,7 @@ export function submitCheckIn(
         startDate: getLocalDate(clock.now(), student.timezone),
         currentWeek: 1,
         status: 'active',
+        sortName: createSortName(student.displayName),
       })
       .run();
     setEnrollmentTrainer(database, studentId, findLeastLoadedTrainerId(database));

@@ -39,11 +39,11 @@ export const getPeopleQueries = definePreparedQueries(database => ({
 
   listAssignedStudents: selectRoster(database)
     .where(eq(enrollments.trainerId, trainerId))
-    .orderBy(orderPage(nameOrder, users.id))
+    .orderBy(orderPage(enrollments.sortName, users.id))
     .prepare(),
 
   listWaitingStudents: selectRoster(database)
     .where(isNull(enrollments.trainerId))
-    .orderBy(orderPage(enrollments.startDate, nameOrder, users.id))
+    .orderBy(orderPage(enrollments.startDate, enrollments.sortName, users.id))
     .prepare(),
 }));

@@ -23,28 +23,32 @@ const enrollmentRowId = sql<number>`${enrollments}.rowid`;
 /** The check-in counts as activity here: she can log a prayer for a date before it. */
 const lastActiveOn = sql<LocalDate>`max(${enrollments.startDate}, coalesce(${enrollments.lastActiveOn}, ''))`;
 
+const isUnreadReview = and(
+  eq(weeklyReviews.studentId, enrollments.studentId),
+  isNull(weeklyReviews.readAt),
+);
+
 /** An index into ATTENTION_REASONS, or 3 when the student needs no attention. */
 const attentionRank = sql<number>`case
-  when exists (select 1 from ${weeklyReviews}
-    where ${weeklyReviews.studentId} = ${enrollments.studentId}
-      and ${weeklyReviews.readAt} is null) then 0
+  when exists (select 1 from ${weeklyReviews} where ${isUnreadReview}) then 0
   when ${enrollments.status} = 'completed' then 3
   when ${lastActiveOn} <= ${sql.placeholder('latestInactiveDate')} then 1
   when ${hasNotEnded(enrollments.lastSessionAt)} then 3
   else 2 end`;
 
+/** ISO 8601. SQLite formats it several times faster than Date.toISOString does. */
+const sessionTimestamp = sql`replace(datetime(${sessions.startsAt} / 1000, 'unixepoch'), ' ', 'T') || 'Z'`;
+
 /** Ranks all of the trainer's students, and joins the other tables only to those on the page. */
 function preparePageQuery(database: Database) {
   const rank = attentionRank.as('attention_rank');
-  const displayName = sql<string>`${users.displayName} collate nocase`.as('name');
   const page = database
-    .select({ rowId: enrollmentRowId.as('row_id'), rank, displayName })
+    .select({ rowId: enrollmentRowId.as('row_id'), rank })
     .from(enrollments)
-    .innerJoin(users, eq(users.id, enrollments.studentId))
     .where(eq(enrollments.trainerId, trainerId))
     .orderBy(
       orderAndLimitRows(
-        [rank, displayName, enrollmentRowId],
+        [rank, enrollments.sortName, enrollmentRowId],
         sql.placeholder('rowCount'),
         sql.placeholder('offset'),
       ),
@@ -53,7 +57,7 @@ function preparePageQuery(database: Database) {
   return database
     .select({
       id: enrollments.studentId,
-      displayName: page.displayName,
+      displayName: users.displayName,
       currentWeek: enrollments.currentWeek,
       daysFinished: weekProgress.daysFinished,
       noteStatus: trainerNotes.status,
@@ -62,9 +66,10 @@ function preparePageQuery(database: Database) {
     })
     .from(page)
     .innerJoin(enrollments, eq(enrollmentRowId, page.rowId))
+    .innerJoin(users, eq(users.id, enrollments.studentId))
     .leftJoin(weekProgress, and(isCurrentWeekProgress, isNull(weekProgress.closedAt)))
     .leftJoin(trainerNotes, eq(trainerNotes.studentId, enrollments.studentId))
-    .orderBy(asc(page.rank), asc(page.displayName), asc(page.rowId))
+    .orderBy(asc(page.rank), asc(enrollments.sortName), asc(page.rowId))
     .prepare();
 }
 
@@ -77,9 +82,7 @@ export const getStudentQueries = definePreparedQueries(database => ({
     .prepare(),
   findSessionTimes: database
     .select({
-      timestamps: aggregateValues<string>(
-        sql`strftime('%FT%R:%fZ', ${sessions.startsAt} / 1000.0, 'unixepoch')`,
-      ),
+      timestamps: aggregateValues<string>(sessionTimestamp),
     })
     .from(sessions)
     .where(
