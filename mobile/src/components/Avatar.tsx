@@ -6,12 +6,13 @@ import { Text } from './Text';
 
 const AVATAR_TONES = ['pink', 'teal', 'accent', 'purple', 'blue', 'primary'] as const;
 
-/** The first letter of `name` on a star whose tone is derived from that letter. */
+/** The first letter of `name` on a star whose tone is derived from the whole name. */
 export function Avatar({ name, size = 48 }: { name: string; size?: number }): ReactNode {
   const { colors } = useTheme();
   const [initial = '?'] = name.toUpperCase();
+  const checksum = Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const { foreground, container } =
-    TONES[AVATAR_TONES[initial.charCodeAt(0) % AVATAR_TONES.length] ?? 'primary'];
+    TONES[AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary'];
   return (
     <View aria-hidden>
       <StarShape size={size} color={colors[container]}>

@@ -28,7 +28,12 @@ export const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 10,
+    paddingBottom: spacing.md,
+  },
 }));

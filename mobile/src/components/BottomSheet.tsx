@@ -1,6 +1,6 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
@@ -10,6 +10,7 @@ import { useStyles } from './BottomSheet.styles';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
@@ -90,9 +91,9 @@ export function BottomSheet({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollArea hasFooter={Boolean(footer)} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[styles.content, styles.fullHeight]}>{children}</View>
         )}

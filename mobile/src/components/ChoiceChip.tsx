@@ -10,6 +10,8 @@ interface ChoiceChipProps {
   onPress: () => void;
   /** `checkbox` where several chips can be selected together. */
   role?: 'radio' | 'checkbox';
+  /** For a chip whose width is set by a grid and not by its label. */
+  hasNarrowPadding?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,6 +21,7 @@ export function ChoiceChip({
   isSelected,
   onPress,
   role = 'radio',
+  hasNarrowPadding = false,
   accessibilityLabel = label,
   style,
 }: ChoiceChipProps): ReactNode {
@@ -33,7 +36,7 @@ export function ChoiceChip({
       edgeColor={isSelected ? 'primaryShadow' : 'border'}
       borderRadius={radii.tile}
       style={[styles.chip, style]}
-      surfaceStyle={styles.surface}
+      surfaceStyle={[styles.surface, hasNarrowPadding && styles.narrowPadding]}
     >
       <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'} align="center">
         {label}
@@ -50,4 +53,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
+  narrowPadding: { paddingHorizontal: spacing.xs },
 });

@@ -36,6 +36,7 @@ export function ChoiceGrid<Value extends string | number>({
             <ChoiceChip
               {...labels}
               role={role}
+              hasNarrowPadding={columnCount !== undefined}
               isSelected={selectedValues.includes(value)}
               onPress={() => onPress(value)}
             />

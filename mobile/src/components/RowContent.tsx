@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useIsTextLarge } from '../theme';
 import { Text } from './Text';
 
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Truncates `subtitle`, which otherwise wraps without a limit. */
+  subtitleLineCount?: number;
   /** A small upper-case line above the title. */
   overline?: string;
   leading?: ReactNode;
@@ -16,14 +18,16 @@ export interface RowContentProps {
 export function RowContent({
   title,
   subtitle,
+  subtitleLineCount,
   overline,
   leading,
   trailing,
 }: RowContentProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
       {leading}
-      <View style={styles.text}>
+      <View style={isTextLarge ? styles.wideText : styles.text}>
         {overline ? (
           <Text variant="label" color="textSecondary">
             {overline}
@@ -31,7 +35,7 @@ export function RowContent({
         ) : null}
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
@@ -51,4 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  // With large text, a wide `trailing` moves to a second line.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideText: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -2,7 +2,6 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -13,6 +12,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing, useTheme, type ColorToken } from '../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { OfflineStrip } from './OfflineStrip';
+import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -70,13 +70,13 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
+            hasFooter={Boolean(footer)}
             refreshControl={refreshControl}
             contentContainerStyle={[screenContentStyle, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
+    paddingTop: 10,
     paddingBottom: spacing.md,
   },
 });

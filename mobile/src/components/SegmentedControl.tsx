@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing, useIsTextLarge } from '../theme';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {
@@ -17,8 +17,13 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isTextLarge && styles.wrappingTrack]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -29,6 +34,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              isTextLarge ? styles.contentWidth : styles.equalWidth,
               isSelected && styles.selectedSegment,
               pressed && styles.pressedSegment,
             ]}
@@ -54,13 +60,15 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.disabled,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 3,
   },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, maxWidth: '100%' },
   selectedSegment: { backgroundColor: colors.surface },
   pressedSegment: { opacity: 0.7 },
 }));

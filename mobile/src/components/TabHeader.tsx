@@ -12,7 +12,7 @@ export function TabHeader({ title, subtitle }: { title: string; subtitle: string
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
       </View>

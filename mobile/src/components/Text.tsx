@@ -10,6 +10,13 @@ export interface TextProps extends NativeTextProps {
 
 export const MAX_FONT_SCALE = 2;
 
+/** Like the system's own headings, these grow less, so that a word still fits one line. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -20,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

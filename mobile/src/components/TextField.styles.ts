@@ -31,6 +31,6 @@ export const useStyles = createThemedStyles(colors => ({
     paddingBottom: spacing.md,
     textAlignVertical: 'top',
   },
-  footer: { flexDirection: 'row', gap: spacing.md },
-  message: { flex: 1 },
+  textRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  text: { flex: 1 },
 }));

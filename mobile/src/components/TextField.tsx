@@ -1,5 +1,5 @@
 import { countCharacters } from '@faseela/domain';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { commonCopy } from '../i18n/common';
@@ -19,6 +19,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   /** Shows a counter, and an error past the limit. Pasted text is never cut off. */
   maxCharacters?: number;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -42,15 +43,22 @@ export function TextField({
   const errorMessage = excessCount > 0 ? commonCopy.formatTooLong(excessCount) : error;
   const message = errorMessage ?? hint;
   const messageColor = errorMessage ? 'error' : 'textSecondary';
+  const isCounterBesideLabel = !isLabelHidden && hint === undefined;
+  const counter = maxCharacters !== undefined && (
+    <Text variant="caption" color={messageColor}>{`${characterCount}/${maxCharacters}`}</Text>
+  );
 
   useAnnouncement(error);
 
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <Text aria-hidden variant="label" color="textSecondary">
-          {label}
-        </Text>
+        <View style={styles.textRow}>
+          <Text aria-hidden variant="label" color="textSecondary" style={styles.text}>
+            {label}
+          </Text>
+          {isCounterBesideLabel && counter}
+        </View>
       )}
       <View
         style={[
@@ -82,22 +90,17 @@ export function TextField({
         />
         {trailing}
       </View>
-      {(message !== undefined || maxCharacters !== undefined) && (
-        <View style={styles.footer}>
+      {(message !== undefined || (counter && !isCounterBesideLabel)) && (
+        <View style={styles.textRow}>
           <Text
             variant="caption"
             color={messageColor}
             role={errorMessage ? 'alert' : undefined}
-            style={styles.message}
+            style={styles.text}
           >
             {message}
           </Text>
-          {maxCharacters !== undefined && (
-            <Text
-              variant="caption"
-              color={messageColor}
-            >{`${characterCount}/${maxCharacters}`}</Text>
-          )}
+          {!isCounterBesideLabel && counter}
         </View>
       )}
     </View>

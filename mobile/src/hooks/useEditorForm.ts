@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { FieldErrors } from '../utils/editorValidation';
 import { useShowToast } from './useRuntime';
 
@@ -18,8 +19,9 @@ export interface EditorForm<Values> {
     value: string;
     error: string | undefined;
     onChangeText: (text: string) => void;
+    ref: (input: TextInput | null) => void;
   };
-  /** Shows the errors, and returns true when there are none. */
+  /** Shows the errors and focuses the first invalid field. Returns true when there are none. */
   validateForm: () => boolean;
   /** Leaves the screen without the discard question, and shows `message` as a toast. */
   closeForm: (message: string) => void;
@@ -36,6 +38,7 @@ export function useEditorForm<Values extends object>(
   const [values, setValues] = useState(initialValues);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [isClosed, setIsClosed] = useState(false);
+  const [inputsByName] = useState(() => new Map<keyof Values, TextInput | null>());
   const errors: FieldErrors<Values> = areErrorsShown ? validateValues(values) : {};
 
   // DiscardGuard must render with hasUnsavedChanges false before the screen is removed.
@@ -54,10 +57,14 @@ export function useEditorForm<Values extends object>(
       value: values[name] as string,
       error: errors[name],
       onChangeText: text => setValues(current => ({ ...current, [name]: text })),
+      ref: input => void inputsByName.set(name, input),
     }),
     validateForm: () => {
+      const currentErrors = validateValues(values);
+      const [, invalidInput] = [...inputsByName].find(([name]) => currentErrors[name]) ?? [];
+      invalidInput?.focus();
       setAreErrorsShown(true);
-      return !Object.values(validateValues(values)).some(Boolean);
+      return !Object.values(currentErrors).some(Boolean);
     },
     closeForm: message => {
       showToast(message);
