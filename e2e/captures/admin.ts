@@ -11,7 +11,7 @@ test('programme, preview and publication', async ({ page, server, openApp }) => 
   await seedDemoData(server.dependencies);
   await openApp(server.createUser({ email: DEMO_ACCOUNTS.admin.email }));
   await openTab(page, 'Programme');
-  await getText(page, '22 of 24 weeks').waitFor();
+  await getText(page, '22 weeks published').waitFor();
   await captureScreen(page, 'programme');
   await openNextDraft(page);
   await getButton(page, 'Publish week 23').waitFor();
@@ -40,6 +40,9 @@ test('week text editors', async ({ page, server, openApp }) => {
   await getField(page, 'Number in the source').fill('');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'hadith-editor-invalid');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'editor-discard-dialog');
+  await getButton(page, 'Keep editing').click();
   await getField(page, 'Number in the source').fill('1');
   await getButton(page, 'Save').click();
   await getButton(page, /^Seerah chapter/i).click();
@@ -55,6 +58,40 @@ test('week text editors', async ({ page, server, openApp }) => {
   await getButton(page, 'Save').click();
   await getText(page, 'To publish, add a title and a surah.').waitFor();
   await captureScreen(page, 'week-editor-incomplete');
+});
+
+test('a week with the longest text, offline', async ({ page, context, server, openApp }) => {
+  setPublishedWeeks(server.dependencies, 1);
+  await openApp(server.createTrainer({ isAdmin: true }));
+  await openNextDraft(page);
+  await getButton(page, 'Edit title and introduction').click();
+  await getField(page, 'Title').fill('Remembering Him, morning-night');
+  await getField(page, 'Introduction').fill(
+    'Tie one small habit to a meal.'.padEnd(300, ' Keep it up.'),
+  );
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Publish week 2').waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, 'week-editor-long-offline');
+
+  await getButton(page, 'Publish week 2').click();
+  await getButton(page, 'Publish').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'week-publish-offline');
+});
+
+test('a trainer who lost her access', async ({ page, server, openApp }) => {
+  const trainer = server.createTrainer({ displayName: 'Ustadha Halima' });
+  const admin = server.createTrainer({ isAdmin: true });
+  await openApp(admin);
+  await openPeople(page);
+  await getText(page, 'Every student has a trainer.').waitFor();
+  await captureScreen(page, 'people-nobody-waiting');
+
+  await admin.client.delete(`/admin/trainers/${trainer.id}`);
+  await getButton(page, /^Ustadha Halima/).click();
+  await getButton(page, 'Go back').waitFor();
+  await captureScreen(page, 'trainer-missing');
 });
 
 test('practice editor', async ({ page, server, openApp }) => {
@@ -119,14 +156,17 @@ test('people', async ({ page, server, openApp }) => {
 });
 
 test('admin screens without data', async ({ page, server, openApp }) => {
-  const admin = server.createTrainer({ isAdmin: true });
+  const admin = server.createTrainer({ isAdmin: true, email: 'maryam@example.com' });
   server.createStudent();
   await openApp(admin);
   await captureLoadStates(page, 'programme', '**/admin/**', () => openTab(page, 'Programme'));
   await page.reload();
   await captureLoadStates(page, 'people', '**/admin/trainers*', () => openPeople(page));
   await getButton(page, 'Try again').click();
-  await getButton(page, /Ustadha Maryam/).click();
+  await captureLoadStates(page, 'trainer-detail', '**/admin/trainers/*', () =>
+    getButton(page, /Ustadha Maryam/).click(),
+  );
+  await getButton(page, 'Try again').click();
   await getButton(page, 'Move Amina').click();
   await captureScreen(page, 'assignment-sheet-empty');
   await page.reload();

@@ -57,7 +57,7 @@ test('agenda and session detail', async ({ page, server, openApp }) => {
   await captureScreen(page, 'session-missing');
 });
 
-test('agenda of a new trainer', async ({ page, server, openApp }) => {
+test('agenda of a new trainer', async ({ page, context, server, openApp }) => {
   await captureLoadStates(page, 'agenda', '**/agenda', async () => {
     await openApp(server.createTrainer());
     await openTab(page, 'Sessions');
@@ -70,4 +70,12 @@ test('agenda of a new trainer', async ({ page, server, openApp }) => {
   await getButton(page, 'Save').click();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'join-link-sheet');
+
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'join-link-discard');
+
+  await getButton(page, 'Discard changes').click();
+  await selectRadio(page, 'Finished');
+  await context.setOffline(true);
+  await captureScreen(page, 'agenda-finished-empty-offline');
 });

@@ -17,6 +17,7 @@ test('availability', async ({ page, server, openApp }) => {
   await selectCheckboxes(page, 'Monday', 'Wednesday', '4 pm', '5 pm');
   await captureScreen(page, 'availability-weekly-sheet');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Discard changes').click();
   await selectRadio(page, 'By date');
   await getButton(page, 'Show next week').click();
   await captureScreen(page, 'availability-dates');
@@ -31,7 +32,12 @@ test('availability', async ({ page, server, openApp }) => {
   await captureScreen(page, 'availability-extra-sheet');
 });
 
-test('availability of a new trainer in another time zone', async ({ page, server, openApp }) => {
+test('availability of a new trainer in another time zone', async ({
+  page,
+  context,
+  server,
+  openApp,
+}) => {
   await captureLoadStates(page, 'availability', '**/availability', async () => {
     await openApp(server.createTrainer({ timezone: 'America/New_York' }));
     await openTab(page, 'Availability');
@@ -41,4 +47,9 @@ test('availability of a new trainer in another time zone', async ({ page, server
   await captureScreen(page, 'availability-empty');
   await getButton(page, 'Switch').click();
   await captureScreen(page, 'availability-timezone');
+
+  await getButton(page, 'Cancel').click();
+  await context.setOffline(true);
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'availability-offline');
 });

@@ -73,7 +73,7 @@ test('first run of a parent', async ({ page, server, openApp }) => {
   await captureScreen(page, 'family-add-student');
 });
 
-test('invite codes', async ({ page, server, openApp }) => {
+test('invite codes', async ({ page, context, server, openApp }) => {
   await openApp(server.createStudent());
   await captureLoadStates(page, 'invite', '**/invite-codes', () => openInviteScreen(page));
   await getButton(page, 'Try again').click();
@@ -95,6 +95,10 @@ test('invite codes', async ({ page, server, openApp }) => {
   await captureScreen(page, 'invite-revoke');
   await getButton(page, 'Cancel code').click();
   await getText(page, 'Each code links one parent').waitFor();
+  await context.setOffline(true);
+  await getButton(page, 'Make another code').click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invite-offline');
 });
 
 test('linked parents and messages', async ({ page, server, openApp }) => {

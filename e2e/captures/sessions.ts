@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 import { selectRadio } from '../support/formControls';
 import { createBookableTrainer } from '../support/sessionFlows';
 
-test('sessions and the slot picker', async ({ page, server, openApp }) => {
+test('sessions and the slot picker', async ({ page, context, server, openApp }) => {
   const { dependencies } = server;
   const trainer = await createBookableTrainer(server);
   const student = server.createStudent();
@@ -31,6 +31,11 @@ test('sessions and the slot picker', async ({ page, server, openApp }) => {
   await getButton(page, 'Book this time').click();
   await getText(page, 'Every time is taken').waitFor();
   await captureScreen(page, 'slot-picker-taken');
+
+  await context.setOffline(true);
+  await selectRadio(page, 'Tuesday 12 January, 6:00 pm');
+  await getButton(page, 'Book this time').click();
+  await captureScreen(page, 'slot-picker-offline');
 });
 
 test('unbooked, cancelled and finished sessions', async ({ page, context, server, openApp }) => {

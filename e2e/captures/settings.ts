@@ -36,6 +36,18 @@ test('student settings', async ({ page, context, server, openApp }) => {
   await captureAt(getButton(page, 'Sign out anyway'), 'settings-sign-out-unsynced');
 });
 
+test('parent settings', async ({ page, server, openApp }) => {
+  await openApp(server.createParent({ email: 'layla@example.com' }));
+  await captureAfterPress(page, 'Settings', 'settings-parent');
+  await captureAfterPress(page, 'Delete account', 'deletion-parent');
+});
+
+test('trainer settings', async ({ page, server, openApp }) => {
+  await openApp(server.createTrainer({ email: 'maryam@example.com', isAdmin: true }));
+  await captureAfterPress(page, 'Settings', 'settings-trainer');
+  await captureAfterPress(page, 'Delete account', 'deletion-trainer');
+});
+
 test('long name', async ({ page, server, openApp }) => {
   await openApp(server.createStudent({ displayName: LONG_NAME, email: LONG_EMAIL }));
   await captureAfterPress(page, 'Settings', 'settings-long-name');
@@ -70,6 +82,7 @@ test('safeguarding and deletion', async ({ page, context, server, openApp }) => 
   await openApp(server.createStudent());
   await openSettingsItem(page, /^Talk to someone else/);
   await captureScreen(page, 'safeguarding');
+  await captureAfterPress(page, 'Send message', 'safeguarding-empty');
   await page.getByLabel('Your message').fill('Something is on my mind. '.repeat(80));
   await context.setOffline(true);
   await captureAfterPress(page, 'Send message', 'safeguarding-offline');

@@ -9,11 +9,19 @@ import { getField, selectRadio } from '../support/formControls';
 
 const LONG_TEXT = 'I kept going even on the days when it felt hard. '.repeat(21);
 
-test('students and one student', async ({ page, server, openApp }) => {
+test('students and one student', async ({ page, context, server, openApp }) => {
   await seedDemoData(server.dependencies);
   await openApp(server.createUser({ email: DEMO_ACCOUNTS.trainer.email }));
   await getButton(page, /^Hafsa/).waitFor();
   await captureScreen(page, 'students');
+
+  await context.setOffline(true);
+  await captureScreen(page, 'students-offline');
+  await getButton(page, /^Zaynab/).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'student-offline');
+  await getButton(page, 'Back').click();
+  await context.setOffline(false);
   await getButton(page, /^Hafsa/).click();
   await getButton(page, /^Week 7 review/).waitFor();
   await captureScreen(page, 'student-overview');

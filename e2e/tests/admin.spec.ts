@@ -91,3 +91,16 @@ test('signs a trainer out when her access is removed', async ({
 
   await expect(trainerPage.getByLabel('Your e-mail')).toBeVisible();
 });
+
+test('focuses the first invalid field of an editor', async ({ page, server, openApp }) => {
+  setPublishedWeeks(server.dependencies, 1);
+  await openApp(server.createTrainer({ isAdmin: true }));
+  await openNextDraft(page);
+  await getButton(page, /^Hadith/i).click();
+  await getField(page, 'Meaning').fill('');
+  await getField(page, 'Number in the source').fill('');
+
+  await getButton(page, 'Save').click();
+
+  await expect(getField(page, 'Meaning')).toBeFocused();
+});

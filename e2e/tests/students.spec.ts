@@ -1,3 +1,4 @@
+import { seedSession } from '../../server/testing/seedSessions';
 import { getButton, getText } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getField, selectRadio } from '../support/formControls';
@@ -33,4 +34,20 @@ test('saves a status with a private note', async ({ page, server, openApp }) => 
 
   await expect(getButton(page, 'Update her status')).toBeVisible();
   await expect(getText(page, 'Ready for a longer surah.')).toBeVisible();
+});
+
+test('opens the next session of a student in another time zone', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const trainer = server.createTrainer();
+  const student = server.createStudent({ timezone: 'Asia/Karachi' });
+  seedSession(server.dependencies, { trainer, student, startsAt: '2027-01-10T10:00:00Z' });
+  await openApp(trainer);
+  await getButton(page, /^Amina/).click();
+
+  await getButton(page, /Sun, 10:00 am Sunday 3:00\spm for her/).click();
+
+  await expect(getButton(page, 'Cancel session')).toBeVisible();
 });

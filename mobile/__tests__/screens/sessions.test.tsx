@@ -123,6 +123,19 @@ describe('AvailabilityScreen', () => {
     });
   });
 
+  it('hides the error of a failed request once the selection changes', async () => {
+    await openTrainerTab('Availability');
+    await pressControl('button', 'Add weekly times');
+    await pressControl('checkbox', 'Monday');
+    await pressControl('checkbox', '4 pm');
+    await pressControl('button', 'Add time');
+    await screen.findByRole('alert');
+
+    await pressControl('checkbox', 'Tuesday');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('sends an extra time as an instant', async () => {
     const { api } = await openTrainerTab('Availability');
     await pressControl('radio', 'By date');

@@ -1,6 +1,7 @@
 import {
   formatFileSize,
   formatNextSession,
+  formatSessionCountdown,
   formatTimeRange,
   formatTimezoneName,
   formatWeekRange,
@@ -43,4 +44,14 @@ it.each([
   ['2027-01-15T17:00:00Z', '15 Jan, 5:00 pm'],
 ])('formatNextSession(%s) on 2027-01-08 is %s', (startsAt, expectedText) => {
   expect(formatNextSession(startsAt, '2027-01-08')).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-08T16:30:00Z', 'Happening now'],
+  ['2027-01-08T16:45:00Z', 'Starts in 4 minutes'],
+  ['2027-01-08T19:00:00Z', 'Today'],
+  ['2027-01-09T10:00:00Z', 'Tomorrow'],
+  ['2027-01-10T10:00:00Z', 'In 2 days'],
+])('formatSessionCountdown(%s) at 2027-01-08T16:41Z is %s', (startsAt, expectedText) => {
+  expect(formatSessionCountdown(startsAt, new Date('2027-01-08T16:41:00Z'))).toBe(expectedText);
 });

@@ -1,4 +1,5 @@
 import { formatCount } from './plural';
+import { joinWords } from './wordList';
 
 export const availabilityCopy = {
   title: 'Availability',
@@ -24,6 +25,8 @@ export const availabilityCopy = {
     day: 'Day',
     weeklyHint: 'Choose at least one day and one hour.',
     extraHint: 'Choose a day and an hour.',
+    formatWeeklySummary: (days: string[], times: string[]): string =>
+      `Every ${joinWords(days)} at ${joinWords(times)}`,
     formatSubmit: (count: number): string => (count > 1 ? `Add ${count} times` : 'Add time'),
     formatAdded: (count: number): string => `${formatCount(count, 'time')} added`,
   },

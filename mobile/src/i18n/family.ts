@@ -32,7 +32,7 @@ export const familyCopy = {
   reminder: {
     title: 'A gentle reminder',
     send: 'Send',
-    limitReached: 'That’s all for today. You can send her another tomorrow.',
+    limitReached: { title: 'That’s all for today', message: 'You can send her another tomorrow.' },
     formatUnlinked: (name: string): string => `You are no longer linked to ${name}.`,
     formatPrompt: (name: string): string =>
       `Choose a message for ${name}. If her app is closed, it may reach her later.`,

@@ -17,6 +17,7 @@ export const trainerApprovalCopy = {
   prompt: 'Who is joining you?',
   hint: 'Ask her to sign in to Faseela with this e-mail. She will read her students’ answers, so check it carefully.',
   emailLabel: 'Her e-mail',
+  emailPlaceholder: 'name@example.com',
   emailInvalid: 'That doesn’t look like an e-mail address.',
   submit: 'Approve',
   approved: 'Approved. She can sign in now.',
@@ -70,7 +71,7 @@ export const assignmentCopy = {
   reassignWarning:
     'Moving her cancels her future sessions, stops her shared recordings and clears her status. She is told who reads her answers now.',
   noTrainerTitle: 'No other trainer yet',
-  noTrainerMessage: 'Approve one under People. She appears here once she has signed in.',
+  noTrainerMessage: 'A trainer you approve appears here once she has signed in.',
   formatAction: (action: string, name: string): string => `${action} ${name}`,
   formatTitle: (studentName: string): string => `A trainer for ${studentName}`,
   formatAssigned: (studentName: string, trainerName: string): string =>

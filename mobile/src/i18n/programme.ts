@@ -1,10 +1,6 @@
-import { MAX_SEERAH_PARAGRAPHS, MAX_SURAHS_PER_WEEK, PROGRAMME_WEEK_COUNT } from '@faseela/domain';
+import { MAX_SEERAH_PARAGRAPHS, MAX_SURAHS_PER_WEEK } from '@faseela/domain';
 import { formatCount } from './plural';
-
-/** `joinWords(['a', 'b', 'c'])` is "a, b and c". */
-function joinWords(words: readonly (string | number)[]): string {
-  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
-}
+import { joinWords } from './wordList';
 
 export const programmeCopy = {
   title: 'Programme',
@@ -20,9 +16,9 @@ export const programmeCopy = {
   nextToPublish: 'Next to publish',
   allPublished: 'Every week is ready for your students.',
   formatPublishedCount: (weekCount: number): string =>
-    `${weekCount} of ${PROGRAMME_WEEK_COUNT} weeks`,
+    `${formatCount(weekCount, 'week')} published`,
   formatDraftCount: (draftCount: number): string =>
-    `published, with ${formatCount(draftCount, 'draft')} to read`,
+    `${formatCount(draftCount, 'draft')} left to read`,
   formatShortWaitingCount: (studentCount: number): string => `${studentCount} waiting`,
   formatWaitingCount: (studentCount: number): string =>
     `${formatCount(studentCount, 'student')} waiting`,
@@ -80,6 +76,7 @@ export const weekPreviewCopy = {
 };
 
 export const overviewEditorCopy = {
+  intro: { title: 'The week’s theme', message: 'The first thing that she reads.' },
   title: 'Title',
   introduction: 'Introduction',
   introductionHint: 'A sentence or two for the top of the week.',
@@ -91,6 +88,7 @@ export const overviewEditorCopy = {
 };
 
 export const hadithEditorCopy = {
+  intro: { title: 'Hadith of the week', message: 'Check the Arabic against its source.' },
   title: 'Title',
   arabic: 'Arabic',
   text: 'Meaning',
@@ -102,6 +100,7 @@ export const hadithEditorCopy = {
 };
 
 export const chapterEditorCopy = {
+  intro: { title: 'Seerah journey', message: 'One story, then one question.' },
   title: 'Title',
   period: 'Place and time (optional)',
   body: 'Chapter',
@@ -140,6 +139,8 @@ export const practiceEditorCopy = {
     message: 'It will be removed from the day. This can’t be undone.',
     confirmLabel: 'Delete',
   },
+  formatWeekDay: (weekNumber: number, dayIndex: number): string =>
+    `Week ${weekNumber} · Day ${dayIndex}`,
 };
 
 export const contentPickerCopy = {

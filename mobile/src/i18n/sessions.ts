@@ -54,6 +54,7 @@ export const sessionsCopy = {
     count === 1 ? 'Session booked' : 'Both sessions booked',
   formatStartsIn: (minuteCount: number): string =>
     `Starts in ${formatCount(minuteCount, 'minute')}`,
+  formatInDays: (dayCount: number): string => `In ${formatCount(dayCount, 'day')}`,
   formatJoinFrom: (time: string): string => `You can join from ${time}`,
   formatChangeTime: (time: string): string => `Change time of ${time}`,
   formatPickTime: (weekName: string): string => `Pick a time, ${weekName}`,

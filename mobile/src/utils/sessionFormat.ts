@@ -16,7 +16,6 @@ import { formatDate, formatRelativeDay } from './dateFormat';
 import { convertToDate, convertToLocalDate, type DateInput } from './deviceDate';
 
 const BYTES_PER_KILOBYTE = 1024;
-const MAX_SHOWN_URL_LENGTH = 40;
 const COUNTDOWN_MINUTES = 60;
 /** Any Monday of a week without a clock change. */
 const REFERENCE_MONDAY = '2001-01-01';
@@ -31,9 +30,14 @@ export function formatTimeRange(startsAt: string): string {
     : `${formatDate(start, 'time')} – ${formatDate(end, 'shortTime')}`;
 }
 
+/** "4:45 pm" with a no-break space, for use in a sentence. */
+function formatUnbreakableTime(time: DateInput): string {
+  return formatDate(time, 'time').replace(' ', '\u00A0');
+}
+
 /** "Friday 8 January, 4:45 pm" */
 export function formatSessionStart(startsAt: DateInput): string {
-  return `${formatDate(startsAt, 'longWeekdayDayMonth')}, ${formatDate(startsAt, 'time')}`;
+  return `${formatDate(startsAt, 'longWeekdayDayMonth')}, ${formatUnbreakableTime(startsAt)}`;
 }
 
 /** "Tomorrow, 10:00 am", "Sun, 11:00 am" within the next six days, or else "27 Jan, 12:30 pm". */
@@ -46,7 +50,7 @@ export function formatNextSession(startsAt: string, today: LocalDate): string {
 
 /** "Friday 4:45 pm" */
 export function formatWeekdayTime(startsAt: DateInput): string {
-  return `${formatDate(startsAt, 'weekday')} ${formatDate(startsAt, 'time')}`;
+  return `${formatDate(startsAt, 'weekday')} ${formatUnbreakableTime(startsAt)}`;
 }
 
 /** `weekday` is 1 for Monday. */
@@ -78,9 +82,12 @@ export function formatSessionCountdown(startsAt: string, now: Date): string {
   if (minuteCount <= 0) {
     return sessionsCopy.inProgress;
   }
-  return minuteCount < COUNTDOWN_MINUTES
-    ? sessionsCopy.formatStartsIn(minuteCount)
-    : formatRelativeDay(startsAt, convertToLocalDate(now), 'longWeekdayDayMonth');
+  if (minuteCount < COUNTDOWN_MINUTES) {
+    return sessionsCopy.formatStartsIn(minuteCount);
+  }
+  const today = convertToLocalDate(now);
+  const dayCount = countDaysBetween(today, convertToLocalDate(startsAt));
+  return dayCount > 1 ? sessionsCopy.formatInDays(dayCount) : formatRelativeDay(startsAt, today);
 }
 
 export function formatJoinTime(startsAt: string): string {
@@ -89,12 +96,9 @@ export function formatJoinTime(startsAt: string): string {
   );
 }
 
-/** Returns the host and the start of the path; a meeting URL can have hundreds of characters. */
+/** Returns the host and the path. The query of a meeting URL can hold its password. */
 export function formatJoinUrl(joinUrl: string): string {
-  const address = joinUrl.replace(/^https:\/\/|[?#].*/g, '');
-  return address.length > MAX_SHOWN_URL_LENGTH
-    ? `${address.slice(0, MAX_SHOWN_URL_LENGTH)}…`
-    : address;
+  return joinUrl.replace(/^https:\/\/|[?#].*/g, '');
 }
 
 export function formatFileSize(sizeBytes: number): string {

@@ -4,6 +4,7 @@ import type { EditableWeek } from '../../api/generated';
 import { EditorScreen } from '../../components/EditorScreen';
 import { QueryScreen } from '../../components/QueryScreen';
 import { TextField } from '../../components/TextField';
+import { TOOL_APPEARANCE } from '../../components/toolAppearance';
 import { useSaveSeerahChapter, useWeekEditorData } from '../../hooks/api/useWeekEditing';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { chapterEditorCopy } from '../../i18n/programme';
@@ -14,6 +15,7 @@ import {
   validateChapterValues,
 } from '../../utils/weekForms';
 import { styles } from './ChapterEditorScreen.styles';
+import { EditorIntro } from './components/EditorIntro';
 
 function ChapterEditor({ week }: { week: EditableWeek }): ReactNode {
   const submission = useSaveSeerahChapter(week.number);
@@ -25,6 +27,7 @@ function ChapterEditor({ week }: { week: EditableWeek }): ReactNode {
       submission={submission}
       input={convertToChapterInput(form.values)}
     >
+      <EditorIntro {...TOOL_APPEARANCE.seerah} {...chapterEditorCopy.intro} />
       <TextField
         {...form.getFieldProps('title')}
         label={chapterEditorCopy.title}

@@ -4,6 +4,7 @@ import type { EditableWeek } from '../../api/generated';
 import { EditorScreen } from '../../components/EditorScreen';
 import { QueryScreen } from '../../components/QueryScreen';
 import { TextField } from '../../components/TextField';
+import { TOOL_APPEARANCE } from '../../components/toolAppearance';
 import { useSaveWeekHadith, useWeekEditorData } from '../../hooks/api/useWeekEditing';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { hadithEditorCopy } from '../../i18n/programme';
@@ -15,6 +16,7 @@ import {
   validateHadithValues,
 } from '../../utils/weekForms';
 import { ChoiceField } from './components/ChoiceField';
+import { EditorIntro } from './components/EditorIntro';
 import { styles } from './HadithEditorScreen.styles';
 
 function HadithEditor({ week }: { week: EditableWeek }): ReactNode {
@@ -27,6 +29,7 @@ function HadithEditor({ week }: { week: EditableWeek }): ReactNode {
       submission={submission}
       input={convertToHadithInput(form.values)}
     >
+      <EditorIntro {...TOOL_APPEARANCE.hadith} {...hadithEditorCopy.intro} />
       <TextField
         {...form.getFieldProps('title')}
         label={hadithEditorCopy.title}

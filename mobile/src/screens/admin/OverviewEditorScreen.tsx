@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EditorScreen } from '../../components/EditorScreen';
 import { QueryScreen } from '../../components/QueryScreen';
 import { TextField } from '../../components/TextField';
+import { TOOL_APPEARANCE } from '../../components/toolAppearance';
 import {
   useSaveWeekOverview,
   useWeekEditorData,
@@ -12,6 +13,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { overviewEditorCopy } from '../../i18n/programme';
 import type { ScreenProps } from '../../navigation/types';
 import { validateOverviewValues } from '../../utils/weekForms';
+import { EditorIntro } from './components/EditorIntro';
 import { SurahsField } from './components/SurahsField';
 
 function OverviewEditor({ week, content }: WeekEditorData): ReactNode {
@@ -27,6 +29,7 @@ function OverviewEditor({ week, content }: WeekEditorData): ReactNode {
       submission={submission}
       input={form.values}
     >
+      <EditorIntro {...TOOL_APPEARANCE.custom} {...overviewEditorCopy.intro} />
       <TextField
         {...form.getFieldProps('title')}
         label={overviewEditorCopy.title}

@@ -4,12 +4,14 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { TextField } from '../../components/TextField';
+import { TOOL_APPEARANCE } from '../../components/toolAppearance';
 import {
   useSavePractice,
   useWeekEditorData,
   type WeekEditorData,
 } from '../../hooks/api/useWeekEditing';
 import { useEditorForm } from '../../hooks/useEditorForm';
+import { commonCopy } from '../../i18n/common';
 import { practiceEditorCopy } from '../../i18n/programme';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -19,6 +21,7 @@ import {
   validatePracticeValues,
 } from '../../utils/practiceForm';
 import { DeletePracticeButton } from './components/DeletePracticeButton';
+import { EditorIntro } from './components/EditorIntro';
 import { PracticeGoalFields } from './components/PracticeGoalFields';
 import { PracticeScheduleFields } from './components/PracticeScheduleFields';
 
@@ -49,6 +52,11 @@ function PracticeEditor({
       submission={submission}
       input={convertToPracticeInput(form.values)}
     >
+      <EditorIntro
+        {...TOOL_APPEARANCE[form.values.type]}
+        title={commonCopy.toolNames[form.values.type]}
+        message={practiceEditorCopy.formatWeekDay(week.number, form.values.dayIndex)}
+      />
       {isLocked ? (
         <Notice message={practiceEditorCopy.lockedNotice} />
       ) : (

@@ -31,6 +31,7 @@ export function TrainerApprovalScreen(): ReactNode {
       <TextField
         {...form.getFieldProps('email')}
         label={trainerApprovalCopy.emailLabel}
+        placeholder={trainerApprovalCopy.emailPlaceholder}
         icon={EnvelopeSimpleIcon}
         inputMode="email"
         autoCapitalize="none"

@@ -46,11 +46,8 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   );
 
   return (
-    <Screen header={<Header title={copy.title} />} isScrollable={false}>
-      <QueryState
-        query={inboxQuery}
-        skeleton={<Skeleton blocks={[96, 96, 96]} style={screenContentStyle} />}
-      >
+    <Screen header={<Header title={copy.title} />} isScrollable={!inboxQuery.data}>
+      <QueryState query={inboxQuery} skeleton={<Skeleton blocks={[96, 96, 96]} />}>
         {entries => (
           <FlatList
             data={entries}

@@ -1,5 +1,6 @@
 import { MAX_SAFEGUARDING_MESSAGE_LENGTH } from '@faseela/domain';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { LanternArt } from '../../components/art/LanternArt';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -22,6 +23,7 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
   const [message, setMessage] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSent, setIsSent] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const delivery = useSendSafeguardingMessage();
   const messageError = validateRequiredText(
     message,
@@ -33,7 +35,9 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
 
   function sendMessage(): void {
     setHasSubmitted(true);
-    if (!messageError) {
+    if (messageError) {
+      inputRef.current?.focus();
+    } else {
       delivery.submit(message, { onSuccess: () => setIsSent(true) });
     }
   }
@@ -54,7 +58,6 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
       header={header}
       footer={
         <>
-          {hasSubmitted && messageError && <Notice variant="error" message={messageError} />}
           <ErrorNotice error={delivery.error} />
           <Button
             label={safeguardingCopy.send}
@@ -71,6 +74,7 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
       />
       {emergencyNotice}
       <TextField
+        ref={inputRef}
         label={safeguardingCopy.messageLabel}
         placeholder={safeguardingCopy.messagePlaceholder}
         multiline
@@ -78,6 +82,7 @@ export function SafeguardingScreen({ navigation }: ScreenProps<'Safeguarding'>):
         onChangeText={setMessage}
         readOnly={delivery.isPending}
         hint={safeguardingCopy.messageHint}
+        error={hasSubmitted ? messageError : null}
         maxCharacters={MAX_SAFEGUARDING_MESSAGE_LENGTH}
       />
       <PrivacyNote message={safeguardingCopy.privacyNote} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
-import { Screen, screenContentStyle } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
@@ -56,7 +56,7 @@ export function StudentsScreen(): ReactNode {
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={!listQuery.data}
       header={
         <TabHeader
           title={studentsCopy.title}
@@ -77,10 +77,7 @@ export function StudentsScreen(): ReactNode {
           />
         </View>
       )}
-      <QueryState
-        query={listQuery}
-        skeleton={<Skeleton blocks={[52, 68, 68, 68, 68]} style={screenContentStyle} />}
-      >
+      <QueryState query={listQuery} skeleton={<Skeleton blocks={[52, 68, 68, 68, 68]} />}>
         {({ items }) => (
           <StudentSections
             sections={groupStudents(items, searchText)}

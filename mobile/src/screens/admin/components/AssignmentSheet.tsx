@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { RosterStudent, Trainer } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
@@ -13,7 +14,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Skeleton } from '../../../components/Skeleton';
 import { useAssignStudent, useTrainers } from '../../../hooks/api/usePeople';
 import { useShowToast } from '../../../hooks/useRuntime';
-import { assignmentCopy, peopleCopy } from '../../../i18n/people';
+import { assignmentCopy, peopleCopy, trainerApprovalCopy } from '../../../i18n/people';
 
 interface AssignmentSheetProps {
   student: RosterStudent;
@@ -27,6 +28,7 @@ export function AssignmentSheet({
   currentTrainerId,
   onClose,
 }: AssignmentSheetProps): ReactNode {
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const trainersQuery = useTrainers();
   const submission = useAssignStudent(student.id);
@@ -43,6 +45,11 @@ export function AssignmentSheet({
         showToast(assignmentCopy.formatAssigned(student.displayName, trainer.displayName));
       },
     });
+  }
+
+  function openApproval(): void {
+    onClose();
+    navigation.navigate('TrainerApproval');
   }
 
   const footer = (
@@ -69,6 +76,7 @@ export function AssignmentSheet({
             <EmptyState
               title={assignmentCopy.noTrainerTitle}
               message={assignmentCopy.noTrainerMessage}
+              action={<Button label={trainerApprovalCopy.title} onPress={openApproval} />}
             />
           ) : (
             <>

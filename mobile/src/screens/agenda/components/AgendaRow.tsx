@@ -11,7 +11,7 @@ import { formatStudentTime, formatTimeRange } from '../../../utils/sessionFormat
 
 interface AgendaRowProps {
   session: AgendaSession;
-  /** False where the time is already shown above the row. */
+  /** False where the trainer's own time is already shown above the row. */
   showsTime?: boolean;
 }
 
@@ -28,12 +28,12 @@ function StatusChip({ session }: { session: AgendaSession }): ReactNode {
 
 export function AgendaRow({ session, showsTime = true }: AgendaRowProps): ReactNode {
   const navigation = useNavigation();
-  const lines = [formatTimeRange(session.startsAt), formatStudentTime(session)];
+  const lines = [showsTime && formatTimeRange(session.startsAt), formatStudentTime(session)];
   return (
     <ListRow
       leading={<Avatar name={session.studentName} size={44} />}
       title={session.studentName}
-      subtitle={showsTime ? lines.filter(Boolean).join('\n') : undefined}
+      subtitle={lines.filter(Boolean).join('\n')}
       trailing={<StatusChip session={session} />}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     />

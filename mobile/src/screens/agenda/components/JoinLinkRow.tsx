@@ -30,6 +30,7 @@ export function JoinLinkRow({ joinUrl, session }: JoinLinkRowProps): ReactNode {
         leading={<IconTile icon={VideoCameraIcon} tone={joinUrl ? 'blue' : 'orange'} />}
         title={joinUrl ? linkTitle : copy.add}
         subtitle={joinUrl ? formatJoinUrl(joinUrl) : copy.missing}
+        subtitleLineCount={joinUrl ? 1 : undefined}
         trailing={<Icon glyph={joinUrl ? PencilSimpleIcon : PlusIcon} />}
         onPress={() => setIsEditing(true)}
       />

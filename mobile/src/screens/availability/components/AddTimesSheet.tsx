@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -7,7 +6,6 @@ import { Text } from '../../../components/Text';
 import type { Submission } from '../../../hooks/api/useSubmission';
 import { useShowToast } from '../../../hooks/useRuntime';
 import { availabilityCopy } from '../../../i18n/availability';
-import { spacing } from '../../../theme';
 
 const copy = availabilityCopy.form;
 
@@ -33,9 +31,11 @@ export function AddTimesSheet<Input>({
   children,
 }: AddTimesSheetProps<Input>): ReactNode {
   const showToast = useShowToast();
+  const [submittedSummary, setSubmittedSummary] = useState<string>();
 
   function submitTimes(): void {
     if (input !== null) {
+      setSubmittedSummary(summary);
       submission.submit(input, {
         onSuccess: () => {
           onClose();
@@ -47,16 +47,10 @@ export function AddTimesSheet<Input>({
 
   const footer = (
     <>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        numberOfLines={2}
-        style={styles.summary}
-      >
+      <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
         {summary}
       </Text>
-      <ErrorNotice error={submission.error} />
+      <ErrorNotice error={summary === submittedSummary ? submission.error : null} />
       <Button
         label={copy.formatSubmit(timeCount)}
         disabled={input === null}
@@ -67,12 +61,8 @@ export function AddTimesSheet<Input>({
   );
 
   return (
-    <BottomSheet title={title} onClose={onClose} footer={footer}>
+    <BottomSheet title={title} hasUnsavedChanges={input !== null} onClose={onClose} footer={footer}>
       {children}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { marginTop: spacing.sm },
-});

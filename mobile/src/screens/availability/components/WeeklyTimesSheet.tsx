@@ -19,13 +19,17 @@ export function WeeklyTimesSheet({ onClose }: { onClose: () => void }): ReactNod
     startTimes.map(startTime => ({ weekday, startTime })),
   );
   const isComplete = weeklyTimes.length > 0;
+  const summary = copy.formatWeeklySummary(
+    weekdays.map(weekday => formatWeekday(weekday, 'shortWeekday')),
+    startTimes.map(formatStartTime),
+  );
   return (
     <AddTimesSheet
       title={availabilityCopy.addWeekly}
       submission={submission}
       input={isComplete ? weeklyTimes : null}
       timeCount={weeklyTimes.length}
-      summary={isComplete ? startTimes.map(formatStartTime).join(', ') : copy.weeklyHint}
+      summary={isComplete ? summary : copy.weeklyHint}
       onClose={onClose}
     >
       <ChoiceGrid

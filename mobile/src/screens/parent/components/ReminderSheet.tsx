@@ -6,9 +6,9 @@ import { hasErrorCode } from '../../../api/apiError';
 import type { LinkedStudent } from '../../../api/generated';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { IconTile } from '../../../components/IconTile';
-import { Notice } from '../../../components/Notice';
 import { OptionCard } from '../../../components/OptionCard';
 import { OptionGroup } from '../../../components/OptionGroup';
 import { Text } from '../../../components/Text';
@@ -16,6 +16,7 @@ import { useSendReminder } from '../../../hooks/api/useFamily';
 import { useServices, useShowToast } from '../../../hooks/useRuntime';
 import { familyCopy } from '../../../i18n/family';
 import { REMINDER_PRESETS } from '../../../i18n/notifications';
+import { EnvelopeArt } from '../../auth/art/EnvelopeArt';
 
 const APPEARANCE_BY_PRESET_ID = {
   1: { icon: PlantIcon, tone: 'teal' },
@@ -55,11 +56,7 @@ export function ReminderSheet({ student, onClose }: ReminderSheetProps): ReactNo
 
   const footer = (
     <>
-      {isLimitReached ? (
-        <Notice message={copy.limitReached} />
-      ) : (
-        <ErrorNotice error={sending.error} />
-      )}
+      {!isLimitReached && <ErrorNotice error={sending.error} />}
       <Button
         label={copy.send}
         icon={HeartIcon}
@@ -75,18 +72,24 @@ export function ReminderSheet({ student, onClose }: ReminderSheetProps): ReactNo
 
   return (
     <BottomSheet title={copy.title} onClose={onClose} footer={footer}>
-      <Text color="textSecondary">{copy.formatPrompt(displayName)}</Text>
-      <OptionGroup label={copy.title}>
-        {REMINDER_PRESETS.map(({ id, message }) => (
-          <OptionCard
-            key={id}
-            title={message}
-            leading={<IconTile {...APPEARANCE_BY_PRESET_ID[id]} size={38} />}
-            isSelected={id === presetId}
-            onPress={() => setPresetId(id)}
-          />
-        ))}
-      </OptionGroup>
+      {isLimitReached ? (
+        <EmptyState {...copy.limitReached} art={<EnvelopeArt width={150} />} />
+      ) : (
+        <>
+          <Text color="textSecondary">{copy.formatPrompt(displayName)}</Text>
+          <OptionGroup label={copy.title}>
+            {REMINDER_PRESETS.map(({ id, message }) => (
+              <OptionCard
+                key={id}
+                title={message}
+                leading={<IconTile {...APPEARANCE_BY_PRESET_ID[id]} size={38} />}
+                isSelected={id === presetId}
+                onPress={() => setPresetId(id)}
+              />
+            ))}
+          </OptionGroup>
+        </>
+      )}
     </BottomSheet>
   );
 }

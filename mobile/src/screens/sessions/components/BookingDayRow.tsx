@@ -4,7 +4,7 @@ import type { BookingDay } from '../../../api/generated';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { Text } from '../../../components/Text';
 import { sessionsCopy } from '../../../i18n/sessions';
-import { spacing } from '../../../theme';
+import { spacing, useIsTextLarge } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatSessionStart } from '../../../utils/sessionFormat';
 import { DateTile } from './DateTile';
@@ -16,6 +16,8 @@ interface BookingDayRowProps {
 }
 
 export function BookingDayRow({ day, selectedSlotId, onSelect }: BookingDayRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+
   if (day.status !== 'available') {
     return (
       <View style={styles.row}>
@@ -37,7 +39,7 @@ export function BookingDayRow({ day, selectedSlotId, onSelect }: BookingDayRowPr
             accessibilityLabel={formatSessionStart(slot.startsAt)}
             isSelected={slot.id === selectedSlotId}
             onPress={() => onSelect(slot.id)}
-            style={styles.slot}
+            style={isTextLarge ? styles.fullWidth : styles.halfWidth}
           />
         ))}
       </View>
@@ -49,5 +51,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   content: { flex: 1, alignSelf: 'center' },
   slots: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  slot: { width: '47%' },
+  halfWidth: { width: '47%' },
+  fullWidth: { width: '100%' },
 });

@@ -38,7 +38,13 @@ export function ProfileCard(): ReactNode {
             onPress={() => setIsEditing(true)}
           />
         )}
-        <Text variant="caption" align="center" style={styles.email}>
+        <Text
+          variant="caption"
+          align="center"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.email}
+        >
           {email}
         </Text>
       </SceneCard>

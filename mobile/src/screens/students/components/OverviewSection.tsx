@@ -1,28 +1,23 @@
 import { DAYS_PER_WEEK } from '@faseela/domain';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StudentDetail } from '../../../api/generated';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { useToday } from '../../../hooks/useRuntime';
 import { progressCopy } from '../../../i18n/progress';
 import { studentDetailCopy } from '../../../i18n/students';
 import { spacing } from '../../../theme';
-import { formatNextSession } from '../../../utils/sessionFormat';
 import { listWeekStates } from '../../../utils/studentSummary';
 import { ProgrammeCard } from '../../progress/components/ProgrammeCard';
 import { StatCard } from '../../progress/components/StatCard';
 import { WeekGrid } from '../../progress/components/WeekGrid';
 import { SharedRecordings } from '../../recitation/components/SharedRecordings';
+import { NextSessionRow } from './NextSessionRow';
 import { ReviewRow } from './ReviewRow';
 import { TrainerNoteCard } from './TrainerNoteCard';
 
 export function OverviewSection({ student }: { student: StudentDetail }): ReactNode {
-  const today = useToday();
-  const { daysFinished, nextSessionAt } = student;
+  const { daysFinished } = student;
   const unreadReview = student.reviews.find(review => !review.isRead);
   return (
     <>
@@ -44,14 +39,7 @@ export function OverviewSection({ student }: { student: StudentDetail }): ReactN
           label={progressCopy.dayStreak}
         />
       </View>
-      <ListRow
-        variant="card"
-        leading={<IconTile icon={VideoCameraIcon} tone="blue" />}
-        overline={studentDetailCopy.nextSession}
-        title={
-          nextSessionAt ? formatNextSession(nextSessionAt, today) : studentDetailCopy.noSession
-        }
-      />
+      <NextSessionRow student={student} />
       <TrainerNoteCard student={student} />
       <WeekGrid title={studentDetailCopy.weeksTitle} weeks={listWeekStates(student)} />
       <SharedRecordings studentId={student.id} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { StudentSummary } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
 import { Chip } from '../../../components/Chip';
@@ -28,19 +28,13 @@ function renderChip({ attentionReason, inactiveDayCount, noteStatus }: StudentSu
 export function StudentRow({ student }: { student: StudentSummary }): ReactNode {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const chip = renderChip(student);
   return (
     <ListRow
       leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={student.displayName} />}
       title={student.displayName}
       subtitle={formatStudentProgress(student)}
-      trailing={chip && <View style={styles.chip}>{chip}</View>}
+      trailing={renderChip(student)}
       onPress={() => navigation.navigate('StudentDetail', { studentId: student.id })}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // With large text the chip wraps, so that the name keeps its width.
-  chip: { maxWidth: '50%' },
-});
