@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -78,6 +78,8 @@ function MushafLineList({
   );
   const needsNextBatch =
     isBatchRequested || isSelectionUnmeasured || lines.length < MIN_MEASURED_LINE_COUNT;
+  // The lines of a batch are committed on their own, before the next batch is rendered.
+  const areLinesCommitted = useDeferredValue(measuredTokens) === measuredTokens;
   const getLineOffset = (lineIndex: number): number => headerSize.height + lineIndex * lineHeight;
   const selectedLineIndexes = selectedAyahNumber
     ? listAyahLineIndexes(lines, selectedAyahNumber)
@@ -100,7 +102,7 @@ function MushafLineList({
 
   return (
     <View style={styles.container}>
-      {lineWidth > 0 && nextBatch.length > 0 && needsNextBatch && (
+      {lineWidth > 0 && nextBatch.length > 0 && needsNextBatch && areLinesCommitted && (
         <TokenMeasurer
           key={measuredTokens.length}
           tokens={nextBatch}

@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(colors => ({
   target: { flex: 1, minWidth: sizes.touchTarget, paddingHorizontal: 3 },
   pressedTarget: { transform: [{ translateY: 2 }] },
   tab: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 56,
