@@ -1,10 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../support/fakeServices';
 import { createUser } from '../support/fixtures';
 import { pressControl, renderApp } from '../support/renderApp';
 
 async function openCheckIn(): Promise<void> {
-  await renderApp(createFakeServices(), createUser({ hasCheckedIn: false, canChangeRole: true }));
+  const user = createUser({ hasCheckedIn: false, canChangeRole: true });
+  const services = createFakeServices({
+    'PUT /me/profile': () => ({ data: { ...user, displayName: 'Yusra' } }),
+  });
+  await renderApp(services, user);
 }
 
 describe('CheckInScreen', () => {
@@ -36,6 +40,19 @@ describe('CheckInScreen', () => {
 });
 
 describe('ProfileScreen', () => {
+  it.each([
+    ['Back', 'Leave without saving?'],
+    ['Save', 'How old are you?'],
+  ])('after an edit of the name, follows %s with "%s"', async (buttonName, expectedHeading) => {
+    await openCheckIn();
+    await pressControl('button', 'I’m a parent, not a student');
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Yusra');
+
+    await pressControl('button', buttonName);
+
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
   it('goes back from a change of role', async () => {
     await openCheckIn();
     await pressControl('button', 'I’m a parent, not a student');

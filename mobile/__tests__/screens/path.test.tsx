@@ -31,7 +31,7 @@ describe('PathScreen', () => {
   it('says that the review is open on an unfinished day 7', async () => {
     await openPath(DAY_7);
 
-    expect(await screen.findByText('Day 7 · Review open')).toBeOnTheScreen();
+    expect(await screen.findByText('Review is open')).toBeOnTheScreen();
   });
 
   it.each([

@@ -7,7 +7,7 @@ export const pathCopy = {
   todayProgress: 'Today’s practices',
   dayFinished: 'All done for today',
   reviewReady: 'Your review is ready',
-  reviewOpen: `Day ${DAYS_PER_WEEK} · Review open`,
+  reviewOpen: 'Review is open',
   viewWeek: 'View',
   writeReview: 'Review',
   comingSoon: 'Next week coming soon',
@@ -17,7 +17,7 @@ export const pathCopy = {
   formatGreeting: (name: string): string => `Salam, ${name}`,
   formatStreak: (streak: number): string => `${streak} day streak`,
   formatStage: (stageNumber: number): string =>
-    `Stage ${stageNumber} · Weeks ${(stageNumber - 1) * WEEKS_PER_STAGE + 1}–${stageNumber * WEEKS_PER_STAGE}`,
+    `Stage ${stageNumber} · Weeks\u00A0${(stageNumber - 1) * WEEKS_PER_STAGE + 1}–${stageNumber * WEEKS_PER_STAGE}`,
   formatToday: (dayIndex: number): string => `Today · Day ${dayIndex}`,
   formatRemaining: (practiceCount: number): string =>
     `${formatCount(practiceCount, 'practice')} left`,

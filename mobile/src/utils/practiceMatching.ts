@@ -14,7 +14,7 @@ export type ToolResult =
 
 export type PracticeGoal = Pick<PracticeItem, 'type' | 'refId' | 'targetCount'>;
 
-/** Always on offer. Finishing one writes an ordinary completion, so nobody can tell it was used. */
+/** Always available. An alternative writes an ordinary completion, so its use is not recorded. */
 export const PRACTICE_ALTERNATIVES: Partial<Record<PracticeType, PracticeGoal>> = {
   prayer: { type: 'tasbih', refId: 'subhanallah', targetCount: 33 },
   quran: { type: 'dua', refId: 'steady-heart', targetCount: null },

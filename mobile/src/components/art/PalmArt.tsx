@@ -6,12 +6,17 @@ import { PalmFruitArt } from './PalmFruitArt';
 import { PalmRootsArt } from './PalmRootsArt';
 import { PalmShootsArt } from './PalmShootsArt';
 
-const ART_BY_STAGE = { 1: PalmRootsArt, 2: PalmShootsArt, 3: PalmBranchesArt, 4: PalmFruitArt };
+export const PALM_ART_BY_STAGE = {
+  1: PalmRootsArt,
+  2: PalmShootsArt,
+  3: PalmBranchesArt,
+  4: PalmFruitArt,
+};
 
 export function PalmArt({
   stageNumber,
   width,
 }: ArtProps & { stageNumber: StageNumber }): ReactNode {
-  const StageArt = ART_BY_STAGE[stageNumber];
+  const StageArt = PALM_ART_BY_STAGE[stageNumber];
   return <StageArt width={width} />;
 }

@@ -2,6 +2,7 @@ import { countCharacters, MAX_DISPLAY_NAME_LENGTH } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
 import { PalmArt } from '../../components/art/PalmArt';
 import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
@@ -97,6 +98,11 @@ export function ProfileScreen({
             />
           </OptionGroup>
         </>
+      )}
+      {isEditing && (
+        <DiscardGuard
+          hasUnsavedChanges={displayName !== user.displayName && !profileUpdate.isPending}
+        />
       )}
     </Screen>
   );

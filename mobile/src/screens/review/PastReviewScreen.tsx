@@ -1,12 +1,12 @@
 import { getStageNumber } from '@faseela/domain';
 import type { ReactNode } from 'react';
-import { PalmArt } from '../../components/art/PalmArt';
+import { PALM_ART_BY_STAGE } from '../../components/art/PalmArt';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PrivacyNote } from '../../components/PrivacyNote';
-import { Prompt } from '../../components/Prompt';
 import { QueryState } from '../../components/QueryState';
+import { SceneIntro } from '../../components/SceneIntro';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useContent } from '../../hooks/api/useContent';
@@ -34,10 +34,10 @@ export function PastReviewScreen({ route }: ScreenProps<'PastReview'>): ReactNod
           const review = reviews.find(entry => entry.weekNumber === weekNumber);
           return review ? (
             <>
-              <Prompt
-                art={<PalmArt stageNumber={getStageNumber(weekNumber)} width={120} />}
+              <SceneIntro
+                art={PALM_ART_BY_STAGE[getStageNumber(weekNumber)]}
                 title={weekTitle}
-                hint={reviewCopy.formatWrittenOn(
+                message={reviewCopy.formatWrittenOn(
                   formatDate(review.submittedAt, 'longWeekdayDayMonth'),
                 )}
               />

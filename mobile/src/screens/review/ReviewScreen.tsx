@@ -94,6 +94,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
 
   return (
     <Screen
+      key={stepIndex}
       header={
         <StepHeader
           stepIndex={stepIndex}
@@ -110,8 +111,10 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
           {...prompt}
         />
       )}
+      {isLastStep && unfinishedDayCount > 0 && !isKeyboardVisible && (
+        <Notice message={reviewCopy.formatUnfinishedDays(unfinishedDayCount)} />
+      )}
       <TextField
-        key={stepIndex}
         label={reviewCopy.answerLabel}
         multiline
         value={answer}
@@ -120,9 +123,6 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
         error={isErrorVisible && missingCount > 0 ? reviewCopy.formatTooShort(missingCount) : null}
         maxCharacters={MAX_REVIEW_ANSWER_LENGTH}
       />
-      {isLastStep && unfinishedDayCount > 0 && (
-        <Notice message={reviewCopy.formatUnfinishedDays(unfinishedDayCount)} />
-      )}
       {isConfirming && !isAlreadySent && (
         <SubmissionDialog
           {...reviewCopy.earlyDialog}

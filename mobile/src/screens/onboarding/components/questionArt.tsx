@@ -8,11 +8,11 @@ import { QuranStandArt } from '../../../components/art/QuranStandArt';
 
 /** Each drawing is 140 points high. */
 export const ART_BY_QUESTION: Record<CheckInQuestionId, ReactNode> = {
-  ageGroup: <PalmArt stageNumber={2} width={140} />,
+  ageGroup: <PalmArt stageNumber={3} width={140} />,
   prayersPerDay: <LanternArt width={140} />,
   arabicReading: <QuranStandArt width={140} />,
   surahsKnown: <GateArt width={165} />,
-  duaHabit: <PalmArt stageNumber={3} width={140} />,
+  duaHabit: <PalmArt stageNumber={2} width={140} />,
   bestTime: <OasisArt width={255} />,
   goal: <PalmArt stageNumber={4} width={140} />,
   difficulty: <LanternArt width={140} />,

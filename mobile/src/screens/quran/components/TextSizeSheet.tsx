@@ -6,6 +6,7 @@ import { QuranText } from '../../../components/quran/QuranText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { quranCopy } from '../../../i18n/quran';
 import { QURAN_FONT_SIZES, QURAN_TEXT_SIZES, readerStore } from '../../../store/readerStore';
+import { spacing } from '../../../theme';
 import { scaleQuranFontSize } from '../../../utils/mushafLayout';
 
 interface TextSizeSheetProps {
@@ -36,5 +37,5 @@ export function TextSizeSheet({ sampleText, onClose }: TextSizeSheetProps): Reac
 
 const styles = StyleSheet.create({
   // Fits a line of the largest size, so that the sheet keeps its height.
-  sample: { minHeight: 116, justifyContent: 'center', padding: 0 },
+  sample: { minHeight: 128, justifyContent: 'center', paddingTop: 0, paddingBottom: spacing.md },
 });

@@ -3,6 +3,8 @@ import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   card: { zIndex: 1 },
+  // Stays level with the checkbox when the label wraps.
+  icon: { alignSelf: 'flex-start' },
   detail: { paddingHorizontal: 14, paddingBottom: spacing.md },
   checkboxSpace: { width: 32 },
   checkbox: {

@@ -57,7 +57,13 @@ export function PracticeRow({
         style={styles.card}
       >
         <RowContent
-          leading={!isTextLarge && <IconTile {...TOOL_APPEARANCE[type]} />}
+          leading={
+            !isTextLarge && (
+              <View style={styles.icon}>
+                <IconTile {...TOOL_APPEARANCE[type]} />
+              </View>
+            )
+          }
           title={label}
           subtitle={subtitleParts.filter(Boolean).join(' · ')}
           trailing={<View style={styles.checkboxSpace} />}

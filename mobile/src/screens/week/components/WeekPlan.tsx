@@ -1,18 +1,14 @@
 import { isDayFinished } from '@faseela/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Week } from '../../../api/generated';
-import { GateArt } from '../../../components/art/GateArt';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
-import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { weekCopy } from '../../../i18n/week';
-import { spacing, useWidthScale } from '../../../theme';
 import { listDayPractices } from '../../../utils/programme';
 import { DayFinishedCard } from './DayFinishedCard';
 import { DayTabs } from './DayTabs';
 import { PracticeRow, type PracticeHandlers } from './PracticeRow';
+import { WeekIntroduction } from './WeekIntroduction';
 
 interface WeekPlanProps extends PracticeHandlers {
   week: Week;
@@ -28,8 +24,6 @@ export function WeekPlan({
   ...handlers
 }: WeekPlanProps): ReactNode {
   const [chosenDayIndex, setChosenDayIndex] = useState<number | null>(null);
-  const widthScale = useWidthScale();
-  const isTextLarge = useIsTextLarge();
   const dayIndex = chosenDayIndex ?? todayIndex ?? 1;
   const practices = listDayPractices(week, dayIndex);
   const requiredPractices = practices.filter(practice => practice.required);
@@ -41,17 +35,7 @@ export function WeekPlan({
 
   return (
     <>
-      <View style={styles.introduction}>
-        <View style={styles.introductionText}>
-          <Text role="heading" variant="title">
-            {week.title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {week.introduction}
-          </Text>
-        </View>
-        {!isTextLarge && <GateArt width={84 * widthScale} />}
-      </View>
+      <WeekIntroduction week={week} />
       <DayTabs
         selectedDayIndex={dayIndex}
         todayIndex={todayIndex}
@@ -74,13 +58,3 @@ export function WeekPlan({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.xs,
-  },
-  introductionText: { flex: 1, gap: spacing.xs },
-});
