@@ -26,6 +26,7 @@ export function createBrowserNotifications(): Notifications {
     },
     replaceScheduledNotifications: notifications =>
       logEffect(`schedule notifications [${notifications.map(({ id }) => id).join(', ')}]`),
+    cancelScheduledNotifications: idPrefix => logEffect(`cancel scheduled ${idPrefix}`),
     startBackgroundDelivery: () => logEffect('start background delivery'),
     cancelAllNotifications: () => logEffect('cancel all notifications'),
     watchPresses: () => () => undefined,

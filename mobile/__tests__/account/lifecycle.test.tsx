@@ -63,6 +63,34 @@ describe('a signed-in app', () => {
     expect(closeSocket).toHaveBeenCalledTimes(1);
   });
 
+  it('does not refetch when the network reconnects in the background', async () => {
+    const services = createServices();
+    const watchForeground = jest.spyOn(services.device, 'watchForeground');
+    const watchConnection = jest.spyOn(services.network, 'watchConnection');
+    await renderApp(services, PARENT);
+    act(() => watchForeground.mock.lastCall?.[0](false));
+    act(() => watchConnection.mock.lastCall?.[0](false));
+    services.api.requests.length = 0;
+
+    act(() => watchConnection.mock.lastCall?.[0](true));
+    await advanceTime(0);
+
+    expect(listRoutes(services)).toEqual([]);
+  });
+
+  it('refetches on resume', async () => {
+    const services = createServices();
+    const watchForeground = jest.spyOn(services.device, 'watchForeground');
+    await renderApp(services, PARENT);
+    act(() => watchForeground.mock.lastCall?.[0](false));
+    services.api.requests.length = 0;
+
+    act(() => watchForeground.mock.lastCall?.[0](true));
+    await advanceTime(0);
+
+    expect(listRoutes(services)).toContain(HOME_ROUTE);
+  });
+
   it("applies the stored appearance to the system's views", async () => {
     const services = createServices();
     await services.storage.setItem(

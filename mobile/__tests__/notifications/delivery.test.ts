@@ -1,8 +1,10 @@
+import type { NotificationContent } from '../../src/api/generated';
 import {
   deliverNotifications,
   deliverNotificationsInBackground,
 } from '../../src/notifications/delivery';
 import { readInbox } from '../../src/notifications/inbox';
+import type { ScheduledNotification } from '../../src/services/notifications';
 import { createNotificationServices, PARENT_REMINDER } from '../support/notificationFixtures';
 import { startSignedInRuntime } from '../support/signedInRuntime';
 
@@ -92,6 +94,28 @@ describe('notification delivery', () => {
     await deliverNotificationsInBackground(services);
 
     expect(services.notifications.state.displayed).toEqual([]);
+  });
+
+  it.each<[NotificationContent, string[]]>([
+    [
+      { type: 'session_cancelled', startsAt: '2027-01-10T11:00:00.000Z' },
+      ['practice:2027-01-09', 'session:2027-01-12T17:00:00.000Z'],
+    ],
+    [{ type: 'trainer_changed', trainerName: 'Ustadha Hana' }, ['practice:2027-01-09']],
+  ])('after %j keeps the triggers %j', async (content, expectedIds) => {
+    const services = createNotificationServices([content]);
+    await startSignedInRuntime(services);
+    await services.notifications.replaceScheduledNotifications(
+      [
+        'practice:2027-01-09',
+        'session:2027-01-10T11:00:00.000Z',
+        'session:2027-01-12T17:00:00.000Z',
+      ].map(id => ({ id }) as ScheduledNotification),
+    );
+
+    await deliverNotificationsInBackground(services);
+
+    expect(services.notifications.state.scheduled.map(({ id }) => id)).toEqual(expectedIds);
   });
 
   it('erases the inbox at sign-out', async () => {

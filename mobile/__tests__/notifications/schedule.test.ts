@@ -38,8 +38,8 @@ function createInput(
     },
     programme: createProgramme('2027-01-08'),
     sessions: [
-      { id: 'first', startsAt: '2027-01-09T10:00:00Z', status: 'cancelled' },
-      { id: 'second', startsAt: '2027-01-10T11:00:00Z', status: 'scheduled' },
+      { startsAt: '2027-01-09T10:00:00Z', status: 'cancelled' },
+      { startsAt: '2027-01-10T11:00:00Z', status: 'scheduled' },
     ],
     prayerSchedule: PRAYER_SCHEDULE,
     ...overrides,
@@ -97,7 +97,7 @@ describe('planNotifications', () => {
   it('plans a reminder 15 minutes before each scheduled session', () => {
     expect(planNotifications(createInput({ isSessionEnabled: true }))).toMatchObject([
       {
-        id: 'session:second',
+        id: 'session:2027-01-10T11:00:00Z',
         body: 'It starts at 11:00 am.',
         timestamp: Date.parse('2027-01-10T10:45:00Z'),
       },
@@ -121,7 +121,6 @@ describe('planNotifications', () => {
 
   it('plans at most 50 triggers', () => {
     const sessions = Array.from({ length: 10 }, (_, index) => ({
-      id: String(index),
       startsAt: `2027-01-${10 + index}T11:00:00Z`,
       status: 'scheduled' as const,
     }));

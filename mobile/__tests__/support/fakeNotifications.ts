@@ -49,6 +49,8 @@ export function createFakeNotifications(
       return Promise.resolve(state.permission === 'granted');
     },
     replaceScheduledNotifications: scheduled => updateState({ scheduled }),
+    cancelScheduledNotifications: idPrefix =>
+      updateState({ scheduled: state.scheduled.filter(({ id }) => !id.startsWith(idPrefix)) }),
     startBackgroundDelivery: () => updateState({ isBackgroundDeliveryStarted: true }),
     cancelAllNotifications: jest.fn(() =>
       updateState({ displayed: [], scheduled: [], isBackgroundDeliveryStarted: false }),

@@ -31,7 +31,12 @@ export function useAccountLifecycle(): void {
 
   useUserRefresh();
   useServerProbe();
-  useAccountEvent('refresh', () => refreshActiveQueries(queryClient));
+  useAccountEvent('refresh', () => {
+    // GET /path opens a newly published week, whose days must not start in the background.
+    if (isForeground) {
+      refreshActiveQueries(queryClient);
+    }
+  });
   useAccountEvent('connect', () => events.emitEvent('refresh'));
 
   useEffect(() => {

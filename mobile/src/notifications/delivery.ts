@@ -7,12 +7,25 @@ import { openJsonStorage } from '../store/jsonStorage';
 import { DEVICE_KEY_PREFIX } from '../store/storageKeys';
 import { addInboxEntry, isSignedIn, readInbox } from './inbox';
 import { canFormatNotification, formatNotification } from './notificationText';
+import { SESSION_REMINDER_ID_PREFIX } from './schedule';
 import { createTaskQueue } from './taskQueue';
 
 type Recipient = Pick<Account, 'userId' | 'token' | 'client'>;
 
 /** Shared by the app and the background task, which can run in the same JavaScript runtime. */
 const enqueueDelivery = createTaskQueue();
+
+/** A closed app does not replan its triggers, so a cancelled session's would still fire. */
+async function cancelSessionReminders(
+  { notifications }: Services,
+  { content }: Notification,
+): Promise<void> {
+  if (content.type === 'session_cancelled') {
+    await notifications.cancelScheduledNotifications(SESSION_REMINDER_ID_PREFIX + content.startsAt);
+  } else if (content.type === 'trainer_changed') {
+    await notifications.cancelScheduledNotifications(SESSION_REMINDER_ID_PREFIX);
+  }
+}
 
 async function receiveNotification(
   services: Services,
@@ -24,6 +37,7 @@ async function receiveNotification(
   if (isDuplicate || !canFormatNotification(content) || !(await isSignedIn(services, recipient))) {
     return;
   }
+  await cancelSessionReminders(services, notification).catch(services.crashReporter.reportError);
   const isDisplayed = await services.notifications
     .displayNotification({ id, channelId: 'messages', ...formatNotification(content) })
     .catch(() => false);

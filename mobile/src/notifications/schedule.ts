@@ -19,6 +19,8 @@ import { convertToDate, convertToLocalDate } from '../utils/deviceDate';
 import type { Programme } from '../utils/programme';
 
 export const SESSION_REMINDER_LEAD_MINUTES = 15;
+/** Followed by the session's `startsAt`, which is all that its cancellation notification has. */
+export const SESSION_REMINDER_ID_PREFIX = 'session:';
 
 /** Android holds 50 pending triggers and iOS 64. */
 const MAX_TRIGGER_COUNT = 50;
@@ -28,7 +30,7 @@ export interface ScheduleInput {
   now: Date;
   preferences: NotificationPreferences;
   programme: Pick<Programme, 'openWeek' | 'completedPracticeIds'> | undefined;
-  sessions: readonly Pick<Session, 'id' | 'startsAt' | 'status'>[] | undefined;
+  sessions: readonly Pick<Session, 'startsAt' | 'status'>[] | undefined;
   prayerSchedule: PrayerSchedule;
 }
 
@@ -68,8 +70,8 @@ function listSessionReminders({ preferences, sessions }: ScheduleInput): Schedul
   }
   return sessions
     .filter(session => session.status === 'scheduled')
-    .map(({ id, startsAt }) => ({
-      id: `session:${id}`,
+    .map(({ startsAt }) => ({
+      id: SESSION_REMINDER_ID_PREFIX + startsAt,
       channelId: 'sessions',
       title: copy.sessionTitle,
       body: copy.formatSessionBody(formatDate(startsAt, 'time')),

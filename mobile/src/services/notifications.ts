@@ -44,6 +44,7 @@ export interface Notifications {
   displayNotification(notification: SystemNotification): Promise<boolean>;
   /** Cancels every pending trigger and schedules `notifications`. Calls apply in order. */
   replaceScheduledNotifications(notifications: readonly ScheduledNotification[]): Promise<void>;
+  cancelScheduledNotifications(idPrefix: string): Promise<void>;
   /** Lets the system run the background task periodically. */
   startBackgroundDelivery(): Promise<void>;
   /** Removes the displayed and the scheduled notifications, and stops the background task. */
@@ -127,6 +128,13 @@ async function replaceTriggers(notifications: readonly ScheduledNotification[]):
   }
 }
 
+async function cancelTriggers(idPrefix: string): Promise<void> {
+  const triggerIds = await notifee.getTriggerNotificationIds();
+  for (const triggerId of triggerIds.filter(id => id.startsWith(idPrefix))) {
+    await notifee.cancelTriggerNotification(triggerId);
+  }
+}
+
 /** Call it at module scope: Android runs notifee's background handler without mounting the app. */
 export function createNativeNotifications(): Notifications {
   const pressEmitter = createPressEmitter();
@@ -155,6 +163,7 @@ export function createNativeNotifications(): Notifications {
     displayNotification: notification => enqueueTask(() => displayNotification(notification)),
     replaceScheduledNotifications: notifications =>
       enqueueTask(() => replaceTriggers(notifications)),
+    cancelScheduledNotifications: idPrefix => enqueueTask(() => cancelTriggers(idPrefix)),
     startBackgroundDelivery: () => enqueueTask(registerBackgroundTask),
     cancelAllNotifications: () =>
       enqueueTask(async () => {
