@@ -45,7 +45,7 @@ test('recording and saved recordings', async ({ page, context, server, openApp }
   await getButton(page, 'Stay here').click();
   await context.setOffline(true);
   await getButton(page, 'Save take').click();
-  await getButton(page, 'Hide the words').click();
+  await getButton(page, /^Hide the words/).click();
   await getButton(page, /^Play Today/).click();
   await expectPlaybackProgress(page);
   await captureScreen(page, 'recitation-playing-offline');

@@ -16,8 +16,6 @@ export const recitationCopy = {
   thisWeek: 'This week',
   earlierWeeks: 'Earlier weeks',
   emptyTileStatus: 'Record a surah',
-  hideText: 'Hide the words',
-  showText: 'Show the words',
   textUnavailable: 'We couldn’t load the words. You can still record from memory.',
   recordingStatus: `Recording · up to ${MAX_RECORDING_MINUTES}:00`,
   startRecording: 'Start recording',

@@ -1,9 +1,7 @@
-import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
+import { HideWordsButton } from '../../components/HideWordsButton';
 import { Screen } from '../../components/Screen';
 import { useAudioSourceResolver, useRecordings } from '../../hooks/api/useRecordings';
 import { useShowToast } from '../../hooks/useRuntime';
@@ -44,13 +42,7 @@ export function RecitationScreen({ route }: ScreenProps<'Recitation'>): ReactNod
       header={
         <Header
           title={recitationCopy.formatTitle(getSurahName(surahId))}
-          action={
-            <IconButton
-              icon={isTextHidden ? EyeIcon : EyeSlashIcon}
-              label={isTextHidden ? recitationCopy.showText : recitationCopy.hideText}
-              onPress={() => setIsTextHidden(!isTextHidden)}
-            />
-          }
+          action={<HideWordsButton isHidden={isTextHidden} onChange={setIsTextHidden} />}
         />
       }
     >

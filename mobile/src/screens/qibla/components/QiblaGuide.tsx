@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { PrivacyNote } from '../../../components/PrivacyNote';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { locationCopy } from '../../../i18n/location';
 import { qiblaCopy } from '../../../i18n/qibla';
 import type { SavedLocation } from '../../../store/locationStore';
@@ -22,19 +23,22 @@ export function QiblaGuide({ location }: { location: SavedLocation }): ReactNode
   const distanceKm = calculateKaabaDistanceKm(location);
   const { heading, status, needsCalibration } = useQiblaCompass(location, bearing);
   const hasCompass = status !== 'unavailable';
+  const guidance = hasCompass ? qiblaCopy.guidance[status] : qiblaCopy.formatDirection(bearing);
+
+  useAnnouncement(guidance);
+  useAnnouncement(needsCalibration ? qiblaCopy.calibration : null);
 
   return (
     <>
       <View style={styles.guidance}>
         <Text
           role="heading"
-          aria-live="polite"
           variant="title"
           maxFontSizeMultiplier={MAX_GUIDANCE_FONT_SCALE}
           color={status === 'aligned' ? 'primary' : 'textPrimary'}
           align="center"
         >
-          {hasCompass ? qiblaCopy.guidance[status] : qiblaCopy.formatDirection(bearing)}
+          {guidance}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">
           {hasCompass ? qiblaCopy.holdFlat : qiblaCopy.formatNoCompass(bearing)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme';
 
 interface CardHeadingProps {
@@ -10,8 +11,9 @@ interface CardHeadingProps {
 }
 
 export function CardHeading({ title, message, isAlert = false }: CardHeadingProps): ReactNode {
+  useAnnouncement(isAlert ? `${title}. ${message}` : null);
   return (
-    <View role={isAlert ? 'alert' : undefined} aria-live="polite" style={styles.heading}>
+    <View role={isAlert ? 'alert' : undefined} style={styles.heading}>
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>

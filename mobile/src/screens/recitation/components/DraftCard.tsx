@@ -50,6 +50,7 @@ export function DraftCard({
       <CardHeading
         title={recitationCopy.draftTitle}
         message={recitationCopy.draftMessages[stopReason]}
+        isAlert={stopReason !== 'manual'}
       />
       <Card style={styles.player}>
         <PlayButton

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { spacing, type Tone } from '../../../theme';
 import { MicrophoneArt } from '../art/MicrophoneArt';
 
@@ -12,9 +13,10 @@ interface IllustratedMessageProps {
 }
 
 export function IllustratedMessage({ title, message, tone }: IllustratedMessageProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card tone={tone} style={styles.card}>
-      <MicrophoneArt width={88} />
+      {!isTextLarge && <MicrophoneArt width={88} />}
       <View style={styles.text}>
         <Text variant="subheading">{title}</Text>
         <Text variant="caption" color="textSecondary">

@@ -6,6 +6,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { useSurah } from '../../../hooks/api/useSurah';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { recitationCopy } from '../../../i18n/recitation';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
@@ -17,8 +18,6 @@ const MIN_LINE_COUNTS = { collapsed: 2, expanded: 3 };
 const PARTIAL_LINE_FRACTION = 0.7;
 /** The window height that is left for everything else; `collapsed` includes the first recordings. */
 const RESERVED_HEIGHTS = { collapsed: 640, expanded: 490 };
-/** At a larger scale the expanded card would push the stop button off the screen. */
-const MAX_EXPANDED_FONT_SCALE = 1.3;
 const SKELETON_LINES = [24, 24, 24];
 
 interface SurahTextCardProps {
@@ -35,8 +34,10 @@ export const SurahTextCard = memo(function SurahTextCard({
 }: SurahTextCardProps): ReactNode {
   const styles = useStyles();
   const { data: surah, error, refetch } = useSurah(surahId);
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const mode = isExpanded && fontScale <= MAX_EXPANDED_FONT_SCALE ? 'expanded' : 'collapsed';
+  const windowHeight = useWindowDimensions().height;
+  const isTextLarge = useIsTextLarge();
+  // With large text, an expanded card would push the stop button off the screen.
+  const mode = isExpanded && !isTextLarge ? 'expanded' : 'collapsed';
   const lineHeight = calculateQuranLineHeight(FONT_SIZE);
   const lineCount = Math.round((windowHeight - RESERVED_HEIGHTS[mode]) / lineHeight);
   const height = (Math.max(lineCount, MIN_LINE_COUNTS[mode]) + PARTIAL_LINE_FRACTION) * lineHeight;
