@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useIsTextLarge } from '../theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
+import { spacing } from '../theme';
 import { Text } from './Text';
 
 export interface RowContentProps {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useIsTextLarge } from '../theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {

@@ -3,5 +3,4 @@ export { radii, sizes, spacing } from './spacing';
 export { createThemedStyles } from './themedStyles';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { fonts, typography, type TextVariant } from './typography';
-export { useIsTextLarge } from './useIsTextLarge';
 export { useWidthScale } from './useWidthScale';

@@ -1,8 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const LARGE_FONT_SCALE = 1.3;
-
-/** True when the system text size is too large for controls to share one line. */
-export function useIsTextLarge(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
-}
