@@ -13,4 +13,5 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: -spacing.md,
   },
+  privacyLink: { maxWidth: '100%' },
 });

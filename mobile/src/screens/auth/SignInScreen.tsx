@@ -61,10 +61,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               <Text variant="caption" color="textSecondary">
                 {authCopy.noPassword}
               </Text>
-              <TextButton
-                label={authCopy.privacyLink}
-                onPress={() => navigation.navigate('Privacy')}
-              />
+              <View style={styles.privacyLink}>
+                <TextButton
+                  label={authCopy.privacyLink}
+                  onPress={() => navigation.navigate('Privacy')}
+                />
+              </View>
             </View>
           )}
         </>
