@@ -27,8 +27,6 @@ const studentSummarySchema = z
   })
   .openapi('StudentSummary');
 
-export type StudentSummary = z.infer<typeof studentSummarySchema>;
-
 export const studentPageSchema = z
   .object({
     items: z.array(studentSummarySchema),
