@@ -12,10 +12,15 @@ export const localDateSchema = z.iso.date();
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
-export const timezoneSchema = z
+export const timezoneNameSchema = z
   .string()
   .max(64)
-  .refine(isValidTimezone, 'must be an IANA time zone');
+  .regex(/^[\w/+:-]+$/, 'must be a time zone name');
+
+export const timezoneSchema = timezoneNameSchema.refine(
+  isValidTimezone,
+  'must be an IANA time zone',
+);
 
 export const emailSchema = z
   .string()

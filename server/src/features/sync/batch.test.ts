@@ -68,6 +68,15 @@ describe('POST /sync', () => {
     expect((await student.client.get<User>('/me')).body.timezone).toBe('Asia/Karachi');
   });
 
+  it('applies the actions of a device whose time zone is unknown', async () => {
+    const student = (await createTestContext()).createStudent();
+    const action = createAction(DHIKR_TAP, '2027-01-03T23:30:00Z');
+
+    const { results } = await postSync(student, [action], 'America/New_Zone');
+
+    expect(results).toEqual([{ clientId: action.clientId, status: 'applied' }]);
+  });
+
   it('keeps the date of an action after a change of time zone', async () => {
     const student = (await createTestContext()).createStudent();
     await postSync(student, [createAction(DHIKR_TAP, '2027-01-03T23:30:00Z')]);

@@ -10,7 +10,7 @@ import {
   createTextSchema,
   localDateSchema,
   timestampSchema,
-  timezoneSchema,
+  timezoneNameSchema,
   weekNumberSchema,
 } from '../../http/schemas';
 
@@ -62,7 +62,10 @@ export const practiceActionSchema = z.discriminatedUnion('type', [
 export type PracticeAction = z.infer<typeof practiceActionSchema>;
 
 export const syncRequestSchema = z.object({
-  timezone: timezoneSchema,
+  timezone: timezoneNameSchema.openapi({
+    description:
+      'A zone that the server does not know is ignored, so that it cannot block the queue.',
+  }),
   actions: z.array(z.unknown()).max(MAX_SYNC_BATCH_SIZE).openapi({
     description:
       'PracticeAction values. Each is validated alone, so a malformed one does not fail the batch.',

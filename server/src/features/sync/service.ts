@@ -1,7 +1,7 @@
 import type { UserRow } from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
-import { getLocalDate } from '../../utils/timezone';
+import { getLocalDate, isValidTimezone } from '../../utils/timezone';
 import { updateUser } from '../account/service';
 import { applyAction, findRejectionReason } from './actions';
 import { markStaleProgress, recalculateProgress, type StaleProgress } from './derivedProgress';
@@ -22,7 +22,8 @@ export function syncActions(
 ): SyncResponse {
   const { database, clock } = dependencies;
   const now = clock.now();
-  const today = getLocalDate(now, request.timezone);
+  const timezone = isValidTimezone(request.timezone) ? request.timezone : student.timezone;
+  const today = getLocalDate(now, timezone);
   const staleProgress: StaleProgress = { dates: new Set(), weekNumbers: new Set() };
 
   function processAction(input: unknown): ActionResult {
@@ -52,8 +53,8 @@ export function syncActions(
   }
 
   return runTransaction(database, () => {
-    if (request.timezone !== student.timezone) {
-      updateUser(dependencies, student, { timezone: request.timezone });
+    if (timezone !== student.timezone) {
+      updateUser(dependencies, student, { timezone });
     }
     const results = request.actions.map(processAction);
     recalculateProgress(database, student.id, staleProgress);
