@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { DeviceEventEmitter } from 'react-native';
 import type { FakeHandlers } from '../support/fakeApi';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
+import { showKeyboard } from '../support/keyboard';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 async function openCodeScreen(handlers: FakeHandlers = {}): Promise<FakeServices> {
@@ -34,12 +34,7 @@ describe('SignInScreen', () => {
   it('hides the tagline while the keyboard is open', async () => {
     await renderApp(createFakeServices());
 
-    act(() =>
-      DeviceEventEmitter.emit('keyboardWillShow', {
-        endCoordinates: { screenY: 500, height: 344 },
-      }),
-    );
-    await advanceTime(0);
+    await showKeyboard();
 
     expect(screen.queryByText(/Grow a steady practice/)).toBeNull();
   });

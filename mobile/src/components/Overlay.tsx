@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme';
+import { ScrollAreaContext } from './ScrollArea';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
@@ -74,7 +75,8 @@ function OverlayLayer({
         style={[styles.fill, { justifyContent }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        {children}
+        {/* A field in the overlay must not scroll the screen that renders the overlay. */}
+        <ScrollAreaContext value={null}>{children}</ScrollAreaContext>
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,5 +1,7 @@
 import { createThemedStyles, fonts, radii, sizes, spacing } from '../theme';
 
+export const MIN_MULTILINE_HEIGHT = 132;
+
 export const useStyles = createThemedStyles(colors => ({
   field: { gap: spacing.sm },
   frame: {
@@ -26,7 +28,7 @@ export const useStyles = createThemedStyles(colors => ({
     outlineWidth: 0,
   },
   multilineInput: {
-    minHeight: 132,
+    minHeight: MIN_MULTILINE_HEIGHT,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

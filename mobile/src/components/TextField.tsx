@@ -7,6 +7,7 @@ import { useTheme } from '../theme';
 import { Icon, type IconGlyph } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useStyles } from './TextField.styles';
+import { useCaretVisibility } from './useCaretVisibility';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
@@ -38,6 +39,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { frameProps, heightLimits } = useCaretVisibility(isFocused);
   const characterCount = countCharacters(inputProps.value);
   const excessCount = characterCount - (maxCharacters ?? Infinity);
   const errorMessage = excessCount > 0 ? commonCopy.formatTooLong(excessCount) : error;
@@ -61,6 +63,7 @@ export function TextField({
         </View>
       )}
       <View
+        {...frameProps}
         style={[
           styles.frame,
           isFocused && styles.focusedFrame,
@@ -75,9 +78,11 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          // iOS scrolls the form to the caret only for a field that does not scroll itself.
-          scrollEnabled={false}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multilineInput, heightLimits],
+            style,
+          ]}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
