@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { spacing } from '../theme';
 import { Text } from './Text';
 
@@ -7,6 +8,7 @@ import { Text } from './Text';
 const MIN_WINDOW_HEIGHT_FOR_ART = 740;
 
 interface PromptProps {
+  /** Hidden in a short window and while the keyboard is open. */
   art?: ReactNode;
   overline?: string;
   title: string;
@@ -16,9 +18,11 @@ interface PromptProps {
 /** The centred question at the top of a one-question screen. */
 export function Prompt({ art, overline, title, hint }: PromptProps): ReactNode {
   const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isArtVisible = height >= MIN_WINDOW_HEIGHT_FOR_ART && !isKeyboardVisible;
   return (
     <View style={styles.prompt}>
-      {art && height >= MIN_WINDOW_HEIGHT_FOR_ART ? <View style={styles.art}>{art}</View> : null}
+      {art && isArtVisible ? <View style={styles.art}>{art}</View> : null}
       {overline ? (
         <Text variant="label" color="accentText" align="center">
           {overline}

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { spacing, useWidthScale } from '../theme';
 import type { ArtProps } from './art/ArtCanvas';
 import { SceneCard } from './SceneCard';
@@ -13,9 +14,10 @@ interface SceneIntroProps {
   children?: ReactNode;
 }
 
-/** Introduces a screen: two lines of text beside a drawing that stands on the dune. */
+/** Introduces a screen: two lines of text beside a drawing, which large text replaces. */
 export function SceneIntro({ title, message, art: Art, children }: SceneIntroProps): ReactNode {
   const widthScale = useWidthScale();
+  const isTextLarge = useIsTextLarge();
   return (
     <SceneCard contentStyle={styles.content}>
       <View style={styles.text}>
@@ -23,7 +25,7 @@ export function SceneIntro({ title, message, art: Art, children }: SceneIntroPro
         <Text variant="caption">{message}</Text>
         {children}
       </View>
-      <Art width={132 * widthScale} />
+      {!isTextLarge && <Art width={132 * widthScale} />}
     </SceneCard>
   );
 }

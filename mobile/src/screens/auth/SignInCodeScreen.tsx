@@ -9,7 +9,6 @@ import { Prompt } from '../../components/Prompt';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useRequestSignInCode, useVerifySignInCode } from '../../hooks/api/useSignIn';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useShowToast } from '../../hooks/useRuntime';
 import { authCopy } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,7 +24,6 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
   const verification = useVerifySignInCode(email);
   const codeRequest = useRequestSignInCode();
   const showToast = useShowToast();
-  const isKeyboardVisible = useIsKeyboardVisible();
 
   function handleChange(newCode: string): void {
     setCode(newCode);
@@ -63,7 +61,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
       }
     >
       <Prompt
-        art={!isKeyboardVisible && <EnvelopeArt width={150} />}
+        art={<EnvelopeArt width={150} />}
         title={authCopy.codeTitle}
         hint={authCopy.formatCodeSent(email)}
       />

@@ -19,7 +19,6 @@ import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useSubmitCheckIn } from '../../hooks/api/usePath';
 import { useFormSteps } from '../../hooks/useFormSteps';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { commonCopy } from '../../i18n/common';
 import { checkInCopy } from '../../i18n/onboarding';
 import type { ScreenProps } from '../../navigation/types';
@@ -46,7 +45,6 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>): ReactNode
   const { stepIndex, isLastStep, isErrorVisible, submitStep, goToPreviousStep, markEdited } =
     useFormSteps(STEP_COUNT, findInitialStepIndex(answers));
   const checkIn = useSubmitCheckIn();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const isFirstStep = stepIndex === 0;
   const questionId = CHECK_IN_QUESTION_IDS[stepIndex] ?? CHECK_IN_QUESTION_IDS[0];
   const answer = answers[questionId] ?? '';
@@ -92,10 +90,7 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>): ReactNode
         </>
       }
     >
-      <Prompt
-        art={!isKeyboardVisible && ART_BY_QUESTION[questionId]}
-        {...checkInCopy.questions[questionId]}
-      />
+      <Prompt art={ART_BY_QUESTION[questionId]} {...checkInCopy.questions[questionId]} />
       {isChoiceQuestion(questionId) ? (
         <CheckInOptions questionId={questionId} answer={answer} onAnswer={handleAnswer} />
       ) : (

@@ -106,7 +106,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
     >
       {prompt && (
         <Prompt
-          art={!isKeyboardVisible && ART_BY_STEP_INDEX[stepIndex]}
+          art={ART_BY_STEP_INDEX[stepIndex]}
           overline={reviewCopy.formatTitle(weekNumber)}
           {...prompt}
         />
