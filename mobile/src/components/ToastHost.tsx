@@ -1,15 +1,21 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, useId, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useRuntime } from '../hooks/useRuntime';
+import { commonCopy } from '../i18n/common';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
+import { Icon } from './Icon';
 import { Notice } from './Notice';
 
 const TOAST_DURATION_MS = 4000;
+/** From the top inset. Clears the buttons of a Header and of a full-height BottomSheet. */
+const TOAST_OFFSET = 88;
 
-/** Shows the current toast if this is the most recently mounted host. */
+/** Shows the current toast if this is the most recently mounted host. A press dismisses it. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -18,6 +24,7 @@ export function ToastHost(): ReactNode {
   const toast = useStore(toastStore, state =>
     state.hostIds.at(-1) === hostId ? state.toast : null,
   );
+  const hideToast = useStore(toastStore, state => state.hideToast);
 
   useAnnouncement(toast?.message);
 
@@ -27,14 +34,22 @@ export function ToastHost(): ReactNode {
     if (!toast) {
       return;
     }
-    const timeout = setTimeout(toastStore.getState().hideToast, TOAST_DURATION_MS);
+    const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [toastStore, toast]);
+  }, [hideToast, toast]);
 
   return (
     toast && (
-      <FadeIn key={toast.message} style={[styles.toast, { top: insets.top + spacing.sm }]}>
-        <Notice variant={toast.variant} message={toast.message} />
+      <FadeIn key={toast.message} style={[styles.toast, { top: insets.top + TOAST_OFFSET }]}>
+        <Pressable
+          role="button"
+          aria-label={commonCopy.dismissMessage}
+          accessibilityHint={toast.message}
+          onPress={hideToast}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <Notice {...toast} action={<Icon glyph={XIcon} size={16} />} />
+        </Pressable>
       </FadeIn>
     )
   );
@@ -45,8 +60,8 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    pointerEvents: 'none',
     borderRadius: radii.control,
     boxShadow: `0 6px 20px -6px ${colors.backdrop}`,
   },
+  pressed: { transform: [{ translateY: 2 }] },
 }));

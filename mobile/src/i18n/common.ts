@@ -10,6 +10,7 @@ export const commonCopy = {
   clear: 'Clear',
   close: 'Close',
   continue: 'Continue',
+  dismissMessage: 'Dismiss message',
   save: 'Save',
   retry: 'Try again',
   settings: 'Settings',

@@ -22,7 +22,7 @@ export const pathCopy = {
   formatRemaining: (practiceCount: number): string =>
     `${formatCount(practiceCount, 'practice')} left`,
   formatLockedReason: (weekNumber: number): string =>
-    `Week ${weekNumber} opens after your review of week ${weekNumber - 1}.`,
+    `Week ${weekNumber} opens after your week ${weekNumber - 1} review.`,
   formatUnpublishedReason: (weekNumber: number): string =>
     `Week ${weekNumber} is still being prepared.`,
   formatDaysFinished: (daysFinished: number): string =>
