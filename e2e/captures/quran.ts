@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { captureLoadStates, captureScreen } from '../support/capture';
 import { getButton, getText, restartApp } from '../support/device';
 import { test } from '../support/fixtures';
-import { getAyah, scrollToAyah, setWeekSurahs, waitForCachedSurahs } from '../support/libraryFlows';
+import { getAyah, goToAyah, setWeekSurahs, waitForCachedSurahs } from '../support/libraryFlows';
 import { openTool } from '../support/studentFlows';
 
 /** These have the tanween, hamza and superscript alef forms that the server converts. */
@@ -38,6 +38,15 @@ test('quran reader', async ({ page, server, openApp }) => {
   await getButton(page, 'Reveal ayah 1').click();
   await getButton(page, 'I have read this').click();
   await captureScreen(page, 'quran-memorize');
+});
+
+test('going to an ayah', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ closedWeekCount: 22 }));
+  await openTool(page, 'Quran');
+  await getAyah(page, 5).waitFor();
+  await captureScreen(page, 'quran-long');
+  await goToAyah(page, '20');
+  await captureScreen(page, 'quran-ayah-number-invalid');
 });
 
 test('quran before the surah arrives', async ({ page, server, openApp }) => {
@@ -83,10 +92,9 @@ for (const sizeName of ['Small', 'Largest']) {
     setWeekSurahs(server, [2]);
     await openApp(server.createStudent());
     await openTool(page, 'Quran');
-    await selectTextSize(page, 'Small');
-    await scrollToAyah(page, 255);
-    await getAyah(page, 255).click();
     await selectTextSize(page, sizeName);
+    await goToAyah(page, '255');
+    await getAyah(page, 255).waitFor();
     await captureScreen(page, `quran-2-255-${sizeName.toLowerCase()}`);
   });
 }

@@ -15,6 +15,12 @@ export async function scrollToAyah(page: Page, ayahNumber: number): Promise<void
   }).toPass({ intervals: [100] });
 }
 
+export async function goToAyah(page: Page, ayahNumberText: string): Promise<void> {
+  await getButton(page, 'Go to ayah').click();
+  await page.getByLabel('Ayah number').fill(ayahNumberText);
+  await getButton(page, 'Show ayah').click();
+}
+
 /** Gives every week `surahIds`. Call it before the app launches. */
 export function setWeekSurahs(server: TestServer, surahIds: number[]): void {
   server.dependencies.database.update(weeks).set({ surahIds }).run();

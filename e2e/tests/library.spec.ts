@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 import { postSync } from '../../server/testing/syncClient';
 import { getButton, getText, restartApp, waitForCachedQueries } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getAyah, scrollToAyah, setWeekSurahs, waitForCachedSurahs } from '../support/libraryFlows';
+import {
+  getAyah,
+  goToAyah,
+  scrollToAyah,
+  setWeekSurahs,
+  waitForCachedSurahs,
+} from '../support/libraryFlows';
 import { openTool, openWeek } from '../support/studentFlows';
 
 async function openQuranPractice(page: Page): Promise<void> {
@@ -76,6 +82,32 @@ test('lays out more of Al-Baqarah as it scrolls', async ({ page, server, openApp
   await scrollToAyah(page, 30);
 
   await expect(getAyah(page, 30)).toBeVisible();
+});
+
+test('scrolls to an ayah that is not laid out yet', async ({ page, server, openApp }) => {
+  setWeekSurahs(server, [2]);
+  await openApp(server.createStudent());
+  await openTool(page, 'Quran');
+
+  await goToAyah(page, '60');
+
+  await expect(getAyah(page, 60)).toBeInViewport();
+});
+
+test('returns to the selected ayah after it is scrolled away', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  setWeekSurahs(server, [2]);
+  await openApp(server.createStudent());
+  await openTool(page, 'Quran');
+  await getAyah(page, 2).click();
+  await scrollToAyah(page, 30);
+
+  await goToAyah(page, '2');
+
+  await expect(getAyah(page, 2)).toBeInViewport();
 });
 
 test('syncs Memorized for a dua found by unvowelled Arabic', async ({ page, server, openApp }) => {

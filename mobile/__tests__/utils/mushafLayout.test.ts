@@ -1,4 +1,5 @@
 import {
+  calculateBatchEnd,
   layOutMushafLines,
   listAyahLineIndexes,
   listMushafTokens,
@@ -83,4 +84,18 @@ describe('scaleQuranFontSize', () => {
   ])('scales %i points at the font scale %f to %i', (fontSize, fontScale, expectedFontSize) => {
     expect(scaleQuranFontSize(fontSize, fontScale)).toBe(expectedFontSize);
   });
+});
+
+describe('calculateBatchEnd', () => {
+  it.each([
+    [0, 0, 20],
+    [20, 0, 80],
+    [20, 300, 300],
+    [20, 6000, 520],
+  ])(
+    'with %i tokens measured and %i required returns %i',
+    (measuredCount, requiredCount, expectedEnd) => {
+      expect(calculateBatchEnd(measuredCount, requiredCount)).toBe(expectedEnd);
+    },
+  );
 });

@@ -13,12 +13,17 @@ export const quranCopy = {
   thisWeek: 'This week',
   textSize: 'Text size',
   textSizeNames: { small: 'Small', medium: 'Medium', large: 'Large', largest: 'Largest' },
+  goToAyah: 'Go to ayah',
+  ayahNumber: 'Ayah number',
+  showAyah: 'Show ayah',
   previousAyah: 'Previous ayah',
   nextAyah: 'Next ayah',
   closeTranslation: 'Close translation',
   formatArabicTitle: (arabicName: string): string => `سورة ${arabicName}`,
   formatAyahPosition: (ayahNumber: number, ayahCount: number): string =>
     `Ayah ${ayahNumber} of ${ayahCount}`,
+  formatAyahCount: (surahName: string, ayahCount: number): string =>
+    `${surahName} has ${formatCount(ayahCount, 'ayah')}.`,
   formatAyahLabel: (ayahNumber: number, arabic: string): string => `Ayah ${ayahNumber}: ${arabic}`,
   formatHiddenAyahLabel: (ayahNumber: number): string => `Reveal ayah ${ayahNumber}`,
   formatSurahDetails: (meaning: string, ayahCount: number): string =>

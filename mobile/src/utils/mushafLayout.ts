@@ -9,6 +9,11 @@ const MAX_WORD_GAP = 2;
 /** Above this size the longest words do not fit a 320-point screen. */
 const MAX_FONT_SIZE = 48;
 
+/** Tokens are measured in batches. A small first batch makes every surah open equally fast. */
+const FIRST_BATCH_SIZE = 20;
+const MIN_BATCH_SIZE = 60;
+const MAX_BATCH_SIZE = 500;
+
 const END_OF_AYAH_SIGN = '\u06DD';
 const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 
@@ -61,6 +66,23 @@ export function listMushafTokens({ id, ayahs }: Pick<Surah, 'id' | 'ayahs'>): Mu
       { ayah, text: formatAyahMarker(ayah.number), isMarker: true, endsParagraph },
     ];
   });
+}
+
+/** The last line of an ayah also holds the start of the following ayah, which is counted too. */
+export function countRequiredTokens(
+  tokens: readonly MushafToken[],
+  ayahNumber?: number | null,
+): number {
+  return ayahNumber ? tokens.filter(token => token.ayah.number <= ayahNumber + 1).length : 0;
+}
+
+/** The index after the next batch of tokens. The batch is larger when `requiredCount` is far off. */
+export function calculateBatchEnd(measuredCount: number, requiredCount: number): number {
+  const batchSize = Math.min(
+    Math.max(requiredCount - measuredCount, MIN_BATCH_SIZE),
+    MAX_BATCH_SIZE,
+  );
+  return measuredCount === 0 ? FIRST_BATCH_SIZE : measuredCount + batchSize;
 }
 
 function sumWidths(tokens: readonly MeasuredToken[]): number {

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
+  ActivityIndicator,
   FlatList,
   StyleSheet,
   useWindowDimensions,
@@ -8,8 +9,11 @@ import {
 } from 'react-native';
 import type { Surah } from '../../api/generated';
 import { useRevealState } from '../../hooks/useRevealState';
-import { spacing } from '../../theme';
+import { commonCopy } from '../../i18n/common';
+import { spacing, useTheme } from '../../theme';
 import {
+  calculateBatchEnd,
+  countRequiredTokens,
   layOutMushafLines,
   listAyahLineIndexes,
   listMushafTokens,
@@ -22,9 +26,6 @@ import { calculateQuranLineHeight, QuranText } from './QuranText';
 import { TokenMeasurer } from './TokenMeasurer';
 import { useScrollIntoView } from './useScrollIntoView';
 
-/** Tokens are measured in batches. A small first batch makes every surah open equally fast. */
-const FIRST_TOKEN_BATCH_SIZE = 20;
-const TOKEN_BATCH_SIZE = 60;
 /** More than any screen shows, so that a list with unmeasured tokens can always scroll. */
 const MIN_MEASURED_LINE_COUNT = 24;
 /** In em. The basmala shrinks where necessary to stay on one line. */
@@ -58,6 +59,7 @@ function MushafLineList({
   header,
   footer,
 }: MushafTextProps): ReactNode {
+  const { colors } = useTheme();
   const revealState = useRevealState(isHidden);
   const [headerSize, setHeaderSize] = useState({ width: 0, height: 0 });
   const [measuredTokens, setMeasuredTokens] = useState<MeasuredToken[]>([]);
@@ -70,12 +72,10 @@ function MushafLineList({
     [measuredTokens, lineWidth],
   );
 
-  const batchSize = measuredTokens.length === 0 ? FIRST_TOKEN_BATCH_SIZE : TOKEN_BATCH_SIZE;
-  const nextBatch = tokens.slice(measuredTokens.length, measuredTokens.length + batchSize);
-  // The last line of the selected ayah also holds the start of the following ayah.
-  const isSelectionUnmeasured = nextBatch.some(
-    token => selectedAyahNumber && token.ayah.number <= selectedAyahNumber + 1,
-  );
+  const requiredTokenCount = countRequiredTokens(tokens, selectedAyahNumber);
+  const isSelectionUnmeasured = measuredTokens.length < requiredTokenCount;
+  const batchEnd = calculateBatchEnd(measuredTokens.length, requiredTokenCount);
+  const nextBatch = tokens.slice(measuredTokens.length, batchEnd);
   const needsNextBatch =
     isBatchRequested || isSelectionUnmeasured || lines.length < MIN_MEASURED_LINE_COUNT;
   // The lines of a batch are committed on their own, before the next batch is rendered.
@@ -84,6 +84,7 @@ function MushafLineList({
   const selectedLineIndexes = selectedAyahNumber
     ? listAyahLineIndexes(lines, selectedAyahNumber)
     : [];
+  const isSeeking = isSelectionUnmeasured && selectedLineIndexes.length === 0;
   const scrollProps = useScrollIntoView<MushafLineLayout>(
     getLineOffset(selectedLineIndexes[0] ?? 0),
     selectedLineIndexes.length * lineHeight,
@@ -104,7 +105,7 @@ function MushafLineList({
     <View style={styles.container}>
       {lineWidth > 0 && nextBatch.length > 0 && needsNextBatch && areLinesCommitted && (
         <TokenMeasurer
-          key={measuredTokens.length}
+          key={`${measuredTokens.length}-${batchEnd}`}
           tokens={nextBatch}
           onMeasured={handleBatchMeasured}
         />
@@ -141,13 +142,23 @@ function MushafLineList({
         onEndReachedThreshold={3}
         windowSize={7}
         nestedScrollEnabled
+        style={isSeeking && styles.dimmedList}
         contentContainerStyle={styles.content}
       />
+      {isSeeking && (
+        <ActivityIndicator
+          aria-label={commonCopy.loading}
+          size="large"
+          color={colors.primary}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
+  dimmedList: { opacity: 0.2 },
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

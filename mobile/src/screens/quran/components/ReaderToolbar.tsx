@@ -5,6 +5,7 @@ import { CompletionButton } from '../../../components/CompletionButton';
 import { HideWordsButton } from '../../../components/HideWordsButton';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
 import { quranCopy } from '../../../i18n/quran';
 import { spacing } from '../../../theme';
 
@@ -15,6 +16,7 @@ interface ReaderToolbarProps {
   isRead: boolean;
   onHiddenChange: (isHidden: boolean) => void;
   onRead: () => void;
+  onGoToAyah: (() => void) | undefined;
   onOpenPicker: () => void;
 }
 
@@ -25,13 +27,17 @@ export function ReaderToolbar({
   isRead,
   onHiddenChange,
   onRead,
+  onGoToAyah,
   onOpenPicker,
 }: ReaderToolbarProps): ReactNode {
   return (
     <View style={styles.toolbar}>
-      <Text variant="caption" color="textSecondary" align="center">
-        {isHidden ? quranCopy.revealHint : quranCopy.readingHint}
-      </Text>
+      <View style={styles.hintRow}>
+        <Text variant="caption" color="textSecondary" align="center">
+          {isHidden ? quranCopy.revealHint : quranCopy.readingHint}
+        </Text>
+        {onGoToAyah && <TextButton label={quranCopy.goToAyah} onPress={onGoToAyah} />}
+      </View>
       <View style={styles.controls}>
         <IconButton icon={ListBulletsIcon} label={quranCopy.chooseSurah} onPress={onOpenPicker} />
         <View style={styles.completion}>
@@ -53,6 +59,12 @@ export function ReaderToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  hintRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   completion: { flex: 1 },
 });

@@ -12,12 +12,18 @@ import { useSurah } from '../../../hooks/api/useSurah';
 import { commonCopy } from '../../../i18n/common';
 import { quranCopy } from '../../../i18n/quran';
 import type { Programme } from '../../../utils/programme';
+import { AyahNumberSheet } from './AyahNumberSheet';
 import { MushafPage } from './MushafPage';
 import { MushafSkeleton } from './MushafSkeleton';
 import { ReaderToolbar } from './ReaderToolbar';
 import { SurahPickerSheet } from './SurahPickerSheet';
 import { TextSizeSheet } from './TextSizeSheet';
 import { TranslationPanel } from './TranslationPanel';
+
+/** A surah of up to this many ayahs is about one screen long. */
+const MAX_SHORT_SURAH_AYAH_COUNT = 10;
+
+type SheetName = 'textSize' | 'surahPicker' | 'ayahNumber';
 
 interface SurahReaderProps {
   surahId: number;
@@ -37,10 +43,12 @@ export function SurahReader({
   const [selectedAyahNumber, setSelectedAyahNumber] = useState<number | null>(null);
   const [isHidden, setIsHidden] = useState(false);
   const [isRead, setIsRead] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'textSize' | 'surahPicker' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const summary = programme.content.surahs.find(surah => surah.id === surahId);
   const selectedAyah = surahQuery.data?.ayahs.find(ayah => ayah.number === selectedAyahNumber);
   const closeSheet = (): void => setOpenSheet(null);
+  const isSurahLong = (surahQuery.data?.ayahCount ?? 0) > MAX_SHORT_SURAH_AYAH_COUNT;
+  const openAyahSheet = isSurahLong ? (): void => setOpenSheet('ayahNumber') : undefined;
   const reciteButton = (
     <Button
       label={quranCopy.recite}
@@ -74,7 +82,8 @@ export function SurahReader({
             <MushafPage
               surah={surah}
               isHidden={isHidden}
-              selectedAyahNumber={selectedAyahNumber}
+              // Cleared under the sheet, so that entering the selected number scrolls to it again.
+              selectedAyahNumber={openSheet === 'ayahNumber' ? null : selectedAyahNumber}
               onAyahPress={setSelectedAyahNumber}
               action={!selectedAyah && reciteButton}
             />
@@ -84,6 +93,7 @@ export function SurahReader({
                 ayah={selectedAyah}
                 onAyahChange={setSelectedAyahNumber}
                 onClose={() => setSelectedAyahNumber(null)}
+                onGoToAyah={openAyahSheet}
                 action={reciteButton}
               />
             ) : (
@@ -94,6 +104,7 @@ export function SurahReader({
                 isRead={isRead}
                 onHiddenChange={setIsHidden}
                 onRead={() => setIsRead(true)}
+                onGoToAyah={openAyahSheet}
                 onOpenPicker={() => setOpenSheet('surahPicker')}
               />
             )}
@@ -106,6 +117,13 @@ export function SurahReader({
       {openSheet === 'textSize' && (
         <TextSizeSheet
           sampleText={quranCopy.formatArabicTitle(summary?.arabicName ?? '')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'ayahNumber' && surahQuery.data && (
+        <AyahNumberSheet
+          surah={surahQuery.data}
+          onSelect={setSelectedAyahNumber}
           onClose={closeSheet}
         />
       )}

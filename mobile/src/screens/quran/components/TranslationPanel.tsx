@@ -1,5 +1,6 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -17,6 +18,7 @@ interface TranslationPanelProps {
   surah: Surah;
   ayah: Ayah;
   onAyahChange: (ayahNumber: number) => void;
+  onGoToAyah: (() => void) | undefined;
   onClose: () => void;
   /** Stands between the previous and next buttons, unless large text needs the room. */
   action: ReactNode;
@@ -27,6 +29,7 @@ export function TranslationPanel({
   surah,
   ayah,
   onAyahChange,
+  onGoToAyah,
   onClose,
   action,
 }: TranslationPanelProps): ReactNode {
@@ -36,7 +39,12 @@ export function TranslationPanel({
   return (
     <FadeIn style={styles.panel}>
       <View style={[styles.row, styles.header]}>
-        <Chip label={quranCopy.formatAyahPosition(ayah.number, surah.ayahCount)} tone="accent" />
+        <View style={styles.position}>
+          <Chip label={quranCopy.formatAyahPosition(ayah.number, surah.ayahCount)} tone="accent" />
+        </View>
+        {onGoToAyah && (
+          <IconButton icon={MagnifyingGlassIcon} label={quranCopy.goToAyah} onPress={onGoToAyah} />
+        )}
         <IconButton icon={XIcon} label={quranCopy.closeTranslation} onPress={onClose} />
       </View>
       <ScrollView key={ayah.number} persistentScrollbar contentContainerStyle={styles.translation}>
@@ -73,7 +81,8 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0 4px 20px -10px ${colors.backdrop}`,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  header: { justifyContent: 'space-between', paddingLeft: spacing.lg, paddingBottom: 0 },
+  header: { paddingLeft: spacing.lg, paddingBottom: 0 },
+  position: { flex: 1, alignItems: 'flex-start' },
   translation: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   action: { flex: 1 },
 }));
