@@ -78,6 +78,15 @@ test('hadith and seerah with the longest titles', async ({ page, server, openApp
   await captureScreen(page, 'seerah-chapter-long');
 });
 
+test('seerah scenes', async ({ page, server, openApp }) => {
+  await openApp(server.createStudent({ closedWeekCount: 13 }));
+  await openTool(page, 'Seerah');
+  await getButton(page, /The night journey/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'seerah-scenes');
+  await getButton(page, /The night journey/).click();
+  await captureScreen(page, 'seerah-chapter-night');
+});
+
 test('seerah offline', async ({ page, context, server, openApp }) => {
   await openApp(server.createStudent({ closedWeekCount: 14 }));
   await openTool(page, 'Seerah');

@@ -3,24 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import type { SeerahChapter } from '../../../api/generated';
 import { Chip } from '../../../components/Chip';
 import { ReflectionCard } from '../../../components/ReflectionCard';
-import { SceneCard } from '../../../components/SceneCard';
 import { Text } from '../../../components/Text';
 import { seerahCopy } from '../../../i18n/seerah';
 import { spacing } from '../../../theme';
 import { calculateReadingMinutes } from '../../../utils/seerahChapters';
-import { MadinahArt } from '../art/MadinahArt';
-import { MakkahArt } from '../art/MakkahArt';
-
-/** Matches a `period` whose setting is Madinah or its surroundings. */
-const MADINAH_PATTERN = /Madinah|Badr|Uhud/i;
+import { ChapterScene } from './ChapterScene';
 
 export function ChapterText({ chapter }: { chapter: SeerahChapter }): ReactNode {
-  const SettingArt = MADINAH_PATTERN.test(chapter.period) ? MadinahArt : MakkahArt;
   return (
     <View style={styles.container}>
-      <SceneCard contentStyle={styles.scene}>
-        <SettingArt width={190} />
-      </SceneCard>
+      <ChapterScene chapter={chapter} />
       <Text role="heading" variant="title">
         {chapter.title}
       </Text>
@@ -43,6 +35,5 @@ export function ChapterText({ chapter }: { chapter: SeerahChapter }): ReactNode 
 
 const styles = StyleSheet.create({
   container: { gap: spacing.lg },
-  scene: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: -spacing.sm },
 });

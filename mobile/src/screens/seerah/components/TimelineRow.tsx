@@ -1,22 +1,11 @@
 import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
-import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StarShape } from '../../../components/art/StarShape';
-import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { seerahCopy } from '../../../i18n/seerah';
-import { createThemedStyles, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import type { TimelineEntry } from '../../../utils/seerahChapters';
-
-const NODE_APPEARANCE = {
-  read: { icon: CheckIcon, fill: 'accent', foreground: 'onAccent' },
-  current: { icon: BookOpenTextIcon, fill: 'primary', foreground: 'onPrimary' },
-  unread: { icon: BookOpenTextIcon, fill: 'highlight', foreground: 'accentText' },
-  locked: { icon: LockKeyIcon, fill: 'disabled', foreground: 'textSecondary' },
-} as const;
+import { TimelineNode } from './TimelineNode';
 
 interface TimelineRowProps {
   entry: TimelineEntry;
@@ -28,16 +17,12 @@ export function TimelineRow({
   onOpen,
 }: TimelineRowProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { icon, fill, foreground } = NODE_APPEARANCE[status];
   const chapterName = seerahCopy.formatChapter(weekNumber);
   return (
     <View style={styles.row}>
       <View style={styles.axis}>
         <View style={[styles.connector, weekNumber === 1 && styles.hiddenConnector]} />
-        <StarShape size={40} color={colors[fill]}>
-          <Icon glyph={icon} size={18} color={foreground} />
-        </StarShape>
+        <TimelineNode status={status} chapter={chapter} />
         <View
           style={[styles.connector, weekNumber === PROGRAMME_WEEK_COUNT && styles.hiddenConnector]}
         />
