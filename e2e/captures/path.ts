@@ -42,6 +42,14 @@ test('path, week and progress', async ({ page, context, server, openApp }) => {
   await captureScreen(page, 'week-day-finished');
 });
 
+for (const [stageName, closedWeekCount] of Object.entries({ shoots: 7, branches: 16, fruit: 20 })) {
+  test(`path in the stage ${stageName}`, async ({ page, server, openApp }) => {
+    await openApp(server.createStudent({ closedWeekCount }));
+    await getButton(page, 'Continue').waitFor();
+    await captureScreen(page, `path-${stageName}`);
+  });
+}
+
 test('path and progress before data arrives', async ({ page, server, openApp }) => {
   const student = server.createStudent();
   await captureLoadStates(page, 'path', '**/path', () => openApp(student));

@@ -1,3 +1,4 @@
+import { GROUND_COLORS } from '../../src/screens/path/art/StageGround';
 import { darkColors, lightColors, TONES, type ColorToken } from '../../src/theme/colors';
 
 // WCAG 2.2, definitions of "relative luminance" and "contrast ratio".
@@ -31,7 +32,16 @@ const COLOR_PAIRS: { foreground: ColorToken; container: ColorToken }[] = [
 describe.each([
   ['light', lightColors],
   ['dark', darkColors],
-])('the %s theme', (_themeName, colors) => {
+] as const)('the %s theme', (themeName, colors) => {
+  it.each([1, 2, 3, 4] as const)(
+    'has a contrast of at least 4.5 on the ground of stage %i',
+    stageNumber => {
+      const groundColor = GROUND_COLORS[stageNumber][themeName];
+
+      expect(calculateContrastRatio(colors.textSecondary, groundColor)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+
   it('has a contrast of at least 4.5 for every text colour on its background', () => {
     expect(
       COLOR_PAIRS.filter(

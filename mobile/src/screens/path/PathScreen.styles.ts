@@ -16,6 +16,6 @@ export const SKELETON_BLOCKS = [
 export const styles = StyleSheet.create({
   // The path continues under the card in the footer.
   list: { marginBottom: -spacing.xxl },
-  listContent: { paddingBottom: spacing.xxl },
+  listFooter: { height: spacing.xxl },
   skeleton: { gap: spacing.xxl, paddingTop: spacing.sm },
 });

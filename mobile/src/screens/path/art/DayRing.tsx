@@ -1,8 +1,9 @@
-import { DAY_INDEXES, DAYS_PER_WEEK } from '@faseela/domain';
+import { DAY_INDEXES, DAYS_PER_WEEK, getStageNumber } from '@faseela/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme';
+import { useGroundColor } from './StageGround';
 
 export const RING_SIZE = 102;
 const STROKE_WIDTH = 6;
@@ -16,12 +17,18 @@ function getRingPoint(dayPosition: number): string {
   return `${CENTER + RADIUS * Math.sin(angle)} ${CENTER - RADIUS * Math.cos(angle)}`;
 }
 
-export function DayRing({ daysFinished }: { daysFinished: number }): ReactNode {
+interface DayRingProps {
+  weekNumber: number;
+  daysFinished: number;
+}
+
+export function DayRing({ weekNumber, daysFinished }: DayRingProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const groundColor = useGroundColor(getStageNumber(weekNumber));
   const unfinishedColor = isDark ? colors.disabled : colors.disabledShadow;
   return (
     <Svg aria-hidden width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
-      <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.pathBackground} />
+      <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={groundColor} />
       {DAY_INDEXES.map(dayIndex => (
         <Path
           key={dayIndex}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import type { Programme } from '../../../utils/programme';
 import { EdgeFade } from '../art/EdgeFade';
+import { useGroundColor } from '../art/StageGround';
 import { calculateRowHeight, findInitialRowIndex, listPathRows } from '../pathLayout';
 import { styles } from '../PathScreen.styles';
 import { StageRow } from './StageRow';
@@ -19,6 +20,7 @@ interface PathListProps {
 export function PathList({ programme, onRefresh }: PathListProps): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
+  const lastGroundColor = useGroundColor(4);
   const rows = listPathRows(programme);
   const rowHeight = calculateRowHeight(fontScale);
   const visibleRowCount = Math.max(Math.floor((height - SURROUNDING_HEIGHT) / rowHeight), 1);
@@ -43,7 +45,9 @@ export function PathList({ programme, onRefresh }: PathListProps): ReactNode {
         windowSize={5}
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
-        contentContainerStyle={styles.listContent}
+        ListFooterComponent={
+          <View style={[styles.listFooter, { backgroundColor: lastGroundColor }]} />
+        }
       />
       <EdgeFade edge="top" />
       <EdgeFade edge="bottom" />

@@ -8,6 +8,7 @@ import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { commonCopy } from '../../../i18n/common';
 import { pathCopy } from '../../../i18n/path';
 import { spacing } from '../../../theme';
+import { StageGround } from '../art/StageGround';
 import type { StageRowData } from '../pathLayout';
 
 export const StageRow = memo(function StageRow({
@@ -19,6 +20,7 @@ export const StageRow = memo(function StageRow({
   const closedWeeksText = commonCopy.formatFraction(closedWeekCount, WEEKS_PER_STAGE);
   return (
     <View accessible style={[styles.row, { height }]}>
+      <StageGround stageNumber={stageNumber} />
       <ListRow
         variant="card"
         leading={!isTextLarge && <PalmArt stageNumber={stageNumber} width={52} />}

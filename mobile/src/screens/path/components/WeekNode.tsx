@@ -37,7 +37,7 @@ export function WeekNode({
 
   return (
     <Animated.View style={[styles.frame, { transform: [{ translateX }] }]}>
-      {state === 'open' && <DayRing daysFinished={daysFinished} />}
+      {state === 'open' && <DayRing weekNumber={weekNumber} daysFinished={daysFinished} />}
       <RaisedPressable
         {...COLORS_BY_STATE[state]}
         aria-label={labelParts.filter(Boolean).join(', ')}

@@ -1,3 +1,4 @@
+import { getStageNumber } from '@faseela/domain';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
@@ -8,6 +9,7 @@ import { spacing } from '../../../theme';
 import { RING_SIZE } from '../art/DayRing';
 import { PathScenery } from '../art/PathScenery';
 import { PathSegment } from '../art/PathSegment';
+import { useGroundColor } from '../art/StageGround';
 import { calculatePathX, type WeekRowData } from '../pathLayout';
 import { useWeekPress } from '../useWeekPress';
 import { WeekNode } from './WeekNode';
@@ -22,12 +24,18 @@ export const WeekRow = memo(function WeekRow({
   const { weekNumber, title, state } = week;
   const { handlePress, shakeOffset } = useWeekPress(week);
   const isStraight = useIsTextLarge();
+  const backgroundColor = useGroundColor(getStageNumber(weekNumber));
   const nodeX = calculatePathX(weekNumber, width, isStraight);
   const isNodeOnLeft = nodeX < width / 2;
   const sceneryWidth = Math.min(nodeX, width - nodeX) - RING_SIZE / 2;
   const align = isNodeOnLeft ? 'left' : 'right';
   return (
-    <View style={[styles.row, { height, flexDirection: isNodeOnLeft ? 'row' : 'row-reverse' }]}>
+    <View
+      style={[
+        styles.row,
+        { height, backgroundColor, flexDirection: isNodeOnLeft ? 'row' : 'row-reverse' },
+      ]}
+    >
       <PathSegment
         weekNumber={weekNumber}
         width={width}
