@@ -3,6 +3,8 @@ import { logDeviceEffect } from './deviceLog';
 
 /** Holds `granted` or `denied`. Without a value, the first request is granted. */
 const PERMISSION_KEY = 'permission:notifications';
+/** Holds `denied` to simulate Android 14. Opening the alarm settings removes the value. */
+const ALARM_PERMISSION_KEY = 'permission:alarms';
 
 const isPermitted = (): boolean => localStorage.getItem(PERMISSION_KEY) === 'granted';
 
@@ -17,6 +19,12 @@ export function createBrowserNotifications(): Notifications {
       logDeviceEffect('request notification permission');
       localStorage.setItem(PERMISSION_KEY, localStorage.getItem(PERMISSION_KEY) ?? 'granted');
       return Promise.resolve(isPermitted());
+    },
+    canScheduleExactAlarms: () =>
+      Promise.resolve(localStorage.getItem(ALARM_PERMISSION_KEY) !== 'denied'),
+    openAlarmSettings() {
+      localStorage.removeItem(ALARM_PERMISSION_KEY);
+      return logEffect('open alarm settings');
     },
     displayNotification({ title, body }) {
       if (isPermitted()) {

@@ -13,6 +13,7 @@ import {
 } from '../support/familyFlows';
 import { test } from '../support/fixtures';
 import { selectRadio } from '../support/formControls';
+import { chooseTranslation } from '../support/settingsFlows';
 
 const LONG_NAME = 'Fatimah az-Zahra bint Abdur-Rahman Osman';
 
@@ -38,6 +39,16 @@ test('parent home and reminders', async ({ page, server, openApp }) => {
   await sendReminders(page, 3);
   await getButton(page, 'Send reminder to Amina').click();
   await captureScreen(page, 'family-reminder-limit');
+});
+
+test('parent home with the dua', async ({ page, server, openApp }) => {
+  await setNotificationPermission(page, 'granted');
+  await openApp(createFamily(server).parent);
+  await getText(page, 'Quran 14:40').waitFor();
+  await captureScreen(page, 'family-dua');
+  await chooseTranslation(page, /^Urdu/);
+  await getText(page, /^Quran 14:40.*Maududi/).waitFor();
+  await captureScreen(page, 'family-dua-urdu');
 });
 
 test('parent home with a long name and a new student, offline', async ({

@@ -118,6 +118,15 @@ test('shared recordings', async ({ page, context, server, openApp }) => {
   await expectPlaybackProgress(page);
   await scrollToSharedRecordings(page);
   await captureScreen(page, 'recitation-shared');
+  await captureLoadStates(page, 'recitation-read-along', '**/surahs/*', () =>
+    getButton(page, /^Read along/)
+      .first()
+      .click(),
+  );
+  await getButton(page, 'Try again').click();
+  await getText(page, /^Ayah 1 of/).waitFor();
+  await captureScreen(page, 'recitation-read-along');
+  await getButton(page, 'Close').click();
   await context.setOffline(true);
   await getButton(page, /^Play /)
     .first()

@@ -27,6 +27,11 @@ export async function setNotificationPermission(
   }, permission);
 }
 
+/** Simulates the default of Android 14. The app reads it at its next permission check. */
+export async function denyExactAlarms(page: Page): Promise<void> {
+  await page.evaluate(() => localStorage.setItem('permission:alarms', 'denied'));
+}
+
 export async function openInviteScreen(page: Page): Promise<void> {
   await openTab(page, 'Progress');
   await getButton(page, /^Invite a parent/).click();

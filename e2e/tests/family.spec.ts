@@ -10,6 +10,7 @@ import {
   setNotificationPermission,
 } from '../support/familyFlows';
 import { expect, test } from '../support/fixtures';
+import { chooseTranslation } from '../support/settingsFlows';
 import { finishDay, openWeek } from '../support/studentFlows';
 
 const EXPECTED_NOTIFICATIONS = [
@@ -155,4 +156,13 @@ test('finishing the day removes today’s practice reminder', async ({ page, ser
   await finishDay(page, 1);
 
   await expect.poll(getSchedule).toContain('[practice:2027-01-09');
+});
+
+test('the parent’s dua follows her translation', async ({ page, server, openApp }) => {
+  await openApp(createFamily(server).parent);
+  await getText(page, 'make me an establisher of prayer').waitFor();
+
+  await chooseTranslation(page, /^French/);
+
+  await expect(getText(page, 'mon Seigneur')).toBeVisible();
 });

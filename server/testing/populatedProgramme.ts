@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { adhkar, duas } from '../src/db/schema';
+import { notifyTrainerOfAssignment } from '../src/features/assignment/service';
+import { submitReview } from '../src/features/path/reviews';
+import { bookSession, rescheduleSession } from '../src/features/sessions/booking';
 import { uploadRecording } from './recordingUpload';
-import { seedMaterial, seedSession, type SeededSession } from './seedSessions';
-import { seedActions } from './seedStudent';
+import { seedMaterial, seedSession, seedSlot, type SeededSession } from './seedSessions';
+import { REVIEW_ANSWERS, seedActions } from './seedStudent';
 import { createTestContext } from './testContext';
 import type { TestAccount, TestServer } from './testServer';
 
@@ -26,13 +29,30 @@ function seedToolHistory({ dependencies }: TestServer, student: TestAccount): vo
   ]);
 }
 
+/** Sends each type of notification that names `student` to her trainer or her parent. */
+function seedNotifications(
+  { dependencies }: TestServer,
+  student: TestAccount,
+  trainer: TestAccount,
+): void {
+  const addSlot = (startsAt: string): string => seedSlot(dependencies, { trainer, startsAt });
+  notifyTrainerOfAssignment(dependencies, student.id);
+  const session = bookSession(dependencies, student, addSlot('2027-01-12T17:00:00Z'));
+  rescheduleSession(dependencies, student, session.id, addSlot('2027-01-13T17:00:00Z'));
+  submitReview(dependencies, student, 2, REVIEW_ANSWERS);
+}
+
 /** A student, her parent and her trainer who have used every feature, with one file of each kind. */
 export async function createPopulatedProgramme(): Promise<PopulatedProgramme> {
   const server = await createTestContext();
   const { dependencies, anonymousClient } = server;
   // These names occur nowhere in the content, so a search for one finds only the account's rows.
   const trainer = server.createTrainer({ displayName: 'Trainer Marker' });
-  const student = server.createStudent({ displayName: 'Student Marker', closedWeekCount: 1 });
+  const student = server.createStudent({
+    displayName: 'Student Marker',
+    closedWeekCount: 1,
+    dayIndex: 7,
+  });
   const parent = server.createParent({ displayName: 'Parent Marker' });
 
   seedToolHistory(server, student);
@@ -52,6 +72,7 @@ export async function createPopulatedProgramme(): Promise<PopulatedProgramme> {
   const { body: invite } = await student.client.post<{ code: string }>('/invite-codes');
   await parent.client.post('/parent/students', { code: invite.code });
   await parent.client.post(`/parent/students/${student.id}/reminders`, { presetId: 1 });
+  seedNotifications(server, student, trainer);
 
   for (const { email } of [student, parent, trainer]) {
     await anonymousClient.post('/auth/verify', { email, code: '000000' });

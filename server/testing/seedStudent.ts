@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { tz } from '@date-fns/tz';
 import { DAY_INDEXES, DAYS_PER_WEEK } from '@faseela/domain';
 import { subDays } from 'date-fns';
-import { lte } from 'drizzle-orm';
-import { weeks, type UserRow } from '../src/db/schema';
+import { eq, lte } from 'drizzle-orm';
+import { notifications, weeks, type UserRow } from '../src/db/schema';
 import { runTransaction } from '../src/db/transaction';
 import type { Dependencies } from '../src/dependencies';
 import { setEnrollmentTrainer } from '../src/features/assignment/service';
@@ -105,7 +105,7 @@ export function listDayCompletions(
     }));
 }
 
-/** Creates a checked-in student by replaying her history through the services. */
+/** Creates a checked-in student by replaying her history, and deletes its notifications. */
 export function seedStudent(dependencies: Dependencies, seed: StudentSeed = {}): UserRow {
   const { trainerId, closedWeekCount = 0, dayIndex = 1, finishedDayCount = 0, ...userSeed } = seed;
   const student = seedUser(dependencies, { role: 'student', displayName: 'Amina', ...userSeed });
@@ -136,6 +136,7 @@ export function seedStudent(dependencies: Dependencies, seed: StudentSeed = {}):
       submitReview(rewindToDay(weekNumber + 1, 1), student, weekNumber, REVIEW_ANSWERS);
     }
     finishDays(openWeekNumber, finishedDayCount);
+    dependencies.database.delete(notifications).where(eq(notifications.senderId, student.id)).run();
   });
   return student;
 }

@@ -8,7 +8,11 @@ const PARENT = createUser({ role: 'parent' });
 const HOME_ROUTE = 'GET /parent/students';
 
 const createServices = (): FakeServices =>
-  createFakeServices({ 'GET /me': () => ({ data: PARENT }), [HOME_ROUTE]: () => ({ data: [] }) });
+  createFakeServices({
+    'GET /me': () => ({ data: PARENT }),
+    'GET /notifications': () => ({ data: [] }),
+    [HOME_ROUTE]: () => ({ data: [] }),
+  });
 
 const listRoutes = ({ api }: FakeServices): string[] => api.requests.map(({ route }) => route);
 
@@ -63,7 +67,7 @@ describe('a signed-in app', () => {
     expect(closeSocket).toHaveBeenCalledTimes(1);
   });
 
-  it('does not refetch when the network reconnects in the background', async () => {
+  it('fetches only notifications when the network reconnects in the background', async () => {
     const services = createServices();
     const watchForeground = jest.spyOn(services.device, 'watchForeground');
     const watchConnection = jest.spyOn(services.network, 'watchConnection');
@@ -75,7 +79,7 @@ describe('a signed-in app', () => {
     act(() => watchConnection.mock.lastCall?.[0](true));
     await advanceTime(0);
 
-    expect(listRoutes(services)).toEqual([]);
+    expect(listRoutes(services)).toEqual(['GET /notifications']);
   });
 
   it('refetches on resume', async () => {

@@ -23,7 +23,7 @@ describe('notification delivery', () => {
         channelId: 'messages',
         title: 'A note from Layla',
         body: 'I’m proud of you. Keep going, one small step at a time.',
-        target: 'Path',
+        target: { screen: 'Path' },
       },
     ]);
   });

@@ -1,5 +1,10 @@
 import { PRAYERS } from '@faseela/domain';
-import { planNotifications, type ScheduleInput } from '../../src/notifications/schedule';
+import {
+  planParentNotifications,
+  planStudentNotifications,
+  planTrainerNotifications,
+  type ScheduleInput,
+} from '../../src/notifications/schedule';
 import type { NotificationPreferences } from '../../src/store/notificationStore';
 import { createContent } from '../support/fixtures';
 
@@ -46,9 +51,9 @@ function createInput(
   };
 }
 
-describe('planNotifications', () => {
+describe('planStudentNotifications', () => {
   it('plans nothing without an opt-in', () => {
-    expect(planNotifications(createInput({}))).toEqual([]);
+    expect(planStudentNotifications(createInput({}))).toEqual([]);
   });
 
   it('keeps the wall-clock practice time across a daylight saving change', () => {
@@ -57,7 +62,7 @@ describe('planNotifications', () => {
       { now: new Date('2027-03-27T09:00:00Z') },
     );
 
-    const times = planNotifications(input).map(({ timestamp }) =>
+    const times = planStudentNotifications(input).map(({ timestamp }) =>
       new Date(timestamp).toISOString(),
     );
 
@@ -70,13 +75,13 @@ describe('planNotifications', () => {
       { programme: createProgramme('2027-01-08', [1]) },
     );
 
-    expect(planNotifications(input)[0]?.id).toBe('practice:2027-01-09');
+    expect(planStudentNotifications(input)[0]?.id).toBe('practice:2027-01-09');
   });
 
   it('skips a practice time that has passed', () => {
     const input = createInput({ isPracticeEnabled: true, practiceTime: { hours: 7, minutes: 0 } });
 
-    expect(planNotifications(input)[0]?.id).toBe('practice:2027-01-09');
+    expect(planStudentNotifications(input)[0]?.id).toBe('practice:2027-01-09');
   });
 
   it('names the review after day 7', () => {
@@ -85,17 +90,21 @@ describe('planNotifications', () => {
       { programme: createProgramme('2027-01-01', [7]) },
     );
 
-    expect(planNotifications(input)[0]?.body).toBe('Your weekly review is ready when you are.');
+    expect(planStudentNotifications(input)[0]?.body).toBe(
+      'Your weekly review is ready when you are.',
+    );
   });
 
   it('plans no practice reminder without an open week', () => {
     const programme = { openWeek: null, completedPracticeIds: new Set<number>() };
 
-    expect(planNotifications(createInput({ isPracticeEnabled: true }, { programme }))).toEqual([]);
+    expect(
+      planStudentNotifications(createInput({ isPracticeEnabled: true }, { programme })),
+    ).toEqual([]);
   });
 
   it('plans a reminder 15 minutes before each scheduled session', () => {
-    expect(planNotifications(createInput({ isSessionEnabled: true }))).toMatchObject([
+    expect(planStudentNotifications(createInput({ isSessionEnabled: true }))).toMatchObject([
       {
         id: 'session:2027-01-10T11:00:00Z',
         body: 'It starts at 11:00 am.',
@@ -105,7 +114,7 @@ describe('planNotifications', () => {
   });
 
   it('starts with the next prayer', () => {
-    expect(planNotifications(createInput({ isPrayerEnabled: true }))[0]).toMatchObject({
+    expect(planStudentNotifications(createInput({ isPrayerEnabled: true }))[0]).toMatchObject({
       id: 'prayer:2027-01-08:maghrib',
       body: 'Maghrib begins at 5:00 pm.',
     });
@@ -114,9 +123,9 @@ describe('planNotifications', () => {
   it('plans no prayer reminder while prayer is paused', () => {
     const prayerSchedule = { ...PRAYER_SCHEDULE, isPaused: true };
 
-    expect(planNotifications(createInput({ isPrayerEnabled: true }, { prayerSchedule }))).toEqual(
-      [],
-    );
+    expect(
+      planStudentNotifications(createInput({ isPrayerEnabled: true }, { prayerSchedule })),
+    ).toEqual([]);
   });
 
   it('plans at most 50 triggers', () => {
@@ -129,6 +138,30 @@ describe('planNotifications', () => {
       { sessions, now: new Date('2027-01-08T01:00:00Z') },
     );
 
-    expect(planNotifications(input)).toHaveLength(50);
+    expect(planStudentNotifications(input)).toHaveLength(50);
+  });
+});
+
+describe('planTrainerNotifications', () => {
+  it('skips a cancelled session', () => {
+    const plan = planTrainerNotifications(createInput({ isSessionEnabled: true }), [
+      { startsAt: '2027-01-09T10:00:00Z', status: 'cancelled', studentName: 'Hafsa' },
+    ]);
+
+    expect(plan).toEqual([]);
+  });
+});
+
+describe('planParentNotifications', () => {
+  it('gives two sessions at the same time different ids', () => {
+    const plan = planParentNotifications(createInput({ isSessionEnabled: true }), [
+      { studentId: 'student-1', displayName: 'Hafsa', nextSessionAt: '2027-01-09T10:00:00Z' },
+      { studentId: 'student-2', displayName: 'Amina', nextSessionAt: '2027-01-09T10:00:00Z' },
+    ]);
+
+    expect(plan.map(({ id }) => id)).toEqual([
+      'session:2027-01-09T10:00:00Z:student-1',
+      'session:2027-01-09T10:00:00Z:student-2',
+    ]);
   });
 });

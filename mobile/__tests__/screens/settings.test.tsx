@@ -47,9 +47,14 @@ async function saveRecording(): Promise<void> {
 describe('SettingsScreen', () => {
   it.each<[string, Partial<User>, string[]]>([
     ['a new account', { role: null, displayName: '', canChangeRole: true }, []],
-    ['a newly approved trainer', { role: 'trainer', displayName: '' }, []],
-    ['a parent without a student', { role: 'parent', canChangeRole: true }, ['Change role']],
-    ['a linked parent', { role: 'parent' }, []],
+    ['a newly approved trainer', { role: 'trainer', displayName: '' }, ['Quran translation']],
+    [
+      'a parent without a student',
+      { role: 'parent', canChangeRole: true },
+      ['Notifications', 'Quran translation', 'Change role'],
+    ],
+    ['a linked parent', { role: 'parent' }, ['Notifications', 'Quran translation']],
+    ['a trainer', { role: 'trainer' }, ['Notifications', 'Quran translation']],
     [
       'a checked-in student',
       { hasCheckedIn: true },

@@ -9,6 +9,8 @@ import type {
 interface NotificationState {
   /** `undetermined` becomes `granted` when the permission is requested. */
   permission: 'undetermined' | 'granted' | 'denied';
+  /** Becomes true when the alarm settings are opened. */
+  hasAlarmPermission: boolean;
   displayed: SystemNotification[];
   scheduled: readonly ScheduledNotification[];
   isBackgroundDeliveryStarted: boolean;
@@ -24,6 +26,7 @@ export function createFakeNotifications(
 ): FakeNotifications {
   const state: NotificationState = {
     permission,
+    hasAlarmPermission: true,
     displayed: [],
     scheduled: [],
     isBackgroundDeliveryStarted: false,
@@ -42,6 +45,8 @@ export function createFakeNotifications(
       state.permission = state.permission === 'denied' ? 'denied' : 'granted';
       return Promise.resolve(state.permission === 'granted');
     },
+    canScheduleExactAlarms: () => Promise.resolve(state.hasAlarmPermission),
+    openAlarmSettings: () => updateState({ hasAlarmPermission: true }),
     displayNotification(notification) {
       if (state.permission === 'granted') {
         state.displayed.push(notification);

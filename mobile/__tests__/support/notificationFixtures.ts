@@ -1,7 +1,15 @@
-import type { Notification, NotificationContent } from '../../src/api/generated';
+import type {
+  Agenda,
+  LinkedStudent,
+  Notification,
+  NotificationContent,
+  StudentDetail,
+} from '../../src/api/generated';
+import type { FakeHandlers } from './fakeApi';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakeServices, type FakeServices } from './fakeServices';
-import { createStudentHandlers } from './fixtures';
+import { createStudentHandlers, createUser } from './fixtures';
+import { createSession } from './sessionFixtures';
 
 export const PARENT_REMINDER: NotificationContent = {
   type: 'parent_reminder',
@@ -9,7 +17,60 @@ export const PARENT_REMINDER: NotificationContent = {
   presetId: 2,
 };
 
-/** A student's device, and a server that lists `contents` in pages until they are acknowledged. */
+export const TRAINER = createUser({ role: 'trainer', hasCheckedIn: false });
+export const PARENT = createUser({ role: 'parent', hasCheckedIn: false });
+
+/** What the trainer and the parent of Hafsa, whose id is `student-1`, receive. */
+export function createTrainerAndParentHandlers(startsAt = '2027-01-10T11:00:00Z'): FakeHandlers {
+  const progress = {
+    displayName: 'Hafsa',
+    currentWeek: 2,
+    overallPercent: 4,
+    streak: 7,
+    nextSessionAt: startsAt,
+  };
+  const linkedStudent: LinkedStudent = {
+    ...progress,
+    studentId: 'student-1',
+    status: null,
+    remainingReminderCount: 3,
+  };
+  const studentDetail: StudentDetail = {
+    ...progress,
+    id: 'student-1',
+    startDate: '2027-01-01',
+    daysFinished: 0,
+    checkInAnswers: {},
+    reviews: [
+      {
+        weekNumber: 1,
+        answers: ['First answer', 'Second answer', 'Third answer'],
+        submittedAt: '2027-01-08T16:00:00Z',
+        isRead: true,
+      },
+    ],
+    trainerNote: null,
+  };
+  const agenda: Agenda = {
+    defaultJoinUrl: null,
+    sessions: [
+      {
+        ...createSession(startsAt),
+        hasOwnJoinUrl: true,
+        studentId: 'student-1',
+        studentName: 'Hafsa',
+        studentLocalStart: startsAt.slice(0, 16),
+      },
+    ],
+  };
+  return {
+    'GET /parent/students': () => ({ data: [linkedStudent] }),
+    'GET /students/student-1': () => ({ data: studentDetail }),
+    'GET /agenda': () => ({ data: agenda }),
+  };
+}
+
+/** A device, and a server that lists `contents` in pages until they are acknowledged. */
 export function createNotificationServices(
   contents: NotificationContent[],
   permission?: FakeNotifications['state']['permission'],
@@ -21,6 +82,7 @@ export function createNotificationServices(
   }));
   const services = createFakeServices({
     ...createStudentHandlers(),
+    ...createTrainerAndParentHandlers(),
     'GET /notifications': () => ({ data: undelivered.slice(0, 50) }),
     'POST /notifications/acknowledgements': ({ body }) => {
       const { notificationIds } = body as { notificationIds: string[] };

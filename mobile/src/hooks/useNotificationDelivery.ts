@@ -6,6 +6,7 @@ import { formatNotification } from '../notifications/notificationText';
 import { useFetchNotifications, useInbox, useUpdateInboxStatus } from './api/useInbox';
 import { useAccount, useAccountEvent } from './useAccount';
 import { useOpenNotificationTarget } from './useOpenNotificationTarget';
+import { useRoleNotificationCopy } from './useRoleNotificationCopy';
 import { useIsForeground, useRuntime, useServices, useShowToast } from './useRuntime';
 
 /** A longer backlog is announced by one summary. */
@@ -18,6 +19,7 @@ function useInboxToasts(): void {
   const showToast = useShowToast();
   const isToastVisible = useStore(useRuntime().toastStore, state => state.toast !== null);
   const isForeground = useIsForeground();
+  const { inboxLocation } = useRoleNotificationCopy();
 
   useEffect(() => {
     const pendingEntries = entries?.filter(entry => entry.status === 'pending') ?? [];
@@ -26,14 +28,14 @@ function useInboxToasts(): void {
       return;
     }
     if (pendingEntries.length > MAX_CONSECUTIVE_TOASTS) {
-      showToast(notificationCopy.inbox.formatSummary(pendingEntries.length), 'info');
+      showToast(notificationCopy.inbox.formatSummary(pendingEntries.length, inboxLocation), 'info');
       void updateStatus(pendingEntries, 'unread');
     } else {
       const { title, body } = formatNotification(oldestEntry.content);
       showToast(`${title}\n${body}`, 'info');
       void updateStatus([oldestEntry], 'unread');
     }
-  }, [entries, isToastVisible, isForeground, showToast, updateStatus]);
+  }, [entries, inboxLocation, isToastVisible, isForeground, showToast, updateStatus]);
 }
 
 export function useNotificationDelivery(): void {

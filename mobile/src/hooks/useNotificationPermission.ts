@@ -5,6 +5,7 @@ import { useServices } from './useRuntime';
 interface NotificationPermission {
   /** Undefined until the system has answered. */
   isGranted: boolean | undefined;
+  canScheduleExactAlarms: boolean | undefined;
   hasRequested: boolean;
   requestPermission: () => void;
 }
@@ -14,9 +15,12 @@ export function useNotificationPermission(): NotificationPermission {
   const { notifications } = useServices();
   const hasRequested = notificationStore.useSelector(state => state.hasRequestedPermission);
   const setState = notificationStore.useSetState();
-  const { data: isGranted, refetch } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey: ['notificationPermission'],
-    queryFn: () => notifications.hasPermission(),
+    queryFn: async () => ({
+      isGranted: await notifications.hasPermission(),
+      canScheduleExactAlarms: await notifications.canScheduleExactAlarms(),
+    }),
     meta: { isMemoryOnly: true },
   });
 
@@ -26,5 +30,10 @@ export function useNotificationPermission(): NotificationPermission {
     setState({ hasRequestedPermission: true });
   }
 
-  return { isGranted, hasRequested, requestPermission: () => void requestPermission() };
+  return {
+    isGranted: data?.isGranted,
+    canScheduleExactAlarms: data?.canScheduleExactAlarms,
+    hasRequested,
+    requestPermission: () => void requestPermission(),
+  };
 }

@@ -8,12 +8,21 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
     target => {
       // Without `pop`, navigate pushes a second copy of a screen that is already in the stack.
       const options = { pop: true };
-      if (target === 'Prayer') {
-        navigation.navigate('Prayer', {}, options);
-      } else if (target === 'InviteParent') {
-        navigation.navigate('InviteParent', undefined, options);
-      } else {
-        navigation.navigate('StudentTabs', { screen: target }, options);
+      switch (target.screen) {
+        case 'Path':
+        case 'Sessions':
+          return navigation.navigate('StudentTabs', { screen: target.screen }, options);
+        case 'Agenda':
+          return navigation.navigate('TrainerTabs', { screen: target.screen }, options);
+        case 'Prayer':
+          return navigation.navigate('Prayer', {}, options);
+        case 'InviteParent':
+        case 'Family':
+          return navigation.navigate(target.screen, undefined, options);
+        case 'StudentDetail':
+          return navigation.navigate('StudentDetail', target.params, options);
+        case 'StudentReview':
+          return navigation.navigate('StudentReview', target.params, options);
       }
     },
     [navigation],

@@ -21,6 +21,11 @@ export const familyCopy = {
     formatStreak: (dayCount: number): string => formatCount(dayCount, 'day'),
     formatProgressLabel: (name: string): string => `${name}’s overall progress`,
   },
+  dua: {
+    title: 'A dua for your children',
+    formatSource: (surahId: number, ayahNumber: number, translator: string): string =>
+      `Quran ${surahId}:${ayahNumber} · ${translator}`,
+  },
   codeEntry: {
     instructions: 'She makes a code in her app, under Progress, then “Invite a parent”.',
     label: 'Her invite code',

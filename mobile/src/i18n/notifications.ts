@@ -9,7 +9,7 @@ export const REMINDER_PRESETS = [
 
 export const notificationCopy = {
   channelNames: {
-    messages: 'Family and programme',
+    messages: 'Updates',
     practice: 'Daily practice',
     sessions: 'Before a session',
     prayers: 'Prayer times',
@@ -19,20 +19,38 @@ export const notificationCopy = {
     formatLinkedTitle: (name: string): string => `${name} is now linked to you`,
     linkedBody: 'They see your progress, never your answers.',
     cancelledTitle: 'A session was cancelled',
-    formatCancelledBody: (day: string, time: string): string =>
-      `${day} at ${time} won’t go ahead. You can pick another time.`,
+    formatDayAndTime: (day: string, time: string): string => `${day} at ${time}`,
+    formatCancelledBody: (time: string): string =>
+      `${time} won’t go ahead. You can pick another time.`,
     formatTrainerTitle: (name: string): string => `${name} is your trainer now`,
     trainerBody: 'She is the only one who can read your check-in and reviews.',
     noTrainerTitle: 'We’re finding you a new trainer',
     noTrainerBody: 'Until then, only you can read your check-in and reviews.',
     formatWeekTitle: (weekNumber: number): string => `Week ${weekNumber} is ready`,
     weekBody: 'It’s there on your path whenever you are.',
+    formatBookedTitle: (name: string, sessionCount: number): string =>
+      `${name} booked ${sessionCount === 1 ? 'a session' : formatCount(sessionCount, 'session')}`,
+    formatBookedBody: (time: string, sessionCount: number): string =>
+      `${sessionCount === 1 ? 'It’s' : 'First'} on ${time}.`,
+    formatMovedTitle: (name: string): string => `${name} moved a session`,
+    formatMovedBody: (time: string, previousTime: string): string =>
+      `Now ${time}, instead of ${previousTime}.`,
+    formatAssignedTitle: (name: string): string => `${name} is your student now`,
+    assignedBody: 'Her check-in is ready to read.',
+    formatReviewTitle: (name: string, weekNumber: number): string =>
+      `${name} sent her week\u00A0${weekNumber} review`,
+    reviewBody: 'It’s ready for you to read.',
+    formatClosedTitle: (name: string, weekNumber: number): string =>
+      `${name} finished week\u00A0${weekNumber}`,
+    closedBody: 'A kind word from you would mean a lot.',
   },
   scheduled: {
     practiceTitle: 'A few quiet minutes',
     practiceBody: 'Today’s practice is ready when you are.',
     reviewBody: 'Your weekly review is ready when you are.',
     sessionTitle: 'Your session is soon',
+    formatTrainerSessionTitle: (name: string): string => `Your session with ${name} is soon`,
+    formatParentSessionTitle: (name: string): string => `${name}’s session is soon`,
     formatSessionBody: (time: string): string => `It starts at ${time}.`,
     formatPrayerTitle: (prayerName: string): string => `Time for ${prayerName}`,
     formatPrayerBody: (prayerName: string, time: string): string =>
@@ -40,18 +58,14 @@ export const notificationCopy = {
   },
   inbox: {
     title: 'Messages',
-    subtitle: 'Notes and news for you',
     emptyTitle: 'No messages yet',
-    emptyMessage: 'Notes from your family and news about your sessions will be kept here.',
     openSettings: 'Choose your reminders',
     unread: 'New',
     formatUnreadCount: (count: number): string => `${count} new`,
-    formatSummary: (count: number): string =>
-      `You have ${formatCount(count, 'new message')}. Find them at the end of Progress.`,
+    formatSummary: (count: number, inboxLocation: string): string =>
+      `You have ${formatCount(count, 'new message')}. Find them ${inboxLocation}.`,
   },
   permission: {
-    offerTitle: 'Hear from your family',
-    offerMessage: 'Get their notes, and news of a cancelled session, without opening Faseela.',
     allow: 'Turn on notifications',
     deniedTitle: 'Notifications are off',
     deniedMessage:
@@ -72,6 +86,39 @@ export const notificationCopy = {
     prayerPausedHint: 'Quiet while “Not praying today” is on',
     setLocation: 'Set your location',
     setLocationHint: 'Prayer reminders start once it is set',
+    exactAlarms: {
+      title: 'Get reminders on time',
+      subtitle: 'They can be an hour late until you allow “Alarms & reminders”',
+    },
+  },
+};
+
+export const NOTIFICATION_COPY_BY_ROLE = {
+  student: {
+    inboxSubtitle: 'Notes and news for you',
+    inboxEmptyMessage: 'Notes from your family and news about your sessions will be kept here.',
+    inboxLocation: 'at the end of Progress',
+    offerTitle: 'Hear from your family',
+    offerMessage: 'Get their notes, and news of a cancelled session, without opening Faseela.',
+    sessionOptIn: 'Before a session',
     privacyNote: 'Nothing you write or record appears on your lock screen.',
+  },
+  trainer: {
+    inboxSubtitle: 'Bookings, reviews and new students',
+    inboxEmptyMessage: 'News of bookings, reviews and new students will be kept here.',
+    inboxLocation: 'in Settings, under Notifications',
+    offerTitle: 'Keep up with your students',
+    offerMessage: 'Hear about bookings, reviews and new students without opening Faseela.',
+    sessionOptIn: 'Before each session',
+    privacyNote: 'Your lock screen can show a student’s name, never what she writes or records.',
+  },
+  parent: {
+    inboxSubtitle: 'Each week she finishes',
+    inboxEmptyMessage: 'When she finishes a week, the news will be kept here.',
+    inboxLocation: 'in Settings, under Notifications',
+    offerTitle: 'Hear her good news',
+    offerMessage: 'Know when she finishes a week, without opening Faseela.',
+    sessionOptIn: 'Before her next session',
+    privacyNote: 'Your lock screen can show her name, her week and her next session’s time.',
   },
 };

@@ -52,6 +52,7 @@ export const privacyCopy = {
     studentNotes: {
       title: 'Good to know',
       items: [
+        'Your trainer and linked parents are notified when you finish a week, and can be reminded of your next session',
         'Programme admins see your name and your week',
         'Your trainer can keep a short note that only she reads',
         'If your trainer changes, we tell you. The new one can read your answers, and the old one no longer can',

@@ -3,7 +3,6 @@ import { formatCount } from './plural';
 
 export const studentsCopy = {
   title: 'Students',
-  subtitle: 'Those who need you come first',
   search: 'Search by name',
   needsAttention: 'Needs you',
   onTrack: 'On their way',

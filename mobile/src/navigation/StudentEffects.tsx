@@ -1,4 +1,4 @@
-import { useLocalNotifications } from '../hooks/useLocalNotifications';
+import { useStudentReminders } from '../hooks/useLocalNotifications';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { useRecordingUploads } from '../hooks/useRecordingUploads';
 import { useSessionUpdates } from '../hooks/useSessionUpdates';
@@ -12,6 +12,6 @@ export function StudentEffects(): null {
   useRecordingUploads();
   useSessionUpdates();
   useNotificationDelivery();
-  useLocalNotifications();
+  useStudentReminders();
   return null;
 }

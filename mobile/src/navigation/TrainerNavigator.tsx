@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useUser } from '../hooks/useAccount';
+import { useTrainerReminders } from '../hooks/useLocalNotifications';
+import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { ProgrammeScreen } from '../screens/admin/ProgrammeScreen';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
 import { adminRoutes } from './routes/adminRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
 import { agendaRoutes } from './routes/sessionRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { studentDetailRoutes } from './routes/studentDetailRoutes';
@@ -24,15 +27,25 @@ function TrainerTabs(): ReactNode {
   );
 }
 
+function TrainerEffects(): null {
+  useNotificationDelivery();
+  useTrainerReminders();
+  return null;
+}
+
 export function TrainerNavigator(): ReactNode {
   const { isAdmin } = useUser();
   return (
-    <StackNavigator>
-      <Stack.Screen name="TrainerTabs" component={TrainerTabs} />
-      {studentDetailRoutes}
-      {agendaRoutes}
-      {isAdmin && adminRoutes}
-      {settingsRoutes}
-    </StackNavigator>
+    <>
+      <StackNavigator>
+        <Stack.Screen name="TrainerTabs" component={TrainerTabs} />
+        {studentDetailRoutes}
+        {agendaRoutes}
+        {isAdmin && adminRoutes}
+        {notificationRoutes}
+        {settingsRoutes}
+      </StackNavigator>
+      <TrainerEffects />
+    </>
   );
 }

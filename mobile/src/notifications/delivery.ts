@@ -1,13 +1,24 @@
 import type { Account } from '../account/account';
 import { createApiClient } from '../api/client';
-import { acknowledgeNotifications, listNotifications, type Notification } from '../api/generated';
+import {
+  acknowledgeNotifications,
+  getAgenda,
+  listLinkedStudents,
+  listNotifications,
+  type Notification,
+} from '../api/generated';
 import type { Services } from '../services/types';
 import { createAuthStore } from '../store/authStore';
-import { openJsonStorage } from '../store/jsonStorage';
-import { DEVICE_KEY_PREFIX } from '../store/storageKeys';
+import { openJsonStorage, type JsonStorage } from '../store/jsonStorage';
+import { notificationStore } from '../store/notificationStore';
+import { DEVICE_KEY_PREFIX, getAccountKeyPrefix } from '../store/storageKeys';
 import { addInboxEntry, isSignedIn, readInbox } from './inbox';
 import { canFormatNotification, formatNotification } from './notificationText';
-import { SESSION_REMINDER_ID_PREFIX } from './schedule';
+import {
+  planParentNotifications,
+  planTrainerNotifications,
+  SESSION_REMINDER_ID_PREFIX,
+} from './schedule';
 import { createTaskQueue } from './taskQueue';
 
 type Recipient = Pick<Account, 'userId' | 'token' | 'client'>;
@@ -15,7 +26,7 @@ type Recipient = Pick<Account, 'userId' | 'token' | 'client'>;
 /** Shared by the app and the background task, which can run in the same JavaScript runtime. */
 const enqueueDelivery = createTaskQueue();
 
-/** A closed app does not replan its triggers, so a cancelled session's would still fire. */
+/** A student's closed app does not replan its triggers, so a cancelled session's would still fire. */
 async function cancelSessionReminders(
   { notifications }: Services,
   { content }: Notification,
@@ -65,14 +76,48 @@ export function deliverNotifications(services: Services, recipient: Recipient): 
   return enqueueDelivery(() => deliverPages(services, recipient));
 }
 
+async function openReadOnlyStorage(services: Services, keyPrefix: string): Promise<JsonStorage> {
+  const storage = await openJsonStorage(services.storage, keyPrefix, () => undefined);
+  await storage.closeStorage();
+  return storage;
+}
+
+/** A student books, moves and unlinks while the app of her trainer or parent is closed. */
+async function replanSessionReminders(
+  services: Services,
+  recipient: Recipient,
+  role: 'trainer' | 'parent',
+): Promise<void> {
+  const { client, userId } = recipient;
+  const storage = await openReadOnlyStorage(services, getAccountKeyPrefix(userId, 'state'));
+  const context = {
+    now: services.clock.getNow(),
+    preferences: notificationStore.readState(storage),
+  };
+  if (!context.preferences.isSessionEnabled) {
+    return;
+  }
+  const plan =
+    role === 'trainer'
+      ? planTrainerNotifications(context, (await getAgenda({ client })).data.sessions)
+      : planParentNotifications(context, (await listLinkedStudents({ client })).data);
+  if (await isSignedIn(services, recipient)) {
+    await services.notifications.replaceScheduledNotifications(plan);
+  }
+}
+
 /** The background task. It opens no Account, whose stores a running app may already have open. */
 export async function deliverNotificationsInBackground(services: Services): Promise<void> {
-  const deviceStorage = await openJsonStorage(services.storage, DEVICE_KEY_PREFIX, () => undefined);
-  await deviceStorage.closeStorage();
-  const { user } = createAuthStore(deviceStorage).getState();
+  const { user } = createAuthStore(
+    await openReadOnlyStorage(services, DEVICE_KEY_PREFIX),
+  ).getState();
   const token = await services.tokenStorage.readToken();
-  if (user && token) {
-    const client = createApiClient(services, { token });
-    await deliverNotifications(services, { userId: user.id, token, client });
+  if (!user || !token) {
+    return;
+  }
+  const recipient = { userId: user.id, token, client: createApiClient(services, { token }) };
+  await deliverNotifications(services, recipient);
+  if (user.role === 'trainer' || user.role === 'parent') {
+    await replanSessionReminders(services, recipient, user.role);
   }
 }

@@ -9,11 +9,23 @@ const CONTENT_TYPES: Record<NotificationContent['type'], true> = {
   session_cancelled: true,
   trainer_changed: true,
   week_published: true,
+  sessions_booked: true,
+  session_moved: true,
+  student_assigned: true,
+  review_submitted: true,
+  week_closed: true,
 };
 
 /** A newer server can send a type that this version of the app has no text for. */
 export function canFormatNotification(content: NotificationContent): boolean {
   return content.type in CONTENT_TYPES;
+}
+
+function formatSessionTime(startsAt: string): string {
+  return notificationCopy.messages.formatDayAndTime(
+    formatDate(startsAt, 'weekdayDayMonth'),
+    formatDate(startsAt, 'time'),
+  );
 }
 
 export function formatNotification(
@@ -26,37 +38,69 @@ export function formatNotification(
       return {
         title: copy.formatReminderTitle(content.parentName),
         body: (preset ?? REMINDER_PRESETS[0]).message,
-        target: 'Path',
+        target: { screen: 'Path' },
       };
     }
     case 'parent_linked':
       return {
         title: copy.formatLinkedTitle(content.parentName),
         body: copy.linkedBody,
-        target: 'InviteParent',
+        target: { screen: 'InviteParent' },
       };
     case 'session_cancelled':
       return {
         title: copy.cancelledTitle,
-        body: copy.formatCancelledBody(
-          formatDate(content.startsAt, 'weekdayDayMonth'),
-          formatDate(content.startsAt, 'time'),
-        ),
-        target: 'Sessions',
+        body: copy.formatCancelledBody(formatSessionTime(content.startsAt)),
+        target: { screen: 'Sessions' },
       };
     case 'trainer_changed':
       return content.trainerName === null
-        ? { title: copy.noTrainerTitle, body: copy.noTrainerBody, target: 'Sessions' }
+        ? { title: copy.noTrainerTitle, body: copy.noTrainerBody, target: { screen: 'Sessions' } }
         : {
             title: copy.formatTrainerTitle(content.trainerName),
             body: copy.trainerBody,
-            target: 'Sessions',
+            target: { screen: 'Sessions' },
           };
     case 'week_published':
       return {
         title: copy.formatWeekTitle(content.weekNumber),
         body: copy.weekBody,
-        target: 'Path',
+        target: { screen: 'Path' },
+      };
+    case 'sessions_booked':
+      return {
+        title: copy.formatBookedTitle(content.studentName, content.sessionCount),
+        body: copy.formatBookedBody(formatSessionTime(content.firstStartsAt), content.sessionCount),
+        target: { screen: 'Agenda' },
+      };
+    case 'session_moved':
+      return {
+        title: copy.formatMovedTitle(content.studentName),
+        body: copy.formatMovedBody(
+          formatSessionTime(content.startsAt),
+          formatSessionTime(content.previousStartsAt),
+        ),
+        target: { screen: 'Agenda' },
+      };
+    case 'student_assigned':
+      return {
+        title: copy.formatAssignedTitle(content.studentName),
+        body: copy.assignedBody,
+        target: { screen: 'StudentDetail', params: { studentId: content.studentId } },
+      };
+    case 'review_submitted': {
+      const { studentId, studentName, weekNumber } = content;
+      return {
+        title: copy.formatReviewTitle(studentName, weekNumber),
+        body: copy.reviewBody,
+        target: { screen: 'StudentReview', params: { studentId, weekNumber } },
+      };
+    }
+    case 'week_closed':
+      return {
+        title: copy.formatClosedTitle(content.studentName, content.weekNumber),
+        body: copy.closedBody,
+        target: { screen: 'Family' },
       };
   }
 }

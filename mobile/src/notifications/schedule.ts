@@ -8,11 +8,11 @@ import {
 } from '@faseela/domain';
 import { set } from 'date-fns/set';
 import { subMinutes } from 'date-fns/subMinutes';
-import type { Session } from '../api/generated';
+import type { AgendaSession, ParentView, Session } from '../api/generated';
 import type { PrayerSchedule } from '../hooks/usePrayerSchedule';
 import { notificationCopy } from '../i18n/notifications';
 import { prayerCopy } from '../i18n/prayer';
-import type { ScheduledNotification } from '../services/notifications';
+import type { NotificationTarget, ScheduledNotification } from '../services/notifications';
 import type { NotificationPreferences } from '../store/notificationStore';
 import { formatDate } from '../utils/dateFormat';
 import { convertToDate, convertToLocalDate } from '../utils/deviceDate';
@@ -26,9 +26,12 @@ export const SESSION_REMINDER_ID_PREFIX = 'session:';
 const MAX_TRIGGER_COUNT = 50;
 const SCHEDULED_DAY_COUNT = 7;
 
-export interface ScheduleInput {
+export interface ScheduleContext {
   now: Date;
   preferences: NotificationPreferences;
+}
+
+export interface ScheduleInput extends ScheduleContext {
   programme: Pick<Programme, 'openWeek' | 'completedPracticeIds'> | undefined;
   sessions: readonly Pick<Session, 'startsAt' | 'status'>[] | undefined;
   prayerSchedule: PrayerSchedule;
@@ -59,9 +62,24 @@ function listPracticeReminders(
       channelId: 'practice',
       title: copy.practiceTitle,
       body: isAfterWeek(date) ? copy.reviewBody : copy.practiceBody,
-      target: 'Path',
+      target: { screen: 'Path' },
       timestamp: set(convertToDate(date), preferences.practiceTime).getTime(),
     }));
+}
+
+function createSessionReminder(
+  startsAt: string,
+  title: string,
+  target: NotificationTarget,
+): ScheduledNotification {
+  return {
+    id: SESSION_REMINDER_ID_PREFIX + startsAt,
+    channelId: 'sessions',
+    title,
+    body: copy.formatSessionBody(formatDate(startsAt, 'time')),
+    target,
+    timestamp: subMinutes(startsAt, SESSION_REMINDER_LEAD_MINUTES).getTime(),
+  };
 }
 
 function listSessionReminders({ preferences, sessions }: ScheduleInput): ScheduledNotification[] {
@@ -70,14 +88,9 @@ function listSessionReminders({ preferences, sessions }: ScheduleInput): Schedul
   }
   return sessions
     .filter(session => session.status === 'scheduled')
-    .map(({ startsAt }) => ({
-      id: SESSION_REMINDER_ID_PREFIX + startsAt,
-      channelId: 'sessions',
-      title: copy.sessionTitle,
-      body: copy.formatSessionBody(formatDate(startsAt, 'time')),
-      target: 'Sessions',
-      timestamp: subMinutes(startsAt, SESSION_REMINDER_LEAD_MINUTES).getTime(),
-    }));
+    .map(({ startsAt }) =>
+      createSessionReminder(startsAt, copy.sessionTitle, { screen: 'Sessions' }),
+    );
 }
 
 function listPrayerReminders(
@@ -94,20 +107,57 @@ function listPrayerReminders(
       channelId: 'prayers',
       title: copy.formatPrayerTitle(prayerCopy.names[prayer]),
       body: copy.formatPrayerBody(prayerCopy.names[prayer], formatDate(time, 'time')),
-      target: 'Prayer',
+      target: { screen: 'Prayer' },
       timestamp: time.getTime(),
     })),
   );
 }
 
-/** Returns single future triggers with stable ids. The cap drops the latest prayers first. */
-export function planNotifications(input: ScheduleInput): ScheduledNotification[] {
+/** The cap drops the last of `reminders` first. */
+function selectFutureTriggers(
+  reminders: ScheduledNotification[],
+  now: Date,
+): ScheduledNotification[] {
+  return reminders.filter(({ timestamp }) => timestamp > now.getTime()).slice(0, MAX_TRIGGER_COUNT);
+}
+
+export function planStudentNotifications(input: ScheduleInput): ScheduledNotification[] {
   const today = convertToLocalDate(input.now);
-  return [
+  const reminders = [
     ...listPracticeReminders(input, today),
     ...listSessionReminders(input),
     ...listPrayerReminders(input, today),
-  ]
-    .filter(({ timestamp }) => timestamp > input.now.getTime())
-    .slice(0, MAX_TRIGGER_COUNT);
+  ];
+  return selectFutureTriggers(reminders, input.now);
+}
+
+/** `sessions` must be in order of startsAt. */
+export function planTrainerNotifications(
+  { now, preferences }: ScheduleContext,
+  sessions: readonly Pick<AgendaSession, 'startsAt' | 'status' | 'studentName'>[],
+): ScheduledNotification[] {
+  const reminders = sessions
+    .filter(session => session.status === 'scheduled')
+    .map(({ startsAt, studentName }) =>
+      createSessionReminder(startsAt, copy.formatTrainerSessionTitle(studentName), {
+        screen: 'Agenda',
+      }),
+    );
+  return preferences.isSessionEnabled ? selectFutureTriggers(reminders, now) : [];
+}
+
+export function planParentNotifications(
+  { now, preferences }: ScheduleContext,
+  students: readonly Pick<ParentView, 'studentId' | 'displayName' | 'nextSessionAt'>[],
+): ScheduledNotification[] {
+  const reminders = students.flatMap(({ studentId, displayName, nextSessionAt }) => {
+    if (nextSessionAt === null) {
+      return [];
+    }
+    const title = copy.formatParentSessionTitle(displayName);
+    const reminder = createSessionReminder(nextSessionAt, title, { screen: 'Family' });
+    // Two students with different trainers can have the same nextSessionAt.
+    return { ...reminder, id: `${reminder.id}:${studentId}` };
+  });
+  return preferences.isSessionEnabled ? selectFutureTriggers(reminders, now) : [];
 }

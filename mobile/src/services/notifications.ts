@@ -19,7 +19,10 @@ import { lightColors } from '../theme/colors';
 import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTask';
 
 /** The screen that a press on the notification opens. */
-export type NotificationTarget = 'Path' | 'Sessions' | 'Prayer' | 'InviteParent';
+export type NotificationTarget =
+  | { screen: 'Path' | 'Sessions' | 'Prayer' | 'InviteParent' | 'Agenda' | 'Family' }
+  | { screen: 'StudentDetail'; params: { studentId: string } }
+  | { screen: 'StudentReview'; params: { studentId: string; weekNumber: number } };
 
 export interface SystemNotification {
   /** A notification replaces an earlier one with the same id. */
@@ -40,6 +43,9 @@ export interface Notifications {
   hasPermission(): Promise<boolean>;
   /** Resolves to false without a prompt once the system no longer shows one. */
   requestPermission(): Promise<boolean>;
+  /** False while Android's "Alarms & reminders" is off, its default from Android 14. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /** Resolves to false, and displays nothing, when the app or the channel is not permitted. */
   displayNotification(notification: SystemNotification): Promise<boolean>;
   /** Cancels every pending trigger and schedules `notifications`. Calls apply in order. */
@@ -79,7 +85,7 @@ async function prepareNotification(notification: SystemNotification): Promise<No
     id,
     title: escapeText(notification.title),
     body,
-    data: { target },
+    data: { target: JSON.stringify(target) },
     android: {
       channelId,
       smallIcon: 'ic_notification',
@@ -105,16 +111,17 @@ async function displayNotification(notification: SystemNotification): Promise<bo
   return true;
 }
 
-/** An inexact alarm can be an hour late, but notifee drops an exact one that is not permitted. */
-async function getAlarmType(): Promise<AlarmType> {
+/** On iOS notifee reports `android.alarm` as enabled. */
+async function canScheduleExactAlarms(): Promise<boolean> {
   const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
-  const alarmType = await getAlarmType();
+  // An inexact alarm can be an hour late, but notifee drops an exact one that is not permitted.
+  const alarmType = (await canScheduleExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await notifee.cancelTriggerNotifications();
   for (const { timestamp, ...notification } of notifications) {
     const preparedNotification = await prepareNotification(notification);
@@ -143,8 +150,9 @@ export function createNativeNotifications(): Notifications {
   let shouldQueryInitialPress = Platform.OS === 'android';
 
   function emitPress(notification: NotifeeNotification | undefined): void {
-    if (notification?.data?.target) {
-      pressEmitter.emitPress(notification.data.target as NotificationTarget);
+    const serializedTarget = notification?.data?.target;
+    if (typeof serializedTarget === 'string') {
+      pressEmitter.emitPress(JSON.parse(serializedTarget) as NotificationTarget);
     }
   }
 
@@ -160,6 +168,8 @@ export function createNativeNotifications(): Notifications {
   return {
     hasPermission,
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+    canScheduleExactAlarms,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     displayNotification: notification => enqueueTask(() => displayNotification(notification)),
     replaceScheduledNotifications: notifications =>
       enqueueTask(() => replaceTriggers(notifications)),

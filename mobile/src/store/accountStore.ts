@@ -1,6 +1,7 @@
 import { useStore, type StoreApi } from 'zustand';
 import type { Account } from '../account/account';
 import { useAccount } from '../hooks/useAccount';
+import type { JsonStorage } from './jsonStorage';
 import { createPersistedStore, type PersistedStoreOptions } from './persistedStore';
 
 interface AccountStoreOptions<State> extends PersistedStoreOptions<State> {
@@ -11,6 +12,8 @@ interface AccountStoreOptions<State> extends PersistedStoreOptions<State> {
 interface AccountStore<State> {
   /** For code outside components. */
   getStore: (account: Account) => StoreApi<State>;
+  /** For code that has no Account. `storage` must hold the store's `area`. */
+  readState: (storage: JsonStorage) => State;
   /** `selector` must return a primitive or a stored reference. */
   useSelector: <Value>(selector: (state: State) => Value) => Value;
   useSetState: () => StoreApi<State>['setState'];
@@ -32,6 +35,7 @@ export function defineAccountStore<State extends object>({
 
   return {
     getStore,
+    readState: storage => createPersistedStore(storage, options).getState(),
     useSelector: selector => useStore(getStore(useAccount()), selector),
     useSetState: () => getStore(useAccount()).setState,
   };

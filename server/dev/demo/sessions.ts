@@ -6,6 +6,7 @@ import type { Dependencies } from '../../src/dependencies';
 import { setDefaultJoinUrl } from '../../src/features/agenda/service';
 import { addWeeklyTimes } from '../../src/features/availability/service';
 import { loadSlots } from '../../src/features/availability/slots';
+import { withdrawSenderNotifications } from '../../src/features/notifications/service';
 import { bookSessions } from '../../src/features/sessions/booking';
 import { findExceededLimit, listBookings } from '../../src/features/sessions/bookingLimits';
 import { loadBookingOptions } from '../../src/features/sessions/bookingOptions';
@@ -75,6 +76,10 @@ export function seedDemoSessions(
   for (const student of bookingStudents) {
     fillCurrentWeek(dependencies, student, trainer);
     bookSameTimes(dependencies, student);
+    withdrawSenderNotifications(dependencies.database, {
+      userId: trainer.id,
+      senderId: student.id,
+    });
   }
   return session;
 }

@@ -9,10 +9,19 @@ export type StudentDetailParamList = {
   TrainerNote: { studentId: string };
 };
 
+// With getId, a notification about another student or week opens a screen of its own.
 export const studentDetailRoutes = (
   <>
-    <Stack.Screen name="StudentDetail" component={StudentDetailScreen} />
-    <Stack.Screen name="StudentReview" component={StudentReviewScreen} />
+    <Stack.Screen
+      name="StudentDetail"
+      component={StudentDetailScreen}
+      getId={({ params }) => params.studentId}
+    />
+    <Stack.Screen
+      name="StudentReview"
+      component={StudentReviewScreen}
+      getId={({ params }) => `${params.studentId}:${params.weekNumber}`}
+    />
     <Stack.Screen name="TrainerNote" component={TrainerNoteScreen} />
   </>
 );

@@ -8,6 +8,7 @@ import { Screen, screenContentStyle } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useFetchNotifications, useInbox, useUpdateInboxStatus } from '../../hooks/api/useInbox';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useRoleNotificationCopy } from '../../hooks/useRoleNotificationCopy';
 import { notificationCopy } from '../../i18n/notifications';
 import type { ScreenProps } from '../../navigation/types';
 import { EnvelopeArt } from '../auth/art/EnvelopeArt';
@@ -18,6 +19,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const inboxQuery = useInbox();
   const updateStatus = useUpdateInboxStatus();
   const refreshControl = useRefreshControl(useFetchNotifications());
+  const { inboxEmptyMessage } = useRoleNotificationCopy();
   const copy = notificationCopy.inbox;
 
   // An entry keeps its unread mark for as long as the screen is open.
@@ -33,7 +35,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const emptyState = (
     <EmptyState
       title={copy.emptyTitle}
-      message={copy.emptyMessage}
+      message={inboxEmptyMessage}
       art={<EnvelopeArt width={170} />}
       action={
         <Button

@@ -11,7 +11,9 @@ import { useUser } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useRuntime';
 import { familyCopy } from '../../i18n/family';
 import { formatHijriDate } from '../../utils/hijriCalendar';
+import { PermissionOffer } from '../notifications/components/PermissionCard';
 import { AddStudentSheet } from './components/AddStudentSheet';
+import { FamilyDuaCard } from './components/FamilyDuaCard';
 import { FamilyEmptyState } from './components/FamilyEmptyState';
 import { ParentViewCard } from './components/ParentViewCard';
 import { ReminderButton } from './components/ReminderButton';
@@ -45,6 +47,8 @@ export function FamilyScreen(): ReactNode {
                 variant="secondary"
                 onPress={() => setIsAddingStudent(true)}
               />
+              <PermissionOffer />
+              <FamilyDuaCard />
             </>
           )
         }

@@ -3,7 +3,9 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { PersonHeading } from '../../components/PersonHeading';
 import { PrivacyNote } from '../../components/PrivacyNote';
+import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { useMarkReviewRead, useStudentDetail } from '../../hooks/api/useStudents';
 import { studentDetailCopy, trainerNoteCopy } from '../../i18n/students';
 import { reviewCopy } from '../../i18n/week';
@@ -43,18 +45,24 @@ export function StudentReviewScreen({
             />
           }
         >
-          {review && (
-            <>
-              <PersonHeading
-                name={student.displayName}
-                detail={reviewCopy.formatWrittenOn(
-                  formatDate(review.submittedAt, 'longWeekdayDayMonth'),
-                )}
-              />
-              <ReviewAnswers answers={review.answers} />
-              <PrivacyNote message={studentDetailCopy.answersPrivacy} />
-            </>
-          )}
+          {/* A notification can open a review that the cached student does not have yet. */}
+          <QueryState
+            query={{ ...studentQuery, data: review }}
+            skeleton={<Skeleton blocks={[68, 120, 120, 120]} />}
+          >
+            {({ submittedAt, answers }) => (
+              <>
+                <PersonHeading
+                  name={student.displayName}
+                  detail={reviewCopy.formatWrittenOn(
+                    formatDate(submittedAt, 'longWeekdayDayMonth'),
+                  )}
+                />
+                <ReviewAnswers answers={answers} />
+                <PrivacyNote message={studentDetailCopy.answersPrivacy} />
+              </>
+            )}
+          </QueryState>
         </Screen>
       )}
     </StudentQueryScreen>

@@ -9,9 +9,11 @@ import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useStudentList } from '../../hooks/api/useStudents';
+import { useUser } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useRuntime';
 import { studentsCopy } from '../../i18n/students';
 import { convertToLocalDate } from '../../utils/deviceDate';
+import { formatHijriDate } from '../../utils/hijriCalendar';
 import { groupStudents } from '../../utils/studentSummary';
 import { PalmGroveArt } from './art/PalmGroveArt';
 import { StudentSections } from './components/StudentSections';
@@ -20,6 +22,7 @@ import { styles } from './StudentsScreen.styles';
 export function StudentsScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
+  const hijriDate = formatHijriDate(today, useUser().hijriOffset);
   const [searchText, setSearchText] = useState('');
   const listQuery = useStudentList(searchText !== '');
   const { studentCount = 0, nearbySessionTimes = [] } = listQuery.data ?? {};
@@ -57,16 +60,7 @@ export function StudentsScreen(): ReactNode {
   return (
     <Screen
       isScrollable={!listQuery.data}
-      header={
-        <TabHeader
-          title={studentsCopy.title}
-          subtitle={
-            hasStudents
-              ? studentsCopy.formatSummary(studentCount, todaySessionCount)
-              : studentsCopy.subtitle
-          }
-        />
-      }
+      header={<TabHeader title={studentsCopy.title} subtitle={hijriDate} />}
     >
       {hasStudents && (
         <View style={styles.search}>
@@ -81,6 +75,7 @@ export function StudentsScreen(): ReactNode {
         {({ items }) => (
           <StudentSections
             sections={groupStudents(items, searchText)}
+            summary={studentsCopy.formatSummary(studentCount, todaySessionCount)}
             query={listQuery}
             emptyState={emptyState}
           />

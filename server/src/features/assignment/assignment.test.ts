@@ -90,7 +90,7 @@ describe('PUT /admin/students/{studentId}/trainer', () => {
     expect(body.trainerNote).toBeNull();
   });
 
-  it('notifies the student once when the request is repeated', async () => {
+  it('notifies the student and the trainer once when the request is repeated', async () => {
     const { newTrainer, student, assignTrainer, dependencies } = await createAssignmentFixture();
 
     await assignTrainer(newTrainer.id);
@@ -102,6 +102,7 @@ describe('PUT /admin/students/{studentId}/trainer', () => {
         senderId: newTrainer.id,
         content: { type: 'trainer_changed', trainerName: 'Ustadha Halima' },
       },
+      { userId: newTrainer.id, senderId: student.id, content: { type: 'student_assigned' } },
     ]);
   });
 

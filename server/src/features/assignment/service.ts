@@ -11,7 +11,7 @@ import {
 import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { sendNotification } from '../notifications/service';
+import { sendNotification, withdrawSenderNotifications } from '../notifications/service';
 import { cancelFutureSessions } from '../sessions/cancellation';
 import { getAssignmentQueries } from './queries';
 
@@ -78,9 +78,27 @@ function getTrainerName(database: Database, trainerId: string): string {
   return trainer.displayName;
 }
 
+/** Has no effect while `studentId` is on the waiting list. */
+export function notifyTrainerOfAssignment(dependencies: Dependencies, studentId: string): void {
+  const assignment = dependencies.database
+    .select({ trainerId: enrollments.trainerId, studentName: users.displayName })
+    .from(enrollments)
+    .innerJoin(users, eq(users.id, enrollments.studentId))
+    .where(eq(enrollments.studentId, studentId))
+    .get();
+  if (assignment?.trainerId) {
+    sendNotification(dependencies, {
+      userId: assignment.trainerId,
+      senderId: studentId,
+      content: { type: 'student_assigned', studentId, studentName: assignment.studentName },
+    });
+  }
+}
+
 /**
  * A null `trainerId` puts the student on the waiting list. The previous trainer's note, future
- * sessions and recording shares end. Nothing changes when `trainerId` is already her trainer.
+ * sessions, recording shares and notifications about her end. Nothing changes when `trainerId` is
+ * already her trainer.
  */
 export function assignStudent(
   dependencies: Dependencies,
@@ -111,11 +129,15 @@ export function assignStudent(
       .set({ sharedAt: null })
       .where(eq(recordings.studentId, studentId))
       .run();
+    if (enrollment.trainerId) {
+      withdrawSenderNotifications(database, { userId: enrollment.trainerId, senderId: studentId });
+    }
     sendNotification(dependencies, {
       userId: studentId,
       senderId: trainerId ?? undefined,
       content: { type: 'trainer_changed', trainerName },
     });
+    notifyTrainerOfAssignment(dependencies, studentId);
   });
 }
 

@@ -7,7 +7,7 @@ import { runTransaction } from '../../db/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { consumeRateLimit, type RateLimit } from '../../utils/rateLimit';
-import { sendNotification } from '../notifications/service';
+import { sendNotification, withdrawSenderNotifications } from '../notifications/service';
 import type { ParentLink } from './schemas';
 import { consumeInviteCode } from './service';
 
@@ -26,6 +26,15 @@ export function listParentLinks(database: Database, studentId: string): ParentLi
     .orderBy(parentLinks.createdAt)
     .all();
   return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}
+
+export function listLinkedParentIds(database: Database, studentId: string): string[] {
+  return database
+    .select({ parentId: parentLinks.parentId })
+    .from(parentLinks)
+    .where(eq(parentLinks.studentId, studentId))
+    .all()
+    .map(link => link.parentId);
 }
 
 /** Returns the id of the new link. */
@@ -67,11 +76,15 @@ export async function redeemInviteCode(
 }
 
 export function deleteParentLink(database: Database, studentId: string, linkId: string): void {
-  const deletion = database
-    .delete(parentLinks)
-    .where(and(eq(parentLinks.id, linkId), eq(parentLinks.studentId, studentId)))
-    .run();
-  if (deletion.changes === 0) {
-    throw new ApiError('not_found', `linkId ${linkId} does not exist`);
-  }
+  runTransaction(database, () => {
+    const link = database
+      .delete(parentLinks)
+      .where(and(eq(parentLinks.id, linkId), eq(parentLinks.studentId, studentId)))
+      .returning()
+      .get();
+    if (!link) {
+      throw new ApiError('not_found', `linkId ${linkId} does not exist`);
+    }
+    withdrawSenderNotifications(database, { userId: link.parentId, senderId: studentId });
+  });
 }

@@ -39,6 +39,17 @@ export function withdrawNotification(
     .run();
 }
 
+/** Call it when `userId` loses access to `senderId`, so that no phone fetches one afterwards. */
+export function withdrawSenderNotifications(
+  database: Database,
+  { userId, senderId }: { userId: string; senderId: string },
+): void {
+  database
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.senderId, senderId)))
+    .run();
+}
+
 /** Returns the oldest page. Acknowledging it makes the next page available. */
 export function listUndeliveredNotifications(database: Database, userId: string): Notification[] {
   const rows = getNotificationQueries(database).listUndelivered.all({ userId });

@@ -15,9 +15,9 @@ const READERS = {
   'Only the student':
     'Her prayer log, her intentions, which practices she ticks, her tasbih and sunnah counts, and any recording she has not shared.',
   'Her parents':
-    'Only those she invites, and only her name, week, overall progress, streak, status and next session time. She can unlink a parent at any time.',
+    'Only those she invites, and only her name, week, overall progress, streak, status and next session time. They are notified when she finishes a week, and can ask for a reminder of that session. She can unlink a parent at any time.',
   'Her trainer':
-    'What a parent sees, and her check-in, reviews, finished days, the day she last practised, time zone, session links and materials. A recording only while she shares it. Only the trainer reads the text of her own note.',
+    'What a parent sees, and her check-in, reviews, finished days, the day she last practised, time zone, session links and materials. A recording only while she shares it. The trainer is notified of her bookings and reviews. Only the trainer reads the text of her own note.',
   'Programme admins': 'Her name and her week, so that they can give her a trainer.',
 };
 
@@ -25,6 +25,8 @@ const DEVICE_DATA = {
   Location:
     'Used on your phone for the qibla and prayer times, if you allow it. It is never sent to us. You can pick a city instead.',
   '“Not praying today”': 'Kept on your phone only. Your trainer and your parents are not told.',
+  Notifications:
+    'They can show a name, a week or a session time, never anything written or recorded. Those your phone has received stay in its Messages list until you sign out.',
   Microphone: 'Used only while you record a recitation. Only the takes you save are uploaded.',
 };
 

@@ -8,6 +8,8 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
 import { findAssignedTrainer, updateActiveStudentCount } from '../assignment/service';
+import { listLinkedParentIds } from '../invites/parentLinks';
+import { sendNotification } from '../notifications/service';
 import type { Path, WeeklyReview } from './schemas';
 import { loadPath } from './service';
 
@@ -52,6 +54,28 @@ function closeWeek({ database, clock }: Dependencies, student: UserRow, weekNumb
   }
 }
 
+function sendReviewNotifications(
+  dependencies: Dependencies,
+  { id: studentId, displayName: studentName }: UserRow,
+  weekNumber: number,
+): void {
+  const trainer = findAssignedTrainer(dependencies.database, studentId);
+  if (trainer) {
+    sendNotification(dependencies, {
+      userId: trainer.id,
+      senderId: studentId,
+      content: { type: 'review_submitted', studentId, studentName, weekNumber },
+    });
+  }
+  for (const parentId of listLinkedParentIds(dependencies.database, studentId)) {
+    sendNotification(dependencies, {
+      userId: parentId,
+      senderId: studentId,
+      content: { type: 'week_closed', studentName, weekNumber },
+    });
+  }
+}
+
 /** Idempotent for the same `answers`. Different answers are refused, not silently discarded. */
 export function submitReview(
   dependencies: Dependencies,
@@ -70,6 +94,7 @@ export function submitReview(
         .insert(weeklyReviews)
         .values({ studentId: student.id, weekNumber, answers, submittedAt: clock.now() })
         .run();
+      sendReviewNotifications(dependencies, student, weekNumber);
     } else if (!isDeepStrictEqual(storedReview.answers, answers)) {
       throw new ApiError(
         'review_already_submitted',

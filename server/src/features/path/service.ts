@@ -6,7 +6,11 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
 import { createSortName } from '../account/service';
-import { findLeastLoadedTrainerId, setEnrollmentTrainer } from '../assignment/service';
+import {
+  findLeastLoadedTrainerId,
+  notifyTrainerOfAssignment,
+  setEnrollmentTrainer,
+} from '../assignment/service';
 import { getContentVersion } from '../content/contentVersion';
 import { getPathQueries } from './queries';
 import type { CheckInAnswers, Path, WeekProgress } from './schemas';
@@ -92,6 +96,7 @@ export function submitCheckIn(
       })
       .run();
     setEnrollmentTrainer(database, studentId, findLeastLoadedTrainerId(database));
+    notifyTrainerOfAssignment(dependencies, studentId);
     openWeek(dependencies, student, 1);
   });
   return loadPath(dependencies, student);

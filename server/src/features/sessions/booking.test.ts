@@ -135,7 +135,7 @@ describe('POST /sessions/book', () => {
       .poll(() => sockets.map(socket => socket.receivedEvents.map(event => event.eventName)))
       .toEqual([
         ['session:changed', 'week:published'],
-        ['session:changed', 'week:published'],
+        ['session:changed', 'reminder', 'week:published'],
         ['week:published'],
       ]);
   });

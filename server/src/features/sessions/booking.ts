@@ -5,6 +5,7 @@ import {
   hasBookingNotice,
   SESSION_NOTICE_HOURS,
 } from '@faseela/domain';
+import { compareAsc, isEqual } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { sessions, type UserRow } from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
@@ -13,6 +14,7 @@ import { ApiError } from '../../http/apiError';
 import { getLocalDate } from '../../utils/timezone';
 import { findAssignedTrainer } from '../assignment/service';
 import { loadSlots } from '../availability/slots';
+import { sendNotification } from '../notifications/service';
 import { findExceededLimit, listBookings } from './bookingLimits';
 import type { Session } from './schemas';
 import {
@@ -72,22 +74,54 @@ function validateBooking(
   return { slotId, trainerId: trainer.id, startsAt: slot.startsAt };
 }
 
-function finishBooking(dependencies: Dependencies, studentId: string, sessionId: string): Session {
+function finishBooking(
+  dependencies: Dependencies,
+  studentId: string,
+  sessionId: string,
+): SessionRow {
   const session = getSession(dependencies, studentId, sessionId);
   updateLastSessionTime(dependencies.database, studentId);
   emitSessionChanged(dependencies, session);
-  return serializeSession(dependencies, session);
+  return session;
+}
+
+function insertSession(dependencies: Dependencies, student: UserRow, slotId: string): SessionRow {
+  const id = randomUUID();
+  dependencies.database
+    .insert(sessions)
+    .values({ id, studentId: student.id, ...validateBooking(dependencies, student, slotId) })
+    .run();
+  return finishBooking(dependencies, student.id, id);
+}
+
+/** Sends one notification for all of `bookedSessions`. */
+function notifyTrainerOfBooking(
+  dependencies: Dependencies,
+  student: UserRow,
+  bookedSessions: SessionRow[],
+): void {
+  const [firstSession] = bookedSessions.toSorted((first, second) =>
+    compareAsc(first.startsAt, second.startsAt),
+  );
+  if (firstSession) {
+    sendNotification(dependencies, {
+      userId: firstSession.trainerId,
+      senderId: student.id,
+      content: {
+        type: 'sessions_booked',
+        studentName: student.displayName,
+        firstStartsAt: firstSession.startsAt.toISOString(),
+        sessionCount: bookedSessions.length,
+      },
+    });
+  }
 }
 
 export function bookSession(dependencies: Dependencies, student: UserRow, slotId: string): Session {
-  const { database } = dependencies;
-  const id = randomUUID();
-  return runTransaction(database, () => {
-    database
-      .insert(sessions)
-      .values({ id, studentId: student.id, ...validateBooking(dependencies, student, slotId) })
-      .run();
-    return finishBooking(dependencies, student.id, id);
+  return runTransaction(dependencies.database, () => {
+    const session = insertSession(dependencies, student, slotId);
+    notifyTrainerOfBooking(dependencies, student, [session]);
+    return serializeSession(dependencies, session);
   });
 }
 
@@ -97,9 +131,11 @@ export function bookSessions(
   student: UserRow,
   slotIds: string[],
 ): Session[] {
-  return runTransaction(dependencies.database, () =>
-    slotIds.map(slotId => bookSession(dependencies, student, slotId)),
-  );
+  return runTransaction(dependencies.database, () => {
+    const bookedSessions = slotIds.map(slotId => insertSession(dependencies, student, slotId));
+    notifyTrainerOfBooking(dependencies, student, bookedSessions);
+    return bookedSessions.map(session => serializeSession(dependencies, session));
+  });
 }
 
 export function rescheduleSession(
@@ -117,6 +153,19 @@ export function rescheduleSession(
       .set(validateBooking(dependencies, student, slotId, sessionId))
       .where(eq(sessions.id, sessionId))
       .run();
-    return finishBooking(dependencies, student.id, sessionId);
+    const movedSession = finishBooking(dependencies, student.id, sessionId);
+    if (!isEqual(movedSession.startsAt, session.startsAt)) {
+      sendNotification(dependencies, {
+        userId: movedSession.trainerId,
+        senderId: student.id,
+        content: {
+          type: 'session_moved',
+          studentName: student.displayName,
+          previousStartsAt: session.startsAt.toISOString(),
+          startsAt: movedSession.startsAt.toISOString(),
+        },
+      });
+    }
+    return serializeSession(dependencies, movedSession);
   });
 }

@@ -1,3 +1,4 @@
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
@@ -20,6 +21,11 @@ const APPEARANCE_BY_TYPE = {
   session_cancelled: { icon: VideoCameraIcon, tone: 'blue' },
   trainer_changed: { icon: UsersThreeIcon, tone: 'purple' },
   week_published: { icon: PlantIcon, tone: 'accent' },
+  sessions_booked: { icon: VideoCameraIcon, tone: 'blue' },
+  session_moved: { icon: VideoCameraIcon, tone: 'orange' },
+  student_assigned: { icon: UsersThreeIcon, tone: 'primary' },
+  review_submitted: { icon: EnvelopeSimpleIcon, tone: 'purple' },
+  week_closed: { icon: PlantIcon, tone: 'primary' },
 } as const;
 
 export function InboxEntryRow({ entry }: { entry: InboxEntry }): ReactNode {

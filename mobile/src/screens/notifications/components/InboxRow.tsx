@@ -5,16 +5,18 @@ import { Chip } from '../../../components/Chip';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useInbox } from '../../../hooks/api/useInbox';
+import { useRoleNotificationCopy } from '../../../hooks/useRoleNotificationCopy';
 import { notificationCopy } from '../../../i18n/notifications';
 
 export function InboxRow(): ReactNode {
   const navigation = useNavigation();
   const unreadCount = useInbox().data?.filter(entry => entry.status !== 'read').length ?? 0;
+  const { inboxSubtitle } = useRoleNotificationCopy();
   const copy = notificationCopy.inbox;
   return (
     <ListRow
       title={copy.title}
-      subtitle={copy.subtitle}
+      subtitle={inboxSubtitle}
       leading={<IconTile icon={EnvelopeSimpleIcon} tone="pink" />}
       trailing={
         unreadCount > 0 ? (

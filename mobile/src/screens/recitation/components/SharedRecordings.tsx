@@ -1,6 +1,8 @@
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Recording } from '../../../api/generated';
+import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { InlineQueryState } from '../../../components/InlineQueryState';
 import { ListRow } from '../../../components/ListRow';
@@ -14,6 +16,7 @@ import { spacing } from '../../../theme';
 import { usePlayer } from '../usePlayer';
 import { useSurahNames } from '../useSurahNames';
 import { RecordingRow } from './RecordingRow';
+import { SurahTextSheet } from './SurahTextSheet';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -44,6 +47,21 @@ function SharedRecordingRows({ studentId, recordings }: SharedRecordingRowsProps
   const getSurahName = useSurahNames();
   const today = useToday();
   const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
+  const [sheetRecordingId, setSheetRecordingId] = useState<string | null>(null);
+  const sheetRecording = recordings.find(({ id }) => id === sheetRecordingId);
+
+  function renderRow(recording: Recording, trailing?: ReactNode): ReactNode {
+    return (
+      <RecordingRow
+        key={recording.id}
+        recording={recording}
+        title={getSurahName(recording.surahId)}
+        detail={recitationCopy.formatRecordedAt(recording.createdAt, today)}
+        player={player}
+        trailing={trailing}
+      />
+    );
+  }
 
   return (
     <>
@@ -55,19 +73,29 @@ function SharedRecordingRows({ studentId, recordings }: SharedRecordingRowsProps
           subtitle={recitationCopy.sharedEmptyMessage}
         />
       )}
-      {recordings.slice(0, rowLimit).map(recording => (
-        <RecordingRow
-          key={recording.id}
-          recording={recording}
-          title={getSurahName(recording.surahId)}
-          detail={recitationCopy.formatRecordedAt(recording.createdAt, today)}
-          player={player}
-        />
-      ))}
+      {recordings
+        .slice(0, rowLimit)
+        .map(recording =>
+          renderRow(
+            recording,
+            <IconButton
+              icon={BookOpenTextIcon}
+              label={recitationCopy.formatReadAlong(getSurahName(recording.surahId))}
+              onPress={() => setSheetRecordingId(recording.id)}
+            />,
+          ),
+        )}
       {recordings.length > rowLimit && (
         <TextButton
           label={recitationCopy.formatShowAll(recordings.length)}
           onPress={() => setRowLimit(Infinity)}
+        />
+      )}
+      {sheetRecording && (
+        <SurahTextSheet
+          surahId={sheetRecording.surahId}
+          footer={renderRow(sheetRecording)}
+          onClose={() => setSheetRecordingId(null)}
         />
       )}
     </>

@@ -14,18 +14,17 @@ import { TranslationSheet } from './TranslationSheet';
 
 export function ProgrammeSettings(): ReactNode {
   const navigation = useNavigation();
-  const { role, hasCheckedIn, canChangeRole, translationLanguage } = useUser();
+  const { role, displayName, hasCheckedIn, canChangeRole, translationLanguage } = useUser();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isStudent = role === 'student';
-  const hasChangeableRole = role !== null && canChangeRole;
-  if (!isStudent && !hasChangeableRole) {
+  const hasFinishedOnboarding = role === 'student' ? hasCheckedIn : displayName !== '';
+  if (role === null) {
     return null;
   }
   return (
     <>
       <SectionHeader variant="label" title={settingsCopy.programmeSection} />
       <ListGroup>
-        {hasCheckedIn && (
+        {hasFinishedOnboarding && (
           <SettingsRow
             icon={BellIcon}
             tone="orange"
@@ -41,16 +40,14 @@ export function ProgrammeSettings(): ReactNode {
             onPress={() => navigation.navigate('InviteParent')}
           />
         )}
-        {isStudent && (
-          <SettingsRow
-            icon={BookOpenTextIcon}
-            tone="primary"
-            title={settingsCopy.translation}
-            subtitle={TRANSLATIONS[translationLanguage].languageName}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-        {hasChangeableRole && (
+        <SettingsRow
+          icon={BookOpenTextIcon}
+          tone="primary"
+          title={settingsCopy.translation}
+          subtitle={TRANSLATIONS[translationLanguage].languageName}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        {canChangeRole && (
           <SettingsRow
             icon={PlantIcon}
             tone="accent"
