@@ -11,9 +11,9 @@ function restrictImports(...patterns) {
 const APP_IMPORT_PATTERNS = [
   { regex: '(^|/)(dev|server)/|^react-native-web', message: 'mobile/ imports only from domain/.' },
   {
-    regex: '^(phosphor-react-native|date-fns)$',
+    regex: '^date-fns$',
     allowTypeImports: true,
-    message: 'Import one icon or function per path; the root import bundles them all.',
+    message: 'Import one function per path; the root import bundles them all.',
   },
 ];
 

@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship untranspiled source, besides those that jest-expo already lists. */
-const SOURCE_PACKAGES = ['phosphor-react-native', 'adhan'];
+const SOURCE_PACKAGES = ['adhan'];
 
 module.exports = {
   preset: 'jest-expo',

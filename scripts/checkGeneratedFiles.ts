@@ -4,6 +4,7 @@ import { listFiles } from './listFiles';
 
 function readGeneratedFiles(): Map<string, string> {
   const filePaths = [
+    'mobile/src/data/glyphs.json',
     'server/openapi.json',
     ...listFiles('server/migrations'),
     ...listFiles('mobile/src/api/generated'),
@@ -12,7 +13,9 @@ function readGeneratedFiles(): Map<string, string> {
 }
 
 const storedFiles = readGeneratedFiles();
-execSync('npm run generate:api && npm run generate:migration --prefix server');
+execSync(
+  'npm run generate:glyphs && npm run generate:api && npm run generate:migration --prefix server',
+);
 const stalePaths = [...readGeneratedFiles()]
   .filter(([filePath, text]) => storedFiles.get(filePath) !== text)
   .map(([filePath]) => filePath);
@@ -22,4 +25,4 @@ if (stalePaths.length > 0) {
     `These generated files were out of date and have been rewritten:\n${stalePaths.join('\n')}`,
   );
 }
-console.log('The API document, its client and the migrations are up to date.');
+console.log('The glyphs, the API document, its client and the migrations are up to date.');

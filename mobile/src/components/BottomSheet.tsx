@@ -1,4 +1,3 @@
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -86,7 +85,7 @@ export function BottomSheet({
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon={XIcon} label={commonCopy.close} onPress={dismissSheet} />
+              <IconButton icon="x" label={commonCopy.close} onPress={dismissSheet} />
             </View>
           </View>
         </GestureDetector>

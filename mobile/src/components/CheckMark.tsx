@@ -1,4 +1,3 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSpringValue } from '../hooks/useSpringValue';
@@ -16,7 +15,7 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
   return (
     <View style={[styles.outline, isChecked && styles.checkedOutline]}>
       <Animated.View style={[styles.fill, { opacity: progress, transform: [{ scale }] }]}>
-        <Icon glyph={CheckIcon} size={16} color="onPrimary" />
+        <Icon glyph="check" size={16} color="onPrimary" />
       </Animated.View>
     </View>
   );

@@ -1,5 +1,3 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import { usePracticeCompletion, usePracticeMatcher } from '../hooks/usePracticeCompletion';
 import { useServices } from '../hooks/useRuntime';
@@ -46,11 +44,11 @@ export function CompletionButton({
   }
 
   if (!isRecorded || listMatchingPractices(result).length > 0) {
-    return <Button label={label} icon={hasIcon ? CheckIcon : undefined} onPress={handlePress} />;
+    return <Button label={label} icon={hasIcon ? 'check' : undefined} onPress={handlePress} />;
   }
   return (
     <FadeIn style={styles.confirmation}>
-      <Icon glyph={CheckCircleIcon} size={22} color="primary" />
+      <Icon glyph="check-circle" size={22} color="primary" />
       <Text
         role="status"
         aria-live="polite"

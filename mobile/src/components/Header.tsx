@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonCopy } from '../i18n/common';
@@ -18,11 +17,7 @@ export function Header({ title, action }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={CaretLeftIcon}
-        label={commonCopy.back}
-        onPress={() => navigation.goBack()}
-      />
+      <IconButton icon="caret-left" label={commonCopy.back} onPress={() => navigation.goBack()} />
       <Text
         role="heading"
         variant="subheading"

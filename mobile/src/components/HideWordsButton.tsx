@@ -1,5 +1,3 @@
-import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import type { ReactNode } from 'react';
 import { quranCopy } from '../i18n/quran';
 import { IconButton } from './IconButton';
@@ -12,7 +10,7 @@ interface HideWordsButtonProps {
 export function HideWordsButton({ isHidden, onChange }: HideWordsButtonProps): ReactNode {
   return (
     <IconButton
-      icon={isHidden ? EyeIcon : EyeSlashIcon}
+      icon={isHidden ? 'eye' : 'eye-slash'}
       label={isHidden ? quranCopy.showWords : quranCopy.hideWords}
       onPress={() => onChange(!isHidden)}
     />

@@ -1,35 +1,11 @@
-import type { Icon as IconGlyph } from 'phosphor-react-native';
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
-import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import pathByGlyph from '../data/glyphs.json';
 import { useTheme, type ColorToken } from '../theme';
 
-export type { IconGlyph };
-
-/** Phosphor's fill weight puts these line glyphs in a box or a wedge, so they are drawn bold. */
-const LINE_GLYPHS = new Set([
-  ArrowCounterClockwiseIcon,
-  CaretLeftIcon,
-  CaretRightIcon,
-  CheckIcon,
-  DotsThreeIcon,
-  ListBulletsIcon,
-  MagnifyingGlassIcon,
-  MinusIcon,
-  PlusIcon,
-  TextAaIcon,
-  XIcon,
-]);
+/** A Phosphor icon's name. To add one, list it in scripts/buildGlyphs.ts. */
+export type IconGlyph = keyof typeof pathByGlyph;
 
 interface IconProps {
   glyph: IconGlyph;
@@ -37,11 +13,13 @@ interface IconProps {
   color?: ColorToken;
 }
 
-export function Icon({ glyph: Glyph, size = 20, color = 'textSecondary' }: IconProps): ReactNode {
+export function Icon({ glyph, size = 20, color = 'textSecondary' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} weight={LINE_GLYPHS.has(Glyph) ? 'bold' : 'fill'} />
+      <Svg width={size} height={size} viewBox="0 0 256 256">
+        <Path d={pathByGlyph[glyph]} fill={colors[color]} />
+      </Svg>
     </View>
   );
 }

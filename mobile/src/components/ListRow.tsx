@@ -1,4 +1,3 @@
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { createThemedStyles, radii } from '../theme';
@@ -24,7 +23,7 @@ export function ListRow({
   const content = (
     <RowContent
       {...contentProps}
-      trailing={trailing ?? (onPress && <Icon glyph={CaretRightIcon} size={16} />)}
+      trailing={trailing ?? (onPress && <Icon glyph="caret-right" size={16} />)}
     />
   );
   if (!onPress) {

@@ -1,6 +1,3 @@
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing, TONES } from '../theme';
@@ -9,10 +6,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  info: { tone: 'blue', icon: InfoIcon },
-  success: { tone: 'primary', icon: CheckCircleIcon },
-  warning: { tone: 'accent', icon: WarningCircleIcon },
-  error: { tone: 'error', icon: WarningCircleIcon },
+  info: { tone: 'blue', icon: 'info' },
+  success: { tone: 'primary', icon: 'check-circle' },
+  warning: { tone: 'accent', icon: 'warning-circle' },
+  error: { tone: 'error', icon: 'warning-circle' },
 } as const;
 
 interface NoticeProps {

@@ -1,4 +1,3 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAuthState, useIsOffline } from '../hooks/useRuntime';
@@ -14,7 +13,7 @@ export function OfflineStrip(): ReactNode {
   return (
     isOffline && (
       <View role="status" aria-live="polite" style={styles.strip}>
-        <Icon glyph={CloudSlashIcon} size={16} />
+        <Icon glyph="cloud-slash" size={16} />
         <Text variant="badge" color="textSecondary" style={styles.message}>
           {isStudent ? commonCopy.studentOffline : commonCopy.offline}
         </Text>

@@ -1,4 +1,3 @@
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
@@ -9,7 +8,7 @@ import { Text } from './Text';
 export function PrivacyNote({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.note}>
-      <Icon glyph={LockKeyIcon} size={16} />
+      <Icon glyph="lock-key" size={16} />
       <Text variant="caption" color="textSecondary" style={styles.message}>
         {message}
       </Text>

@@ -1,4 +1,3 @@
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
@@ -11,7 +10,7 @@ export function ReflectionCard({ title, text }: { title: string; text: string })
   return (
     <Card tone="primary" style={styles.card}>
       <View style={styles.heading}>
-        <Icon glyph={PlantIcon} color="primary" />
+        <Icon glyph="plant" color="primary" />
         <Text role="heading" variant="label" color="primary" style={styles.title}>
           {title}
         </Text>

@@ -1,4 +1,3 @@
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
 import { commonCopy } from '../i18n/common';
 import { TextButton } from './TextButton';
@@ -16,7 +15,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       label={label}
       isLabelHidden
       placeholder={label}
-      icon={MagnifyingGlassIcon}
+      icon="magnifying-glass"
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

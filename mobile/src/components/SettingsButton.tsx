@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactNode } from 'react';
 import { commonCopy } from '../i18n/common';
 import { IconButton } from './IconButton';
@@ -8,7 +7,7 @@ export function SettingsButton(): ReactNode {
   const navigation = useNavigation();
   return (
     <IconButton
-      icon={GearSixIcon}
+      icon="gear-six"
       color="textSecondary"
       label={commonCopy.settings}
       onPress={() => navigation.navigate('Settings')}

@@ -1,4 +1,3 @@
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackHandler } from '../hooks/useBackHandler';
@@ -21,7 +20,7 @@ export function StepHeader({ stepIndex, stepCount, onBack }: StepHeaderProps): R
   useBackHandler(onBack);
   return (
     <View style={styles.header}>
-      <IconButton icon={CaretLeftIcon} label={commonCopy.back} onPress={onBack} />
+      <IconButton icon="caret-left" label={commonCopy.back} onPress={onBack} />
       <View style={styles.segments}>
         {Array.from({ length: stepCount }, (_, index) => (
           <View key={index} style={[styles.segment, index <= stepIndex && styles.activeSegment]} />

@@ -1,4 +1,3 @@
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, useId, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,7 +47,7 @@ export function ToastHost(): ReactNode {
           onPress={hideToast}
           style={({ pressed }) => pressed && styles.pressed}
         >
-          <Notice {...toast} action={<Icon glyph={XIcon} size={16} />} />
+          <Notice {...toast} action={<Icon glyph="x" size={16} />} />
         </Pressable>
       </FadeIn>
     )

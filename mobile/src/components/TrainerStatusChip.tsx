@@ -1,5 +1,4 @@
 import type { TrainerNoteStatus } from '@faseela/domain';
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import type { ReactNode } from 'react';
 import { trainerStatusCopy } from '../i18n/trainerStatus';
 import type { Tone } from '../theme';
@@ -13,6 +12,6 @@ const TONE_BY_STATUS: Record<TrainerNoteStatus, Tone> = {
 
 export function TrainerStatusChip({ status }: { status: TrainerNoteStatus }): ReactNode {
   return (
-    <Chip icon={PlantIcon} tone={TONE_BY_STATUS[status]} label={trainerStatusCopy[status].label} />
+    <Chip icon="plant" tone={TONE_BY_STATUS[status]} label={trainerStatusCopy[status].label} />
   );
 }

@@ -1,4 +1,3 @@
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useServices, useShowToast } from '../hooks/useRuntime';
@@ -29,7 +28,7 @@ export function UndoButton({ onUndo, style }: UndoButtonProps): ReactNode {
     <Button
       variant="secondary"
       size="small"
-      icon={ArrowCounterClockwiseIcon}
+      icon="arrow-counter-clockwise"
       label={counterCopy.undo}
       accessibilityLabel={counterCopy.undoLastTap}
       onPress={handlePress}

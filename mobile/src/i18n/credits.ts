@@ -75,8 +75,8 @@ export const creditsCopy = {
     },
     {
       title: 'Phosphor Icons',
-      subtitle: 'Through phosphor-react-native, MIT License',
-      url: 'https://github.com/duongdev/phosphor-react-native',
+      subtitle: 'MIT License',
+      url: 'https://phosphoricons.com',
     },
   ] satisfies Credit[],
 };

@@ -1,11 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
-import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
-import { PathIcon } from 'phosphor-react-native/src/icons/Path';
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
-import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconGlyph } from '../components/Icon';
@@ -15,14 +8,14 @@ import { useStyles } from './TabBar.styles';
 import type { TabParamList } from './types';
 
 const ICON_BY_TAB: Record<keyof TabParamList, IconGlyph> = {
-  Path: PathIcon,
-  Practise: SquaresFourIcon,
-  Sessions: VideoCameraIcon,
-  Progress: PlantIcon,
-  Students: UsersThreeIcon,
-  Agenda: VideoCameraIcon,
-  Availability: CalendarDotsIcon,
-  Programme: BooksIcon,
+  Path: 'path',
+  Practise: 'squares-four',
+  Sessions: 'video-camera',
+  Progress: 'plant',
+  Students: 'users-three',
+  Agenda: 'video-camera',
+  Availability: 'calendar-dots',
+  Programme: 'books',
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {

@@ -1,5 +1,4 @@
 import { isValidEmail, normalizeEmail } from '@faseela/domain';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import type { ReactNode } from 'react';
 import { EditorScreen } from '../../components/EditorScreen';
 import { Prompt } from '../../components/Prompt';
@@ -32,7 +31,7 @@ export function TrainerApprovalScreen(): ReactNode {
         {...form.getFieldProps('email')}
         label={trainerApprovalCopy.emailLabel}
         placeholder={trainerApprovalCopy.emailPlaceholder}
-        icon={EnvelopeSimpleIcon}
+        icon="envelope-simple"
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"

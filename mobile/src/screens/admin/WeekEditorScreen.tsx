@@ -1,4 +1,3 @@
-import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import type { ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -21,7 +20,7 @@ export function WeekEditorScreen({ navigation, route }: ScreenProps<'WeekEditor'
   const title = commonCopy.formatWeek(weekNumber);
   const previewButton = (
     <IconButton
-      icon={EyeIcon}
+      icon="eye"
       label={weekEditorCopy.preview}
       onPress={() => navigation.navigate('WeekPreview', { weekNumber })}
     />

@@ -1,5 +1,4 @@
 import { isValidEmail, normalizeEmail } from '@faseela/domain';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasErrorCode } from '../../api/apiError';
@@ -88,7 +87,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <TextField
           label={authCopy.emailLabel}
           placeholder={authCopy.emailPlaceholder}
-          icon={EnvelopeSimpleIcon}
+          icon="envelope-simple"
           value={emailInput}
           error={emailError}
           onChangeText={handleChange}

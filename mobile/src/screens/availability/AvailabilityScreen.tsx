@@ -1,4 +1,3 @@
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { QueryState } from '../../components/QueryState';
@@ -31,7 +30,7 @@ export function AvailabilityScreen(): ReactNode {
   const addButton = (
     <Button
       label={isWeekly ? availabilityCopy.addWeekly : availabilityCopy.addExtra}
-      icon={PlusIcon}
+      icon="plus"
       onPress={() => setIsAdding(true)}
     />
   );

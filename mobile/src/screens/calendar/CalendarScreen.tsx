@@ -1,7 +1,6 @@
 import type { LocalDate } from '@faseela/domain';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useState, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -42,7 +41,7 @@ export function CalendarScreen(): ReactNode {
           title={commonCopy.toolNames.calendar}
           action={
             <IconButton
-              icon={ListBulletsIcon}
+              icon="list-bullets"
               label={calendarCopy.yearTitle}
               onPress={() => setIsKeyDaySheetOpen(true)}
             />

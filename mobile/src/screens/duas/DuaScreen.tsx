@@ -1,4 +1,3 @@
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useState, type ReactNode } from 'react';
 import { LanternArt } from '../../components/art/LanternArt';
 import { CompletionButton } from '../../components/CompletionButton';
@@ -66,7 +65,7 @@ export function DuaScreen({ route }: ScreenProps<'Dua'>): ReactNode {
               {dua.note ? <Notice message={dua.note} /> : null}
               <ListGroup>
                 <SwitchRow
-                  leading={<IconTile icon={CheckCircleIcon} tone="primary" />}
+                  leading={<IconTile icon="check-circle" tone="primary" />}
                   title={duaCopy.memorized}
                   subtitle={
                     memorizedOn

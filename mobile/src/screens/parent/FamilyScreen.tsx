@@ -1,4 +1,3 @@
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { PrivacyNote } from '../../components/PrivacyNote';
@@ -43,7 +42,7 @@ export function FamilyScreen(): ReactNode {
               ))}
               <Button
                 label={familyCopy.addStudent}
-                icon={PlusIcon}
+                icon="plus"
                 variant="secondary"
                 onPress={() => setIsAddingStudent(true)}
               />

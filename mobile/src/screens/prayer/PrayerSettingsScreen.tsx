@@ -1,5 +1,3 @@
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useState, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
@@ -34,13 +32,13 @@ export function PrayerSettingsScreen(): ReactNode {
           <>
             <ListGroup>
               <ListRow
-                leading={<IconTile icon={MapPinIcon} tone="teal" />}
+                leading={<IconTile icon="map-pin" tone="teal" />}
                 title={locationCopy.formatName(location.cityName)}
                 subtitle={locationCopy.sources[location.source]}
                 onPress={picker.openPicker}
               />
               <ListRow
-                leading={<IconTile icon={ClockIcon} tone="blue" />}
+                leading={<IconTile icon="clock" tone="blue" />}
                 title={prayerSettingsCopy.method}
                 subtitle={prayerSettingsCopy.methods[options.method].title}
                 onPress={() => setIsMethodSheetOpen(true)}

@@ -1,6 +1,4 @@
 import { countFinishedDays, DAYS_PER_WEEK } from '@faseela/domain';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryState } from '../../components/QueryState';
@@ -44,17 +42,12 @@ export function ProgressScreen(): ReactNode {
             <ProgrammeCard weekNumber={path.currentWeek} overallPercent={overallPercent} />
             <View style={styles.grid}>
               <StatCard
-                icon={CheckCircleIcon}
+                icon="check-circle"
                 tone="primary"
                 value={`${countFinishedDays(currentWeek.practices, completedPracticeIds)}/${DAYS_PER_WEEK}`}
                 label={progressCopy.daysThisWeek}
               />
-              <StatCard
-                icon={FireIcon}
-                tone="orange"
-                value={streak}
-                label={progressCopy.dayStreak}
-              />
+              <StatCard icon="fire" tone="orange" value={streak} label={progressCopy.dayStreak} />
               <StatCard
                 {...TOOL_APPEARANCE.hadith}
                 value={hadithCount}

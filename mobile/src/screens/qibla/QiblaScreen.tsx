@@ -1,4 +1,3 @@
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StarField } from '../../components/art/StarField';
@@ -32,7 +31,7 @@ export function QiblaScreen(): ReactNode {
             action={
               location && (
                 <IconButton
-                  icon={MapPinIcon}
+                  icon="map-pin"
                   label={locationCopy.changeLocation}
                   onPress={picker.openPicker}
                 />

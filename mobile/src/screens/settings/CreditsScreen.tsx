@@ -1,4 +1,3 @@
-import { ScrollIcon } from 'phosphor-react-native/src/icons/Scroll';
 import type { ReactNode } from 'react';
 import { QuranStandArt } from '../../components/art/QuranStandArt';
 import { Header } from '../../components/Header';
@@ -24,7 +23,7 @@ export function CreditsScreen(): ReactNode {
       <CreditSection title={creditsCopy.translatorsSection} credits={translatorCredits} />
       <SectionHeader variant="label" title={creditsCopy.hadithSection} />
       <BulletCard
-        icon={ScrollIcon}
+        icon="scroll"
         tone="orange"
         title={creditsCopy.hadithTitle}
         items={Object.values(COLLECTION_NAMES)}

@@ -1,5 +1,3 @@
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 import { GateArt } from '../../components/art/GateArt';
 import { Button } from '../../components/Button';
@@ -31,9 +29,9 @@ export function DeleteAccountScreen(): ReactNode {
       }
     >
       <SceneIntro {...deletionCopy.intro} art={GateArt} />
-      <BulletCard icon={TrashIcon} tone="error" title={deletionCopy.deletedTitle} items={deleted} />
+      <BulletCard icon="trash" tone="error" title={deletionCopy.deletedTitle} items={deleted} />
       <BulletCard
-        icon={InfoIcon}
+        icon="info"
         tone="blue"
         title={deletionCopy.consequencesTitle}
         items={consequences}

@@ -1,10 +1,4 @@
 import { ROLES, type Role } from '@faseela/domain';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactNode } from 'react';
 import { GateArt } from '../../components/art/GateArt';
 import { Button } from '../../components/Button';
@@ -23,21 +17,21 @@ const { groups } = privacyCopy;
 
 const CARDS_BY_ROLE: Record<Role, BulletCardProps[]> = {
   student: [
-    { icon: LockKeyIcon, tone: 'primary', ...groups.studentOnly },
-    { icon: CloudSlashIcon, tone: 'teal', ...groups.deviceOnly },
-    { icon: PencilSimpleIcon, tone: 'purple', ...groups.studentAndTrainer },
-    { icon: UsersThreeIcon, tone: 'pink', ...groups.studentAndParents },
-    { icon: InfoIcon, tone: 'blue', ...groups.studentNotes },
+    { icon: 'lock-key', tone: 'primary', ...groups.studentOnly },
+    { icon: 'cloud-slash', tone: 'teal', ...groups.deviceOnly },
+    { icon: 'pencil-simple', tone: 'purple', ...groups.studentAndTrainer },
+    { icon: 'users-three', tone: 'pink', ...groups.studentAndParents },
+    { icon: 'info', tone: 'blue', ...groups.studentNotes },
   ],
   parent: [
-    { icon: CheckCircleIcon, tone: 'primary', ...groups.parentVisible },
-    { icon: LockKeyIcon, tone: 'purple', ...groups.parentHidden },
-    { icon: InfoIcon, tone: 'blue', ...groups.parentNotes },
+    { icon: 'check-circle', tone: 'primary', ...groups.parentVisible },
+    { icon: 'lock-key', tone: 'purple', ...groups.parentHidden },
+    { icon: 'info', tone: 'blue', ...groups.parentNotes },
   ],
   trainer: [
-    { icon: CheckCircleIcon, tone: 'primary', ...groups.trainerVisible },
-    { icon: LockKeyIcon, tone: 'purple', ...groups.trainerHidden },
-    { icon: InfoIcon, tone: 'blue', ...groups.trainerNotes },
+    { icon: 'check-circle', tone: 'primary', ...groups.trainerVisible },
+    { icon: 'lock-key', tone: 'purple', ...groups.trainerHidden },
+    { icon: 'info', tone: 'blue', ...groups.trainerNotes },
   ],
 };
 

@@ -1,6 +1,3 @@
-import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactNode } from 'react';
 import appConfig from '../../../app.json';
 import { Card } from '../../components/Card';
@@ -44,14 +41,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <SectionHeader variant="label" title={settingsCopy.privacySection} />
       <ListGroup>
         <SettingsRow
-          icon={LockKeyIcon}
+          icon="lock-key"
           tone="teal"
           title={privacyCopy.title}
           onPress={() => navigation.navigate('Privacy')}
         />
         {role === 'student' && (
           <SettingsRow
-            icon={HandHeartIcon}
+            icon="hand-heart"
             tone="pink"
             title={safeguardingCopy.title}
             subtitle={settingsCopy.safeguardingSubtitle}
@@ -59,7 +56,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           />
         )}
         <SettingsRow
-          icon={InfoIcon}
+          icon="info"
           tone="blue"
           title={creditsCopy.title}
           onPress={() => navigation.navigate('Credits')}

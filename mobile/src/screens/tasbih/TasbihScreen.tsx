@@ -1,4 +1,3 @@
-import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Header } from '../../components/Header';
@@ -36,7 +35,7 @@ export function TasbihScreen({ route }: ScreenProps<'Tasbih'>): ReactNode {
           action={
             dhikr && (
               <IconButton
-                icon={ListBulletsIcon}
+                icon="list-bullets"
                 label={tasbihCopy.listTitle}
                 onPress={() => setIsListOpen(true)}
               />

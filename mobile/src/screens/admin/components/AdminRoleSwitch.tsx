@@ -1,4 +1,3 @@
-import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { useState, type ReactNode } from 'react';
 import type { Trainer } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
@@ -16,7 +15,7 @@ export function AdminRoleSwitch({ trainer }: { trainer: Trainer }): ReactNode {
     <>
       <ListGroup>
         <SwitchRow
-          leading={<IconTile icon={BooksIcon} tone="accent" />}
+          leading={<IconTile icon="books" tone="accent" />}
           title={trainerDetailCopy.adminRole}
           subtitle={trainerDetailCopy.adminRoleHint}
           value={trainer.isAdmin}

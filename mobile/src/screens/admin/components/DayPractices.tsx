@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import type { EditableWeek } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -50,7 +49,7 @@ export function DayPractices({ week }: { week: EditableWeek }): ReactNode {
       )}
       <Button
         label={weekEditorCopy.addPractice}
-        icon={PlusIcon}
+        icon="plus"
         variant="secondary"
         onPress={() => openEditor()}
       />

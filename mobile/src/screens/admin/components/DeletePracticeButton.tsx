@@ -1,4 +1,3 @@
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { SubmissionDialog } from '../../../components/SubmissionDialog';
@@ -22,7 +21,7 @@ export function DeletePracticeButton({
     <>
       <Button
         label={practiceEditorCopy.delete}
-        icon={TrashIcon}
+        icon="trash"
         variant="secondaryDanger"
         onPress={() => setIsConfirming(true)}
       />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import type { RosterStudent, Trainer } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -34,7 +33,7 @@ export function PeopleSection({ trainersQuery, waitingListQuery }: PeopleSection
           <SectionHeader title={peopleCopy.trainers} variant="label" />
           <Button
             label={trainerApprovalCopy.title}
-            icon={PlusIcon}
+            icon="plus"
             variant="secondary"
             onPress={() => navigation.navigate('TrainerApproval')}
           />

@@ -1,6 +1,4 @@
 import { MAX_SURAHS_PER_WEEK } from '@faseela/domain';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import type { Content } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -34,7 +32,7 @@ export function SurahsField({ content, surahIds, error, onChange }: SurahsFieldP
           subtitle={subtitle}
           trailing={
             <IconButton
-              icon={XIcon}
+              icon="x"
               label={overviewEditorCopy.formatRemove(title)}
               onPress={() => onChange(surahIds.filter(surahId => surahId !== value))}
             />
@@ -44,7 +42,7 @@ export function SurahsField({ content, surahIds, error, onChange }: SurahsFieldP
       {surahIds.length < MAX_SURAHS_PER_WEEK ? (
         <Button
           label={overviewEditorCopy.addSurah}
-          icon={PlusIcon}
+          icon="plus"
           variant="secondary"
           size="small"
           onPress={() => setIsPickerOpen(true)}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EditableWeek } from '../../../api/generated';
@@ -23,7 +22,7 @@ export function WeekOverviewCard({ week }: { week: EditableWeek }): ReactNode {
         />
         {week.waitingStudentCount > 0 && (
           <Chip
-            icon={UsersThreeIcon}
+            icon="users-three"
             label={programmeCopy.formatWaitingCount(week.waitingStudentCount)}
             tone="orange"
           />

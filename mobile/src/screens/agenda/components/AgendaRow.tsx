@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import type { AgendaSession } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
@@ -22,7 +21,7 @@ function StatusChip({ session }: { session: AgendaSession }): ReactNode {
   return session.materials.length > 0 ? (
     <Chip label={agendaCopy.formatMaterialCount(session.materials.length)} tone="accent" />
   ) : (
-    <Icon glyph={CaretRightIcon} size={16} />
+    <Icon glyph="caret-right" size={16} />
   );
 }
 

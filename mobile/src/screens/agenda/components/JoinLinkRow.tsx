@@ -1,6 +1,3 @@
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import { useState, type ReactNode } from 'react';
 import type { AgendaSession } from '../../../api/generated';
 import { Icon } from '../../../components/Icon';
@@ -27,11 +24,11 @@ export function JoinLinkRow({ joinUrl, session }: JoinLinkRowProps): ReactNode {
     <>
       <ListRow
         variant="card"
-        leading={<IconTile icon={VideoCameraIcon} tone={joinUrl ? 'blue' : 'orange'} />}
+        leading={<IconTile icon="video-camera" tone={joinUrl ? 'blue' : 'orange'} />}
         title={joinUrl ? linkTitle : copy.add}
         subtitle={joinUrl ? formatJoinUrl(joinUrl) : copy.missing}
         subtitleLineCount={joinUrl ? 1 : undefined}
-        trailing={<Icon glyph={joinUrl ? PencilSimpleIcon : PlusIcon} />}
+        trailing={<Icon glyph={joinUrl ? 'pencil-simple' : 'plus'} />}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (

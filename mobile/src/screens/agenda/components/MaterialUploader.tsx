@@ -1,6 +1,5 @@
 import { MAX_MATERIALS_PER_SESSION } from '@faseela/domain';
 import { useNavigation } from '@react-navigation/native';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../api/apiError';
@@ -68,7 +67,7 @@ export function MaterialUploader({ session }: { session: Session }): ReactNode {
       )}
       <Button
         label={copy.add}
-        icon={PlusIcon}
+        icon="plus"
         variant="secondary"
         size="small"
         disabled={isFull}

@@ -1,5 +1,4 @@
 import { MAX_MATERIALS_PER_SESSION } from '@faseela/domain';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Material, Session } from '../../../api/generated';
@@ -32,7 +31,7 @@ export function MaterialsSection({ session }: { session: Session }): ReactNode {
               <MaterialButton material={material} />
             </View>
             <IconButton
-              icon={XIcon}
+              icon="x"
               color="error"
               label={copy.formatRemove(material.fileName)}
               onPress={() => setMaterialToDelete(material)}

@@ -1,4 +1,3 @@
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -20,7 +19,7 @@ export function RemovableTimes({ times }: { times: RemovableTime[] }): ReactNode
           key={index}
           label={label}
           accessibilityLabel={availabilityCopy.removal.formatLabel(description)}
-          icon={XIcon}
+          icon="x"
           variant="secondary"
           size="small"
           onPress={onRemove}

@@ -1,4 +1,3 @@
-import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -7,7 +6,7 @@ import { useToday } from '../../../hooks/useRuntime';
 import { calendarCopy } from '../../../i18n/calendar';
 import type { KeyDayOccurrence } from '../../../utils/keyDayDates';
 
-const SINGLE_DAY_APPEARANCE = { icon: StarIcon, tone: 'accent' } as const;
+const SINGLE_DAY_APPEARANCE = { icon: 'star', tone: 'accent' } as const;
 
 interface KeyDayRowProps {
   occurrence: KeyDayOccurrence;

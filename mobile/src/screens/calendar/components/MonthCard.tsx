@@ -6,8 +6,6 @@ import {
   listConsecutiveDates,
   type LocalDate,
 } from '@faseela/domain';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -52,7 +50,7 @@ export function MonthCard({
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconButton
-          icon={CaretLeftIcon}
+          icon="caret-left"
           label={calendarCopy.previousMonth}
           disabled={firstDate <= FIRST_DATE}
           onPress={() => onChangeMonth(addDaysToDate(firstDate, -1))}
@@ -71,7 +69,7 @@ export function MonthCard({
           </Text>
         </View>
         <IconButton
-          icon={CaretRightIcon}
+          icon="caret-right"
           label={calendarCopy.nextMonth}
           disabled={lastDate >= LAST_DATE}
           onPress={() => onChangeMonth(addDaysToDate(lastDate, 1))}

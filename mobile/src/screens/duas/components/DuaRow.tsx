@@ -1,13 +1,4 @@
 import type { DuaCategory } from '@faseela/domain';
-import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
-import { ForkKnifeIcon } from 'phosphor-react-native/src/icons/ForkKnife';
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
-import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
-import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import type { Dua } from '../../../api/generated';
 import { Icon, type IconGlyph } from '../../../components/Icon';
@@ -17,14 +8,14 @@ import { duaCopy } from '../../../i18n/duas';
 import type { Tone } from '../../../theme';
 
 const CATEGORY_APPEARANCE: Record<DuaCategory, { icon: IconGlyph; tone: Tone }> = {
-  'waking-sleeping': { icon: MoonStarsIcon, tone: 'purple' },
-  food: { icon: ForkKnifeIcon, tone: 'orange' },
-  'home-travel': { icon: CompassIcon, tone: 'teal' },
-  'wudu-prayer': { icon: MosqueIcon, tone: 'blue' },
-  study: { icon: BooksIcon, tone: 'primary' },
-  'worry-feelings': { icon: HeartIcon, tone: 'pink' },
-  'family-friends': { icon: UsersThreeIcon, tone: 'teal' },
-  'morning-evening': { icon: SunHorizonIcon, tone: 'accent' },
+  'waking-sleeping': { icon: 'moon-stars', tone: 'purple' },
+  food: { icon: 'fork-knife', tone: 'orange' },
+  'home-travel': { icon: 'compass', tone: 'teal' },
+  'wudu-prayer': { icon: 'mosque', tone: 'blue' },
+  study: { icon: 'books', tone: 'primary' },
+  'worry-feelings': { icon: 'heart', tone: 'pink' },
+  'family-friends': { icon: 'users-three', tone: 'teal' },
+  'morning-evening': { icon: 'sun-horizon', tone: 'accent' },
 };
 
 interface DuaRowProps {
@@ -41,9 +32,7 @@ export function DuaRow({ dua, isMemorized, onPress }: DuaRowProps): ReactNode {
       overline={isMemorized ? duaCopy.memorized : undefined}
       title={dua.title}
       subtitle={duaCopy.formatPreview(dua.transliteration)}
-      trailing={
-        isMemorized ? <Icon glyph={CheckCircleIcon} size={24} color="primary" /> : undefined
-      }
+      trailing={isMemorized ? <Icon glyph="check-circle" size={24} color="primary" /> : undefined}
       onPress={onPress}
     />
   );

@@ -1,4 +1,3 @@
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import type { Hadith } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -33,7 +32,7 @@ export function HadithArchive({
         key={weekNumber}
         leading={
           practisedOn ? (
-            <IconTile icon={CheckCircleIcon} tone="primary" />
+            <IconTile icon="check-circle" tone="primary" />
           ) : (
             <IconTile {...TOOL_APPEARANCE.hadith} />
           )

@@ -1,5 +1,4 @@
 import { MAX_ACTIVE_INVITE_CODES } from '@faseela/domain';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import type { InviteCode } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -29,7 +28,7 @@ export function InviteCodeList({ inviteCodes }: { inviteCodes: InviteCode[] }): 
       <Button
         label={hasCodes ? inviteCopy.createAnotherCode : inviteCopy.createCode}
         variant={hasCodes ? 'secondary' : 'primary'}
-        icon={PlusIcon}
+        icon="plus"
         disabled={isLimitReached}
         isLoading={creation.isPending}
         onPress={() => creation.submit(undefined)}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import type { ParentLink } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
@@ -33,7 +32,7 @@ export function LinkedParentsCard(): ReactNode {
         <ListRow
           title={inviteCopy.title}
           subtitle={getInviteHint(linksQuery)}
-          leading={<IconTile icon={UsersThreeIcon} tone="primary" />}
+          leading={<IconTile icon="users-three" tone="primary" />}
           onPress={() => navigation.navigate('InviteParent')}
         />
         <InboxRow />

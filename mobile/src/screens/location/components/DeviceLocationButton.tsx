@@ -1,4 +1,3 @@
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { locationCopy } from '../../../i18n/location';
@@ -13,7 +12,7 @@ export function DeviceLocationButton({ picker, variant }: DeviceLocationButtonPr
   return (
     <Button
       variant={variant}
-      icon={MapPinIcon}
+      icon="map-pin"
       label={picker.isLocating ? locationCopy.locating : locationCopy.useMyLocation}
       isLoading={picker.isLocating}
       onPress={picker.requestDeviceLocation}

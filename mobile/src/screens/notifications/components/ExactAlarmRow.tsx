@@ -1,4 +1,3 @@
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
@@ -22,7 +21,7 @@ export function ExactAlarmRow(): ReactNode {
     <ListGroup>
       <ListRow
         {...notificationCopy.settings.exactAlarms}
-        leading={<IconTile icon={BellIcon} tone="orange" />}
+        leading={<IconTile icon="bell" tone="orange" />}
         onPress={() => void notifications.openAlarmSettings()}
       />
     </ListGroup>

@@ -1,8 +1,3 @@
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
@@ -16,16 +11,16 @@ import { createThemedStyles, radii } from '../../../theme';
 import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
 
 const APPEARANCE_BY_TYPE = {
-  parent_reminder: { icon: HeartIcon, tone: 'pink' },
-  parent_linked: { icon: UsersThreeIcon, tone: 'primary' },
-  session_cancelled: { icon: VideoCameraIcon, tone: 'blue' },
-  trainer_changed: { icon: UsersThreeIcon, tone: 'purple' },
-  week_published: { icon: PlantIcon, tone: 'accent' },
-  sessions_booked: { icon: VideoCameraIcon, tone: 'blue' },
-  session_moved: { icon: VideoCameraIcon, tone: 'orange' },
-  student_assigned: { icon: UsersThreeIcon, tone: 'primary' },
-  review_submitted: { icon: EnvelopeSimpleIcon, tone: 'purple' },
-  week_closed: { icon: PlantIcon, tone: 'primary' },
+  parent_reminder: { icon: 'heart', tone: 'pink' },
+  parent_linked: { icon: 'users-three', tone: 'primary' },
+  session_cancelled: { icon: 'video-camera', tone: 'blue' },
+  trainer_changed: { icon: 'users-three', tone: 'purple' },
+  week_published: { icon: 'plant', tone: 'accent' },
+  sessions_booked: { icon: 'video-camera', tone: 'blue' },
+  session_moved: { icon: 'video-camera', tone: 'orange' },
+  student_assigned: { icon: 'users-three', tone: 'primary' },
+  review_submitted: { icon: 'envelope-simple', tone: 'purple' },
+  week_closed: { icon: 'plant', tone: 'primary' },
 } as const;
 
 export function InboxEntryRow({ entry }: { entry: InboxEntry }): ReactNode {

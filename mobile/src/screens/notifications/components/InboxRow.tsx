@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import type { ReactNode } from 'react';
 import { Chip } from '../../../components/Chip';
 import { IconTile } from '../../../components/IconTile';
@@ -17,7 +16,7 @@ export function InboxRow(): ReactNode {
     <ListRow
       title={copy.title}
       subtitle={inboxSubtitle}
-      leading={<IconTile icon={EnvelopeSimpleIcon} tone="pink" />}
+      leading={<IconTile icon="envelope-simple" tone="pink" />}
       trailing={
         unreadCount > 0 ? (
           <Chip tone="pink" label={copy.formatUnreadCount(unreadCount)} />

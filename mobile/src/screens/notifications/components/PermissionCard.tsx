@@ -1,4 +1,3 @@
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -24,7 +23,7 @@ export function PermissionCard(): ReactNode {
       <Text variant="caption">{hasRequested ? copy.deniedMessage : offerMessage}</Text>
       <Button
         label={hasRequested ? commonCopy.openSettings : copy.allow}
-        icon={BellIcon}
+        icon="bell"
         variant="accent"
         size="small"
         onPress={hasRequested ? () => void links.openSystemSettings() : requestPermission}

@@ -1,5 +1,4 @@
 import { set } from 'date-fns/set';
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -27,7 +26,7 @@ export function PracticeTimeRow({ time, onChange }: PracticeTimeRowProps): React
       <ListRow
         title={title}
         subtitle={formattedTime}
-        leading={<IconTile icon={BellIcon} tone="accent" />}
+        leading={<IconTile icon="bell" tone="accent" />}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (

@@ -1,4 +1,3 @@
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -37,7 +36,7 @@ export function SessionReminderSwitch(): ReactNode {
       optInName="isSessionEnabled"
       title={useRoleNotificationCopy().sessionOptIn}
       subtitle={notificationCopy.settings.formatSessionHint(SESSION_REMINDER_LEAD_MINUTES)}
-      leading={<IconTile icon={VideoCameraIcon} tone="blue" />}
+      leading={<IconTile icon="video-camera" tone="blue" />}
     />
   );
 }

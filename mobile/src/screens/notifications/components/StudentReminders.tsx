@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
-import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
@@ -24,7 +21,7 @@ export function StudentReminders(): ReactNode {
         optInName="isPracticeEnabled"
         title={channelNames.practice}
         subtitle={copy.practiceHint}
-        leading={<IconTile icon={PlantIcon} tone="primary" />}
+        leading={<IconTile icon="plant" tone="primary" />}
       />
       {preferences.isPracticeEnabled && (
         <PracticeTimeRow
@@ -37,13 +34,13 @@ export function StudentReminders(): ReactNode {
         optInName="isPrayerEnabled"
         title={channelNames.prayers}
         subtitle={isPaused ? copy.prayerPausedHint : copy.prayerHint}
-        leading={<IconTile icon={MosqueIcon} tone="purple" />}
+        leading={<IconTile icon="mosque" tone="purple" />}
       />
       {preferences.isPrayerEnabled && !hasLocation && (
         <ListRow
           title={copy.setLocation}
           subtitle={copy.setLocationHint}
-          leading={<IconTile icon={CompassIcon} tone="teal" />}
+          leading={<IconTile icon="compass" tone="teal" />}
           onPress={() => navigation.navigate('Prayer', {})}
         />
       )}

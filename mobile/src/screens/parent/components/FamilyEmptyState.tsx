@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -23,7 +22,7 @@ export function FamilyEmptyState({ onAddStudent }: { onAddStudent: () => void })
       art={<FamilyPalmsArt width={height * ART_WIDTH_RATIO} />}
       action={
         <>
-          <Button label={familyCopy.addStudent} icon={PlusIcon} onPress={onAddStudent} />
+          <Button label={familyCopy.addStudent} icon="plus" onPress={onAddStudent} />
           {canChangeRole && (
             <TextButton
               label={familyCopy.empty.changeRole}

@@ -1,6 +1,4 @@
 import { getStageNumber } from '@faseela/domain';
-import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ParentView } from '../../../api/generated';
@@ -59,14 +57,9 @@ export function ParentViewCard({ parentView, action }: ParentViewCardProps): Rea
         {status ? trainerStatusCopy[status].parentSentence : copy.noStatus}
       </Text>
       <View style={styles.stats}>
+        <CardStat icon="fire" tone="orange" label={copy.streak} value={copy.formatStreak(streak)} />
         <CardStat
-          icon={FireIcon}
-          tone="orange"
-          label={copy.streak}
-          value={copy.formatStreak(streak)}
-        />
-        <CardStat
-          icon={VideoCameraIcon}
+          icon="video-camera"
           tone="blue"
           label={copy.nextSession}
           value={nextSessionAt ? formatNextSession(nextSessionAt, today) : copy.noSession}

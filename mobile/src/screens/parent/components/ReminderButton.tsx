@@ -1,4 +1,3 @@
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { useState, type ReactNode } from 'react';
 import type { LinkedStudent } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -12,7 +11,7 @@ export function ReminderButton({ student }: { student: LinkedStudent }): ReactNo
       <Button
         label={familyCopy.sendReminder}
         accessibilityLabel={familyCopy.formatSendReminder(student.displayName)}
-        icon={HeartIcon}
+        icon="heart"
         size="small"
         onPress={() => setIsSheetOpen(true)}
       />

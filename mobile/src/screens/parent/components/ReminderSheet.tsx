@@ -1,6 +1,3 @@
-import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/apiError';
 import type { LinkedStudent } from '../../../api/generated';
@@ -19,9 +16,9 @@ import { REMINDER_PRESETS } from '../../../i18n/notifications';
 import { EnvelopeArt } from '../../auth/art/EnvelopeArt';
 
 const APPEARANCE_BY_PRESET_ID = {
-  1: { icon: PlantIcon, tone: 'teal' },
-  2: { icon: HeartIcon, tone: 'pink' },
-  3: { icon: HandHeartIcon, tone: 'purple' },
+  1: { icon: 'plant', tone: 'teal' },
+  2: { icon: 'heart', tone: 'pink' },
+  3: { icon: 'hand-heart', tone: 'purple' },
 } as const;
 
 interface ReminderSheetProps {
@@ -59,7 +56,7 @@ export function ReminderSheet({ student, onClose }: ReminderSheetProps): ReactNo
       {!isLimitReached && <ErrorNotice error={sending.error} />}
       <Button
         label={copy.send}
-        icon={HeartIcon}
+        icon="heart"
         disabled={isLimitReached}
         isLoading={sending.isPending}
         onPress={sendReminder}

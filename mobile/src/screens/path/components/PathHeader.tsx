@@ -1,4 +1,3 @@
-import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,7 +59,7 @@ export function PathHeader(): ReactNode {
         </View>
         {hasSnapshot && (
           <View accessible aria-label={pathCopy.formatStreak(streak)} style={styles.streak}>
-            <Icon glyph={FireIcon} color="streak" />
+            <Icon glyph="fire" color="streak" />
             <Text variant="subheading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {streak}
             </Text>

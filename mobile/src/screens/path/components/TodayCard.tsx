@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -48,7 +47,7 @@ export function TodayCard({ openWeek, completedPracticeIds }: TodayCardProps): R
       </View>
       {isTextLarge ? (
         <IconButton
-          icon={CaretRightIcon}
+          icon="caret-right"
           color="primary"
           label={step.buttonLabel}
           onPress={openStep}

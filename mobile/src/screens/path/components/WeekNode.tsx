@@ -1,5 +1,3 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -46,8 +44,8 @@ export function WeekNode({
         edgeHeight={7}
         surfaceStyle={styles.surface}
       >
-        {state === 'closed' && <Icon glyph={CheckIcon} size={26} color="onAccent" />}
-        {state === 'locked' && <Icon glyph={LockKeyIcon} size={24} />}
+        {state === 'closed' && <Icon glyph="check" size={26} color="onAccent" />}
+        {state === 'locked' && <Icon glyph="lock-key" size={24} />}
         {state === 'open' && (
           <Text variant="heading" color="onPrimary" allowFontScaling={false}>
             {weekNumber}

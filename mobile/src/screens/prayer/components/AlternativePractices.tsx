@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Content } from '../../../api/generated';
@@ -58,7 +57,7 @@ export function AlternativePractices(): ReactNode {
             subtitle={prayerPauseCopy.formatReplacedPractice(practice.label)}
             trailing={
               programme.completedPracticeIds.has(practice.id) ? (
-                <Chip label={prayerPauseCopy.done} icon={CheckCircleIcon} />
+                <Chip label={prayerPauseCopy.done} icon="check-circle" />
               ) : undefined
             }
             onPress={() => openPracticeTool(goal, programme.currentWeek, practice.id)}

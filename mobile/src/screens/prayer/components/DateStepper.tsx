@@ -1,6 +1,4 @@
 import { addDaysToDate, type LocalDate } from '@faseela/domain';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -26,7 +24,7 @@ export function DateStepper({ date, sunrise, onChange }: DateStepperProps): Reac
   return (
     <View style={styles.stepper}>
       <IconButton
-        icon={CaretLeftIcon}
+        icon="caret-left"
         label={prayerCopy.previousDay}
         disabled={isOldestDate}
         onPress={() => onChange(addDaysToDate(date, -1))}
@@ -42,7 +40,7 @@ export function DateStepper({ date, sunrise, onChange }: DateStepperProps): Reac
         ) : null}
       </View>
       <IconButton
-        icon={CaretRightIcon}
+        icon="caret-right"
         label={prayerCopy.nextDay}
         disabled={date === today}
         onPress={() => onChange(addDaysToDate(date, 1))}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +19,7 @@ export function PrayerHeader(): ReactNode {
           title={commonCopy.toolNames.prayer}
           action={
             <IconButton
-              icon={SlidersHorizontalIcon}
+              icon="sliders-horizontal"
               label={prayerSettingsCopy.open}
               onPress={() => navigation.navigate('PrayerSettings')}
             />

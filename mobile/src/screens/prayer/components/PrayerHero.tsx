@@ -1,5 +1,4 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GradientFill } from '../../../components/art/GradientFill';
@@ -53,7 +52,7 @@ export function PrayerHero({
               onPress={onChangeLocation}
               style={({ pressed }) => [styles.location, pressed && styles.pressedLocation]}
             >
-              <Icon glyph={MapPinIcon} size={16} color="textPrimary" />
+              <Icon glyph="map-pin" size={16} color="textPrimary" />
               <Text variant="caption" numberOfLines={2} style={styles.locationName}>
                 {locationName}
               </Text>

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
@@ -19,14 +17,14 @@ export function PrayerLinks(): ReactNode {
     <ListGroup>
       {hasLocation && (
         <ListRow
-          leading={<IconTile icon={CalendarDotsIcon} tone="blue" />}
+          leading={<IconTile icon="calendar-dots" tone="blue" />}
           {...prayerCopy.timetable}
           onPress={() => navigation.navigate('PrayerTimetable')}
         />
       )}
       {hasLocation && (
         <ListRow
-          leading={<IconTile icon={BellIcon} tone="accent" />}
+          leading={<IconTile icon="bell" tone="accent" />}
           {...prayerCopy.reminders}
           onPress={() => navigation.navigate('NotificationSettings')}
         />

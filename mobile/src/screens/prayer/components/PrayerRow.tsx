@@ -1,5 +1,4 @@
 import type { PrayerStatus } from '@faseela/domain';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { PrayerLog } from '../../../api/generated';
@@ -65,7 +64,7 @@ export function PrayerRow({
               <StatusChip key={log.date} status={status} />
               {!status && isInProgress && <Chip label={prayerCopy.now} tone="blue" />}
               {!status && !isInProgress && !isUpcoming && !isExpanded && (
-                <Icon glyph={PlusIcon} size={16} />
+                <Icon glyph="plus" size={16} />
               )}
             </View>
           </View>

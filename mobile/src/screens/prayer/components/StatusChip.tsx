@@ -1,7 +1,4 @@
 import type { PrayerStatus } from '@faseela/domain';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import type { ReactNode } from 'react';
 import { Animated } from 'react-native';
 import { Chip } from '../../../components/Chip';
@@ -9,9 +6,9 @@ import { useSpringValue } from '../../../hooks/useSpringValue';
 import { prayerCopy } from '../../../i18n/prayer';
 
 const APPEARANCES = {
-  on_time: { tone: 'primary', icon: CheckCircleIcon },
-  late: { tone: 'accent', icon: ClockIcon },
-  missed: { tone: 'neutral', icon: MinusIcon },
+  on_time: { tone: 'primary', icon: 'check-circle' },
+  late: { tone: 'accent', icon: 'clock' },
+  missed: { tone: 'neutral', icon: 'minus' },
 } as const;
 
 /** Springs in when `status` changes from null. */

@@ -1,6 +1,4 @@
 import type { Prayer } from '@faseela/domain';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -53,13 +51,13 @@ export function TimeAdjustments(): ReactNode {
             trailing={
               <View style={styles.buttons}>
                 <IconButton
-                  icon={MinusIcon}
+                  icon="minus"
                   label={prayerSettingsCopy.formatEarlier(prayer)}
                   disabled={adjustmentMinutes[prayer] <= -MAX_ADJUSTMENT_MINUTES}
                   onPress={() => adjustTime(prayer, -1)}
                 />
                 <IconButton
-                  icon={PlusIcon}
+                  icon="plus"
                   label={prayerSettingsCopy.formatLater(prayer)}
                   disabled={adjustmentMinutes[prayer] >= MAX_ADJUSTMENT_MINUTES}
                   onPress={() => adjustTime(prayer, 1)}

@@ -1,4 +1,3 @@
-import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CompletionButton } from '../../../components/CompletionButton';
@@ -39,7 +38,7 @@ export function ReaderToolbar({
         {onGoToAyah && <TextButton label={quranCopy.goToAyah} onPress={onGoToAyah} />}
       </View>
       <View style={styles.controls}>
-        <IconButton icon={ListBulletsIcon} label={quranCopy.chooseSurah} onPress={onOpenPicker} />
+        <IconButton icon="list-bullets" label={quranCopy.chooseSurah} onPress={onOpenPicker} />
         <View style={styles.completion}>
           <CompletionButton
             label={quranCopy.markRead}

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
-import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
@@ -52,7 +50,7 @@ export function SurahReader({
   const reciteButton = (
     <Button
       label={quranCopy.recite}
-      icon={MicrophoneIcon}
+      icon="microphone"
       variant="secondary"
       size="small"
       onPress={() => navigation.navigate('Recitation', { surahId })}
@@ -68,7 +66,7 @@ export function SurahReader({
           title={summary?.name ?? commonCopy.toolNames.quran}
           action={
             <IconButton
-              icon={TextAaIcon}
+              icon="text-aa"
               label={quranCopy.textSize}
               onPress={() => setOpenSheet('textSize')}
             />

@@ -1,7 +1,3 @@
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Ayah, Surah } from '../../../api/generated';
@@ -43,23 +39,23 @@ export function TranslationPanel({
           <Chip label={quranCopy.formatAyahPosition(ayah.number, surah.ayahCount)} tone="accent" />
         </View>
         {onGoToAyah && (
-          <IconButton icon={MagnifyingGlassIcon} label={quranCopy.goToAyah} onPress={onGoToAyah} />
+          <IconButton icon="magnifying-glass" label={quranCopy.goToAyah} onPress={onGoToAyah} />
         )}
-        <IconButton icon={XIcon} label={quranCopy.closeTranslation} onPress={onClose} />
+        <IconButton icon="x" label={quranCopy.closeTranslation} onPress={onClose} />
       </View>
       <ScrollView key={ayah.number} persistentScrollbar contentContainerStyle={styles.translation}>
         <TranslationText text={ayah.translation} language={surah.language} />
       </ScrollView>
       <View style={styles.row}>
         <IconButton
-          icon={CaretLeftIcon}
+          icon="caret-left"
           label={quranCopy.previousAyah}
           disabled={ayah.number === 1}
           onPress={() => onAyahChange(ayah.number - 1)}
         />
         <View style={styles.action}>{!isTextLarge && action}</View>
         <IconButton
-          icon={CaretRightIcon}
+          icon="caret-right"
           label={quranCopy.nextAyah}
           disabled={ayah.number === surah.ayahCount}
           onPress={() => onAyahChange(ayah.number + 1)}

@@ -1,5 +1,3 @@
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -31,7 +29,7 @@ export function PlayButton({ recordingName, status, onPress }: PlayButtonProps):
         <ActivityIndicator color={colors.onPrimary} />
       ) : (
         <Icon
-          glyph={isPlaying ? PauseIcon : PlayIcon}
+          glyph={isPlaying ? 'pause' : 'play'}
           size={22}
           color={status ? 'onPrimary' : 'purple'}
         />

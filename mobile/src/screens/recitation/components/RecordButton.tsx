@@ -1,4 +1,3 @@
-import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -26,7 +25,7 @@ export function RecordButton({ isRecording, onPress }: RecordButtonProps): React
       {isRecording ? (
         <View style={styles.stopGlyph} />
       ) : (
-        <Icon glyph={MicrophoneIcon} size={32} color="onPrimary" />
+        <Icon glyph="microphone" size={32} color="onPrimary" />
       )}
     </RaisedPressable>
   );

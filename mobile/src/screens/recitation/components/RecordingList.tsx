@@ -1,6 +1,3 @@
-import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
@@ -65,7 +62,7 @@ export function RecordingList({
         player={player}
         trailing={
           <IconButton
-            icon={DotsThreeIcon}
+            icon="dots-three"
             label={recitationCopy.formatOptions(title)}
             onPress={() => setSelectedId(recording.id)}
           />
@@ -78,11 +75,11 @@ export function RecordingList({
     sharedCount > 0 ? (
       <Chip
         tone="purple"
-        icon={UsersThreeIcon}
+        icon="users-three"
         label={recitationCopy.formatSharedCount(sharedCount)}
       />
     ) : (
-      <Chip icon={LockKeyIcon} label={recitationCopy.onlyYou} />
+      <Chip icon="lock-key" label={recitationCopy.onlyYou} />
     );
 
   return (

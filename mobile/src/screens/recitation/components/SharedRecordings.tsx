@@ -1,4 +1,3 @@
-import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Recording } from '../../../api/generated';
@@ -79,7 +78,7 @@ function SharedRecordingRows({ studentId, recordings }: SharedRecordingRowsProps
           renderRow(
             recording,
             <IconButton
-              icon={BookOpenTextIcon}
+              icon="book-open-text"
               label={recitationCopy.formatReadAlong(getSurahName(recording.surahId))}
               onPress={() => setSheetRecordingId(recording.id)}
             />,

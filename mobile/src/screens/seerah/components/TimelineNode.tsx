@@ -1,6 +1,3 @@
-import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StarShape } from '../../../components/art/StarShape';
@@ -15,10 +12,10 @@ const THUMBNAIL_SIZE = 60;
 const SCENE_ASPECT_RATIO = 5 / 3;
 
 const BADGE_APPEARANCE = {
-  read: { icon: CheckIcon, fill: 'accent', foreground: 'onAccent' },
-  current: { icon: BookOpenTextIcon, fill: 'primary', foreground: 'onPrimary' },
-  unread: { icon: BookOpenTextIcon, fill: 'highlight', foreground: 'accentText' },
-  locked: { icon: LockKeyIcon, fill: 'disabled', foreground: 'textSecondary' },
+  read: { icon: 'check', fill: 'accent', foreground: 'onAccent' },
+  current: { icon: 'book-open-text', fill: 'primary', foreground: 'onPrimary' },
+  unread: { icon: 'book-open-text', fill: 'highlight', foreground: 'accentText' },
+  locked: { icon: 'lock-key', fill: 'disabled', foreground: 'textSecondary' },
 } as const;
 
 /** A thumbnail of the chapter's scene, with its status as a badge. Large text leaves only the badge. */

@@ -1,6 +1,5 @@
 import { canJoinSession, getIsoWeekStart, hasBookingNotice } from '@faseela/domain';
 import { useNavigation } from '@react-navigation/native';
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import type { ReactNode } from 'react';
 import type { Session } from '../../../api/generated';
 import { Button } from '../../../components/Button';
@@ -39,7 +38,7 @@ export function ChangeTimeButton({
     <Button
       label={sessionsCopy.changeTime}
       accessibilityLabel={sessionsCopy.formatChangeTime(formatSessionStart(startsAt))}
-      icon={ArrowCounterClockwiseIcon}
+      icon="arrow-counter-clockwise"
       variant="secondary"
       size="small"
       onPress={() => navigation.navigate('SlotPicker', { sessionId: session.id, weekStart })}

@@ -1,5 +1,4 @@
 import { canJoinSession } from '@faseela/domain';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../../api/generated';
@@ -27,7 +26,7 @@ export function JoinButton({ session, now, missingLinkMessage }: JoinButtonProps
       <ThemeProvider scheme="light">
         <Button
           label={sessionsCopy.join}
-          icon={VideoCameraIcon}
+          icon="video-camera"
           variant="accent"
           disabled={!isEnabled}
           onPress={() => joinUrl && openLink(joinUrl)}

@@ -1,5 +1,3 @@
-import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { Material } from '../../../api/generated';
@@ -35,7 +33,7 @@ export function MaterialButton({ material, isFeatured = false }: MaterialButtonP
         pressed && styles.pressed,
       ]}
     >
-      <Icon glyph={FileTextIcon} size={24} color="accentText" />
+      <Icon glyph="file-text" size={24} color="accentText" />
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={3}>
           {material.fileName}
@@ -44,7 +42,7 @@ export function MaterialButton({ material, isFeatured = false }: MaterialButtonP
           {formatFileSize(material.sizeBytes)}
         </Text>
       </View>
-      {isPending ? <ActivityIndicator /> : <Icon glyph={DownloadSimpleIcon} color="textPrimary" />}
+      {isPending ? <ActivityIndicator /> : <Icon glyph="download-simple" color="textPrimary" />}
     </Pressable>
   );
 }

@@ -1,6 +1,4 @@
 import type { LocalDate } from '@faseela/domain';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -27,7 +25,7 @@ export function WeekSwitcher({ weekStart, caption, onChange }: WeekSwitcherProps
   return (
     <Card tone="primary" style={styles.switcher}>
       <IconButton
-        icon={CaretLeftIcon}
+        icon="caret-left"
         label={sessionsCopy.showPreviousWeek}
         disabled={!previousWeekStart}
         onPress={() => onChange(previousWeekStart ?? weekStart)}
@@ -41,7 +39,7 @@ export function WeekSwitcher({ weekStart, caption, onChange }: WeekSwitcherProps
         </Text>
       </View>
       <IconButton
-        icon={CaretRightIcon}
+        icon="caret-right"
         label={sessionsCopy.showNextWeek}
         disabled={!nextWeekStart}
         onPress={() => onChange(nextWeekStart ?? weekStart)}

@@ -1,4 +1,3 @@
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
@@ -33,7 +32,7 @@ export function ProfileCard(): ReactNode {
         </View>
         {hasProfile && (
           <IconButton
-            icon={PencilSimpleIcon}
+            icon="pencil-simple"
             label={settingsCopy.editName}
             onPress={() => setIsEditing(true)}
           />

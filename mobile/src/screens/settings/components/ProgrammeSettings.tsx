@@ -1,8 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
-import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactNode } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -26,7 +22,7 @@ export function ProgrammeSettings(): ReactNode {
       <ListGroup>
         {hasFinishedOnboarding && (
           <SettingsRow
-            icon={BellIcon}
+            icon="bell"
             tone="orange"
             {...settingsCopy.notifications}
             onPress={() => navigation.navigate('NotificationSettings')}
@@ -34,14 +30,14 @@ export function ProgrammeSettings(): ReactNode {
         )}
         {hasCheckedIn && (
           <SettingsRow
-            icon={UsersThreeIcon}
+            icon="users-three"
             tone="purple"
             {...settingsCopy.inviteParent}
             onPress={() => navigation.navigate('InviteParent')}
           />
         )}
         <SettingsRow
-          icon={BookOpenTextIcon}
+          icon="book-open-text"
           tone="primary"
           title={settingsCopy.translation}
           subtitle={TRANSLATIONS[translationLanguage].languageName}
@@ -49,7 +45,7 @@ export function ProgrammeSettings(): ReactNode {
         />
         {canChangeRole && (
           <SettingsRow
-            icon={PlantIcon}
+            icon="plant"
             tone="accent"
             {...settingsCopy.changeRole}
             onPress={() => navigation.navigate('ChangeRole')}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 import type { StudentDetail } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
@@ -19,7 +18,7 @@ export function NextSessionRow({ student }: { student: StudentDetail }): ReactNo
   return (
     <ListRow
       variant="card"
-      leading={<IconTile icon={VideoCameraIcon} tone="blue" />}
+      leading={<IconTile icon="video-camera" tone="blue" />}
       overline={studentDetailCopy.nextSession}
       title={nextSessionAt ? formatNextSession(nextSessionAt, today) : studentDetailCopy.noSession}
       subtitle={session && formatStudentTime(session)}

@@ -1,6 +1,4 @@
 import { DAYS_PER_WEEK } from '@faseela/domain';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StudentDetail } from '../../../api/generated';
@@ -26,18 +24,13 @@ export function OverviewSection({ student }: { student: StudentDetail }): ReactN
       <View style={styles.stats}>
         {daysFinished !== null && (
           <StatCard
-            icon={CheckCircleIcon}
+            icon="check-circle"
             tone="primary"
             value={`${daysFinished}/${DAYS_PER_WEEK}`}
             label={progressCopy.daysThisWeek}
           />
         )}
-        <StatCard
-          icon={FireIcon}
-          tone="orange"
-          value={student.streak}
-          label={progressCopy.dayStreak}
-        />
+        <StatCard icon="fire" tone="orange" value={student.streak} label={progressCopy.dayStreak} />
       </View>
       <NextSessionRow student={student} />
       <TrainerNoteCard student={student} />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 import type { StudentReview } from '../../../api/generated';
 import { Chip } from '../../../components/Chip';
@@ -23,7 +22,7 @@ export function ReviewRow({ studentId, review, variant }: ReviewRowProps): React
   return (
     <ListRow
       variant={variant}
-      leading={<IconTile icon={PencilSimpleIcon} tone={isRead ? 'accent' : 'purple'} />}
+      leading={<IconTile icon="pencil-simple" tone={isRead ? 'accent' : 'purple'} />}
       title={reviewCopy.formatTitle(weekNumber)}
       subtitle={formatRelativeDay(submittedAt, today)}
       trailing={isRead ? undefined : <Chip label={studentDetailCopy.unread} tone="purple" />}

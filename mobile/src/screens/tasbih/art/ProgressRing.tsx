@@ -1,8 +1,6 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { TasbihIcon } from '../../../components/art/TasbihIcon';
 import { Icon } from '../../../components/Icon';
 import { useTheme } from '../../../theme';
 
@@ -33,11 +31,7 @@ export function ProgressRing({ fraction }: { fraction: number }): ReactNode {
         )}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>
-        <Icon
-          glyph={isFull ? CheckIcon : TasbihIcon}
-          size={22}
-          color={isFull ? 'onPrimary' : 'teal'}
-        />
+        <Icon glyph={isFull ? 'check' : 'tasbih'} size={22} color={isFull ? 'onPrimary' : 'teal'} />
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Dhikr } from '../../../api/generated';
@@ -79,7 +78,7 @@ export function DhikrPanel({ dhikr, practiceItemId, practiceTarget }: DhikrPanel
         <Button
           variant="secondary"
           size="small"
-          icon={TargetIcon}
+          icon="target"
           label={tasbihCopy.formatTarget(target)}
           onPress={() => setIsEditingTarget(true)}
           style={styles.action}

@@ -1,4 +1,3 @@
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -26,7 +25,7 @@ export function AlternativeButton({ goal, onPress }: AlternativeButtonProps): Re
       <Text variant="captionStrong" color="primary" style={styles.label}>
         {goal.type === 'dua' ? weekCopy.duaAlternative : weekCopy.dhikrAlternative}
       </Text>
-      <Icon glyph={CaretRightIcon} size={14} color="primary" />
+      <Icon glyph="caret-right" size={14} color="primary" />
     </Pressable>
   );
 }

@@ -1,5 +1,4 @@
 import { DAY_INDEXES } from '@faseela/domain';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -52,7 +51,7 @@ export function DayTabs({
               </Text>
               <View style={styles.value}>
                 {isFinished ? (
-                  <Icon glyph={CheckIcon} size={16} color={color} />
+                  <Icon glyph="check" size={16} color={color} />
                 ) : (
                   <Text variant="subheading" color={color}>
                     {dayIndex}

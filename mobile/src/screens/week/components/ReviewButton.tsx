@@ -1,7 +1,5 @@
 import { getReviewDate } from '@faseela/domain';
 import { useNavigation } from '@react-navigation/native';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
@@ -31,7 +29,7 @@ export function ReviewButton({ weekNumber, openWeek }: ReviewButtonProps): React
     <>
       <Button
         label={weekCopy.writeReview}
-        icon={canSubmitReview ? PencilSimpleIcon : LockKeyIcon}
+        icon={canSubmitReview ? 'pencil-simple' : 'lock-key'}
         disabled={!canSubmitReview}
         onPress={() => navigation.navigate('Review', { weekNumber })}
       />
