@@ -54,7 +54,6 @@ export function JoinLinkSheet({ sessionId, savedUrl, onClose }: JoinLinkSheetPro
         hint={sessionId ? copy.sessionHint : copy.defaultHint}
         error={isInvalid ? copy.invalid : null}
         multiline
-        scrollEnabled
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
