@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { overlayColors, radii, type ColorToken } from '../theme';
 import { StarShape } from './art/StarShape';
@@ -11,6 +11,7 @@ const VARIANTS = {
   pink: { surfaceColor: 'pink', edgeColor: 'pinkShadow', textColor: 'onPrimary' },
 } as const satisfies Record<string, Record<string, ColorToken>>;
 
+const EDGE_HEIGHT = 9;
 /** The diameter that the longest caption needs at a font scale of 1. */
 const CAPTION_WIDTH = 150;
 
@@ -37,14 +38,22 @@ export function CounterButton({
   onPress,
 }: CounterButtonProps): ReactNode {
   const { textColor, ...surfaceColors } = VARIANTS[variant];
+  const sizeStyles = useMemo(
+    () =>
+      StyleSheet.create({
+        surface: { width: size, minHeight: size - EDGE_HEIGHT },
+        count: { fontSize: size * 0.32, lineHeight: size * 0.4 },
+      }),
+    [size],
+  );
   return (
     <RaisedPressable
       {...surfaceColors}
       aria-label={accessibilityLabel}
       onPress={onPress}
       borderRadius={radii.pill}
-      edgeHeight={9}
-      surfaceStyle={[styles.surface, { width: size, minHeight: size - 9 }]}
+      edgeHeight={EDGE_HEIGHT}
+      surfaceStyle={[styles.surface, sizeStyles.surface]}
     >
       <Ornament size={size * 0.9} />
       <Text
@@ -52,7 +61,7 @@ export function CounterButton({
         color={textColor}
         align="center"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.32, lineHeight: size * 0.4 }}
+        style={sizeStyles.count}
       >
         {count}
       </Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -34,26 +34,37 @@ export function RaisedPressable({
   ...props
 }: RaisedPressableProps): ReactNode {
   const { colors } = useTheme();
-  const borderWidth = hasBorder ? sizes.border : 0;
-  const pressOffset = edgeHeight - borderWidth;
-  const edgeStyle = { top: pressOffset, borderRadius, backgroundColor: colors[edgeColor] };
-  const outlineStyle = { borderRadius, borderWidth, borderColor: colors[edgeColor] };
-  const fillStyle = { bottom: pressOffset, backgroundColor: colors[surfaceColor] };
-  const pressedStyle = { transform: [{ translateY: pressOffset }] };
+  const styles = useMemo(() => {
+    const borderWidth = hasBorder ? sizes.border : 0;
+    const pressOffset = edgeHeight - borderWidth;
+    const layer = { position: 'absolute', left: 0, right: 0, borderRadius } as const;
+    return StyleSheet.create({
+      pressable: { paddingBottom: pressOffset },
+      edge: { ...layer, top: pressOffset, bottom: 0, backgroundColor: colors[edgeColor] },
+      fill: {
+        ...layer,
+        top: 0,
+        bottom: pressOffset,
+        borderWidth,
+        borderColor: colors[edgeColor],
+        backgroundColor: colors[surfaceColor],
+      },
+      content: { borderRadius, borderWidth, borderColor: 'transparent' },
+      pressed: { transform: [{ translateY: pressOffset }] },
+    });
+  }, [colors, surfaceColor, edgeColor, hasBorder, borderRadius, edgeHeight]);
 
   // The fill is a layer of its own so that it covers a stretched button. flexGrow on the content
   // cannot do that: Yoga would grow it to the height of the button's parent.
   return (
-    <Pressable role="button" style={[{ paddingBottom: pressOffset }, style]} {...props}>
+    <Pressable role="button" style={[styles.pressable, style]} {...props}>
       {({ pressed }) => (
         <>
-          <View style={[StyleSheet.absoluteFill, edgeStyle]} />
-          <View
-            style={[StyleSheet.absoluteFill, outlineStyle, fillStyle, pressed && pressedStyle]}
-          />
+          <View style={styles.edge} />
+          <View style={[styles.fill, pressed && styles.pressed]} />
           <View
             collapsable={false}
-            style={[outlineStyle, styles.content, surfaceStyle, pressed && pressedStyle]}
+            style={[styles.content, surfaceStyle, pressed && styles.pressed]}
           >
             {children}
           </View>
@@ -62,7 +73,3 @@ export function RaisedPressable({
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { borderColor: 'transparent' },
-});

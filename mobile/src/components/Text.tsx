@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type ColorToken, type TextVariant } from '../theme';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { createThemedStyles, typography, type ColorToken, type TextVariant } from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,12 +24,23 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], styles[align], colorStyles[color], style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);

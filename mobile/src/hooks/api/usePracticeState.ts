@@ -1,5 +1,6 @@
 import { calculateStreak } from '@faseela/domain';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { PracticeSnapshot } from '../../api/generated';
 import { listActivityDates } from '../../sync/reducer';
 import type { SyncEngine, SyncState } from '../../sync/syncEngine';
@@ -21,5 +22,6 @@ export function useEnqueueAction(): SyncEngine['enqueueAction'] {
 
 export function useStreak(): number {
   const today = useToday();
-  return usePracticeState(state => calculateStreak(listActivityDates(state), today));
+  const activityDates = usePracticeState(useShallow(listActivityDates));
+  return calculateStreak(activityDates, today);
 }
