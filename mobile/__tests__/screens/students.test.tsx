@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import type { StudentDetail, StudentPage } from '../../src/api/generated';
+import type { FakeHandlers } from '../support/fakeApi';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { createUser } from '../support/fixtures';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -40,12 +42,13 @@ function createPage(pageIndex: number): StudentPage {
   };
 }
 
-async function openStudentsScreen(): Promise<FakeServices> {
+async function openStudentsScreen(handlers: FakeHandlers = {}): Promise<FakeServices> {
   const services = createFakeServices({
     'GET /students': ({ config }) => ({
       data: createPage(Number(/cursor=(\d+)/.exec(config.url ?? '')?.[1] ?? 0)),
     }),
     'GET /students/student-0': () => ({ data: DETAIL }),
+    ...handlers,
   });
   await renderApp(services, createUser({ role: 'trainer' }));
   return services;
@@ -70,6 +73,19 @@ describe('StudentsScreen', () => {
     fireEvent.changeText(await screen.findByLabelText('Search by name'), 'safi');
 
     expect(await screen.findByText('Ṣafiyya')).toBeOnTheScreen();
+  });
+});
+
+describe('StudentDetailScreen', () => {
+  it('refetches the shared recordings on pull to refresh', async () => {
+    const listRecordings = jest.fn(() => ({ data: { items: [], nextCursor: null } }));
+    await openStudentsScreen({ 'GET /students/student-0/recordings': listRecordings });
+    await pressControl('button', /Amina/);
+    await waitFor(() => expect(listRecordings).toHaveBeenCalledTimes(1));
+
+    screen.UNSAFE_getAllByType(RefreshControl).forEach(control => fireEvent(control, 'refresh'));
+
+    await waitFor(() => expect(listRecordings).toHaveBeenCalledTimes(2));
   });
 });
 

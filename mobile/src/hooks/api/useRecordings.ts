@@ -21,6 +21,7 @@ import { mergeRecordings, type SavedRecording } from '../../utils/recordings';
 import { useAccount } from '../useAccount';
 import { useServices } from '../useRuntime';
 import type { QueryResult } from './queryResult';
+import { getStudentQueryKey } from './useStudents';
 import { useSubmission, type Submission } from './useSubmission';
 
 async function fetchAllPages(
@@ -97,7 +98,7 @@ export function useSetRecordingShared(recordingId: string): Submission<boolean> 
 export function useSharedRecordings(studentId: string): QueryResult<Recording[]> {
   const { client } = useAccount();
   return useQuery({
-    queryKey: ['sharedRecordings', studentId],
+    queryKey: [...getStudentQueryKey(studentId), 'sharedRecordings'],
     queryFn: () =>
       fetchAllPages(query => listSharedRecordings({ client, path: { studentId }, query })),
     // A share can end at any time, so the trainer's phone keeps no copy.

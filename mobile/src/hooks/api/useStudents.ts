@@ -19,7 +19,8 @@ export type StudentList = Omit<StudentPage, 'nextCursor'>;
 
 export const STUDENT_LIST_QUERY_KEY = ['studentList'];
 
-const getDetailQueryKey = (studentId: string): string[] => ['studentDetail', studentId];
+/** Also the prefix of every other query about that student. */
+export const getStudentQueryKey = (studentId: string): string[] => ['studentDetail', studentId];
 
 function selectStudentList(data: { pages: StudentPage[] }): StudentList {
   const { studentCount = 0, nearbySessionTimes = [] } = data.pages.at(-1) ?? {};
@@ -50,21 +51,22 @@ export function useStudentList(needsAllPages: boolean): PagedQueryResult<Student
 
 /** `data` is null once the student is no longer assigned to this trainer. */
 export function useStudentDetail(studentId: string): QueryResult<StudentDetail | null> {
-  const { client } = useAccount();
-  const query = useQuery({
-    queryKey: getDetailQueryKey(studentId),
+  const { client, queryClient } = useAccount();
+  const queryKey = getStudentQueryKey(studentId);
+  const { data, error, refetch } = useQuery({
+    queryKey,
     queryFn: () => readNullableResponse(getStudentDetail({ client, path: { studentId } })),
     // Written answers are not stored on the phone, where they would outlast a reassignment.
     meta: { isMemoryOnly: true },
   });
-  useAccountEvent('session:changed', () => void query.refetch());
-  return query;
+  useAccountEvent('session:changed', () => void refetch());
+  return { data, error, refetch: () => queryClient.refetchQueries({ queryKey }) };
 }
 
 function useStoreStudentDetail(): (student: StudentDetail) => void {
   const { queryClient } = useAccount();
   return student => {
-    const queryKey = getDetailQueryKey(student.id);
+    const queryKey = getStudentQueryKey(student.id);
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, student);
     void queryClient.invalidateQueries({ queryKey: STUDENT_LIST_QUERY_KEY });
