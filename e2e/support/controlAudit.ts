@@ -21,7 +21,7 @@ export async function listControlViolations(page: Page): Promise<string[]> {
     .evaluateAll(
       (elements: HTMLElement[], exemptSelector) =>
         elements
-          .filter(element => !element.closest(exemptSelector))
+          .filter(element => element.isConnected && !element.closest(exemptSelector))
           .map(element => ({
             hasRole: element.role !== null || element.tagName !== 'DIV',
             label:

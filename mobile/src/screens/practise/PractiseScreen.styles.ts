@@ -1,5 +1,4 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { spacing } from '../../theme';
 
 export const SKELETON_BLOCKS = Array<ViewStyle>(10).fill({
   flexGrow: 1,
