@@ -17,5 +17,6 @@ module.exports = {
   ),
   // A Friday afternoon in London.
   fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-08T16:41:00Z') },
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };

@@ -2,13 +2,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PROGRAMME_WEEK_COUNT } from '@faseela/domain';
+import Sqlite from 'better-sqlite3';
 import { pino } from 'pino';
 import type { MailMessage } from '../src/adapters/mailer';
 import { createDiskMediaStorage } from '../src/adapters/mediaStorage';
 import { createSocketPushGateway } from '../src/adapters/pushGateway';
 import { createSocketRealtime } from '../src/adapters/realtime';
 import { createApp } from '../src/app';
-import { openDatabase } from '../src/db/database';
+import { initializeDatabase, type Database } from '../src/db/database';
 import type { UserRow } from '../src/db/schema';
 import type { Dependencies } from '../src/dependencies';
 import { issueToken } from '../src/features/auth/tokens';
@@ -51,6 +52,21 @@ export interface TestServerOptions {
   createApp?: (dependencies: Dependencies) => Pick<Router, 'fetch'>;
 }
 
+let templateDatabase: Buffer | undefined;
+
+/** Copies a template, which is much faster than migrating and importing the content each time. */
+function createTestDatabase(): Database {
+  const database = initializeDatabase(
+    new Sqlite(templateDatabase ?? ':memory:'),
+    join(SERVER_DIRECTORY, 'migrations'),
+  );
+  if (!templateDatabase) {
+    importContent(database, contentFiles);
+    templateDatabase = database.$client.serialize();
+  }
+  return database;
+}
+
 /** Starts the real server on a free loopback port, with its own database and media directory. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const mediaDirectory = mkdtempSync(join(tmpdir(), 'faseela-test-'));
@@ -59,7 +75,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const sentMail: MailMessage[] = [];
   const logLines: string[] = [];
   const dependencies: Dependencies = {
-    database: openDatabase(':memory:', join(SERVER_DIRECTORY, 'migrations')),
+    database: createTestDatabase(),
     clock,
     mailer: {
       sendMail(message) {
@@ -73,7 +89,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     logger: pino({}, { write: line => logLines.push(line) }),
     settings: { safeguardingEmail: 'safeguarding@example.com', trustProxy: false },
   };
-  importContent(dependencies.database, contentFiles);
   setPublishedWeeks(dependencies, options.publishedWeekCount ?? PROGRAMME_WEEK_COUNT);
 
   const app = (options.createApp ?? createApp)(dependencies);

@@ -13,8 +13,8 @@ export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 /** Relative to the working directory, which the npm scripts set to `server/`. */
 const MIGRATIONS_DIRECTORY = 'migrations';
 
-function connectDatabase(databasePath: string): Database {
-  return drizzle(new Sqlite(databasePath), { casing: 'snake_case' });
+function wrapConnection(connection: Sqlite.Database): Database {
+  return drizzle(connection, { casing: 'snake_case' });
 }
 
 /** Opens or creates the database at `databasePath` and applies the pending migrations. */
@@ -23,8 +23,14 @@ export function openDatabase(
   migrationsDirectory = MIGRATIONS_DIRECTORY,
 ): Database {
   mkdirSync(dirname(databasePath), { recursive: true, mode: 0o700 });
-  const database = connectDatabase(databasePath);
-  const connection = database.$client;
+  return initializeDatabase(new Sqlite(databasePath), migrationsDirectory);
+}
+
+export function initializeDatabase(
+  connection: Sqlite.Database,
+  migrationsDirectory: string,
+): Database {
+  const database = wrapConnection(connection);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
@@ -49,7 +55,7 @@ export async function runWithDatabase<Result>(
   if (!existsSync(databasePath)) {
     throw new Error(`Database ${databasePath} does not exist`);
   }
-  const database = connectDatabase(databasePath);
+  const database = wrapConnection(new Sqlite(databasePath));
   try {
     return await callback(database);
   } finally {
