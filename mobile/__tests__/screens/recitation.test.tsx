@@ -80,6 +80,18 @@ describe('RecitationScreen', () => {
     expect(playback.release).toHaveBeenCalledTimes(1);
   });
 
+  it('restores a draft after an unmount without confirmation', async () => {
+    const services = createServices();
+    await startRecording(services, 3000);
+    await pressControl('button', 'Stop recording');
+    screen.unmount();
+    await advanceTime(1000);
+
+    await openRecitationScreen(services);
+
+    expect(screen.getByRole('button', { name: 'Save take' })).toBeOnTheScreen();
+  });
+
   it('rejects a 28-byte file', async () => {
     const recordingFiles = createFakeRecordingFiles({ sizeBytes: 28 });
     await startRecording(createServices({ recordingFiles }), 3000);

@@ -6,12 +6,14 @@ import { ConfirmationDialog } from './ConfirmationDialog';
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
   copy?: typeof commonCopy.discardDialog;
+  onDiscard?: () => void;
 }
 
 /** Asks before any back navigation leaves a screen that has unsaved changes. */
 export function DiscardGuard({
   hasUnsavedChanges,
   copy = commonCopy.discardDialog,
+  onDiscard,
 }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -21,7 +23,10 @@ export function DiscardGuard({
       <ConfirmationDialog
         {...copy}
         isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(blockedAction);
+        }}
         onCancel={() => setBlockedAction(null)}
       />
     )

@@ -71,6 +71,7 @@ export function RecitationScreen({ route }: ScreenProps<'Recitation'>): ReactNod
       <DiscardGuard
         hasUnsavedChanges={recorder.isBusy || recorder.draft !== undefined}
         copy={recitationCopy.discardDialog}
+        onDiscard={recorder.discardRecording}
       />
     </Screen>
   );

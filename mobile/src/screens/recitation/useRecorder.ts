@@ -24,12 +24,14 @@ export interface Recorder {
   failure: RecorderFailure | null;
   startRecording: () => void;
   stopRecording: (reason: StopReason) => void;
+  /** Call it only when leaving the screen. */
+  discardRecording: () => void;
 }
 
-/** Records `surahId` into a draft. Leaving the screen discards whatever has not been saved. */
+/** Records `surahId` into a draft, which is stored until it is saved or discarded. */
 export function useRecorder(surahId: number): Recorder {
   const { audioRecorder, recordingFiles, clock, device } = useServices();
-  const { userId, signal, addCloseTask } = useAccount();
+  const { userId, addCloseTask } = useAccount();
   const uploadQueue = useUploadQueue();
   const isScreenActive = useIsScreenActive();
   const draft = uploadQueueStore.useSelector(state =>
@@ -40,15 +42,13 @@ export function useRecorder(surahId: number): Recorder {
   const [failure, setFailure] = useState<RecorderFailure | null>(null);
   const isMountedRef = useRef(false);
   const lastStopRef = useRef(Promise.resolve());
-
-  // An expired sign-in also unmounts the screen, without a confirmation, so it discards nothing.
-  const isDiscarded = (): boolean => !isMountedRef.current && !signal.aborted;
+  const isDiscardedRef = useRef(false);
 
   async function finishRecording(recording: ActiveRecording): Promise<void> {
     const id = device.createUuid();
     const { uri, durationMs } = await recording.stopRecording();
     const sizeBytes = await recordingFiles.storeFile(userId, id, uri);
-    if (!isDiscarded() && durationMs >= MIN_DURATION_MS && sizeBytes >= MIN_SIZE_BYTES) {
+    if (!isDiscardedRef.current && durationMs >= MIN_DURATION_MS && sizeBytes >= MIN_SIZE_BYTES) {
       const durationSec = Math.min(Math.floor(durationMs / 1000), MAX_RECORDING_SECONDS);
       uploadQueue.addDraft({ id, surahId, durationSec, createdAt: clock.getNow().toISOString() });
     } else {
@@ -75,12 +75,12 @@ export function useRecorder(surahId: number): Recorder {
     }
   });
 
-  const discardUnsavedRecording = useEffectEvent(() => {
-    stopSubmission.submit('interruption');
-    if (draft && isDiscarded()) {
+  function discardRecording(): void {
+    isDiscardedRef.current = true;
+    if (draft) {
       uploadQueue.removeLocalCopy(draft.id);
     }
-  });
+  }
 
   const storeActiveRecording = useEffectEvent(() => {
     stopSubmission.submit('interruption');
@@ -93,7 +93,7 @@ export function useRecorder(surahId: number): Recorder {
     isMountedRef.current = true;
     return () => {
       isMountedRef.current = false;
-      discardUnsavedRecording();
+      void storeActiveRecording();
     };
   }, []);
 
@@ -109,6 +109,7 @@ export function useRecorder(surahId: number): Recorder {
     draft,
     stopReason,
     failure,
+    discardRecording,
     isBusy: startSubmission.isPending || activeRecording !== null,
     startRecording: () => startSubmission.submit(undefined, callbacks),
     stopRecording: reason => stopSubmission.submit(reason, callbacks),
