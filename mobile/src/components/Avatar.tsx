@@ -5,11 +5,12 @@ import { StarShape } from './art/StarShape';
 import { Text } from './Text';
 
 const AVATAR_TONES = ['pink', 'teal', 'accent', 'purple', 'blue', 'primary'] as const;
+const HONORIFIC_PATTERN = /^(ustadh?ah?|ustazah?|shaykha|sister|dr|mrs|ms)\.?\s+/i;
 
-/** The first letter of `name` on a star whose tone is derived from the whole name. */
+/** The initial of `name`, after any honorific, on a star whose tone is derived from the name. */
 export function Avatar({ name, size = 48 }: { name: string; size?: number }): ReactNode {
   const { colors } = useTheme();
-  const [initial = '?'] = name.toUpperCase();
+  const [initial = '?'] = name.replace(HONORIFIC_PATTERN, '').toUpperCase();
   const checksum = Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const { foreground, container } =
     TONES[AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary'];

@@ -15,7 +15,7 @@ export const peopleCopy = {
 export const trainerApprovalCopy = {
   title: 'Approve a trainer',
   prompt: 'Who is joining you?',
-  hint: 'Ask her to sign in to Faseela with this e-mail. She will read her students’ answers, so check it carefully.',
+  hint: 'We’ll e-mail her how to sign in. She will read her students’ answers, so check the address carefully.',
   emailLabel: 'Her e-mail',
   emailPlaceholder: 'name@example.com',
   emailInvalid: 'That doesn’t look like an e-mail address.',

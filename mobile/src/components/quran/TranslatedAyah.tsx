@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Ayah } from '../../api/generated';
 import { spacing } from '../../theme';
-import { ArabicText } from '../ArabicText';
-import { Text } from '../Text';
+import { AyahTranslation } from './AyahTranslation';
 import { QuranText } from './QuranText';
 
 interface TranslatedAyahProps {
@@ -16,15 +15,7 @@ export function TranslatedAyah({ ayah, language }: TranslatedAyahProps): ReactNo
   return (
     <View style={styles.ayah}>
       <QuranText fontSize={22}>{ayah.arabic}</QuranText>
-      {language === 'ur' ? (
-        <ArabicText accessibilityLanguage={language} fontSize={19} align="center">
-          {ayah.translation}
-        </ArabicText>
-      ) : (
-        <Text accessibilityLanguage={language} align="center">
-          {ayah.translation}
-        </Text>
-      )}
+      <AyahTranslation text={ayah.translation} language={language} isCentered />
     </View>
   );
 }

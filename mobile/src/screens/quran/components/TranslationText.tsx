@@ -1,8 +1,8 @@
 import type { TranslationLanguage } from '@faseela/domain';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { ArabicText } from '../../../components/ArabicText';
 import { Notice } from '../../../components/Notice';
+import { AyahTranslation } from '../../../components/quran/AyahTranslation';
 import { Text } from '../../../components/Text';
 import { useUser } from '../../../hooks/useAccount';
 import { quranCopy } from '../../../i18n/quran';
@@ -23,15 +23,7 @@ export function TranslationText({ text, language }: TranslationTextProps): React
 
   return (
     <>
-      {language === 'ur' ? (
-        <ArabicText accessibilityLanguage={language} fontSize={19} align="right">
-          {text}
-        </ArabicText>
-      ) : (
-        <Text accessibilityLanguage={language} variant="reading">
-          {text}
-        </Text>
-      )}
+      <AyahTranslation text={text} language={language} />
       <Text variant="caption" color="textSecondary">
         {TRANSLATIONS[language].translator}
       </Text>
