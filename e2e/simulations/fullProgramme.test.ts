@@ -11,7 +11,7 @@ import { startSimulatedDevice } from './simulatedDevice';
 // London's clocks go back on 2026-10-25 and forward on 2027-03-28; the programme spans both.
 const START_DATE = '2026-10-19';
 const DAY_COUNT = 168;
-/** On every 29th day she does nothing, and she finishes that day's practices on the next. */
+/** Every 29th day has no activity; its practices are completed on the next day. */
 const IDLE_DAY_INTERVAL = 29;
 
 const isIdleDay = (dayOffset: number): boolean =>

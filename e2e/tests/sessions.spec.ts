@@ -30,7 +30,7 @@ test('acceptance 4: a second booking on the same day is refused', async ({
 }) => {
   const trainer = await createBookableTrainer(server);
   const student = server.createStudent();
-  // Without the socket, the picker does not learn of the booking from her other device.
+  // Without the socket, the picker does not learn of the booking from the second device.
   await page.routeWebSocket(/socket\.io/, () => undefined);
   await openApp(student);
   await selectSundaySlot(page);
@@ -108,7 +108,7 @@ test('offline, refuses a booking and still shows her session after a restart', a
   await expect(getText(page, '4:45 – 5:45 pm')).toBeVisible();
 });
 
-test('a link, a material and a cancellation reach the student while she watches', async ({
+test('a link, a material and a cancellation reach the student without a refresh', async ({
   page,
   server,
   openApp,

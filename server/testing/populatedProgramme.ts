@@ -29,7 +29,7 @@ function seedToolHistory({ dependencies }: TestServer, student: TestAccount): vo
   ]);
 }
 
-/** Sends each type of notification that names `student` to her trainer or her parent. */
+/** Sends each type of notification that names `student` to the trainer or the parent. */
 function seedNotifications(
   { dependencies }: TestServer,
   student: TestAccount,
@@ -42,7 +42,7 @@ function seedNotifications(
   submitReview(dependencies, student, 2, REVIEW_ANSWERS);
 }
 
-/** A student, her parent and her trainer who have used every feature, with one file of each kind. */
+/** A student, a parent and a trainer who have used every feature, with one file of each kind. */
 export async function createPopulatedProgramme(): Promise<PopulatedProgramme> {
   const server = await createTestContext();
   const { dependencies, anonymousClient } = server;

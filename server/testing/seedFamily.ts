@@ -22,7 +22,7 @@ interface ParentViewSeed {
 
 export const PRIVATE_TRAINER_NOTE = 'She told me that exams are worrying her.';
 
-/** Writes the trainer's part of the parent's card: her note and the booked sessions. */
+/** Writes the trainer's part of the parent's card: the note and the booked sessions. */
 export function seedParentView(
   { database, clock }: Dependencies,
   trainer: UserRow,

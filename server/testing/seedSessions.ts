@@ -17,7 +17,7 @@ interface SessionSeed extends SlotSeed {
   student: Pick<UserRow, 'id'>;
 }
 
-/** Returns the id of the trainer's slot at `startsAt`, and adds an extra slot if she has none. */
+/** Returns the id of the trainer's slot at `startsAt`, and adds an extra slot if none exists. */
 export function seedSlot({ database }: Dependencies, { trainer, startsAt }: SlotSeed): string {
   return database
     .insert(availabilitySlots)

@@ -105,7 +105,7 @@ export function listDayCompletions(
     }));
 }
 
-/** Creates a checked-in student by replaying her history, and deletes its notifications. */
+/** Creates a checked-in student by replaying past actions, and deletes their notifications. */
 export function seedStudent(dependencies: Dependencies, seed: StudentSeed = {}): UserRow {
   const { trainerId, closedWeekCount = 0, dayIndex = 1, finishedDayCount = 0, ...userSeed } = seed;
   const student = seedUser(dependencies, { role: 'student', displayName: 'Amina', ...userSeed });

@@ -15,7 +15,7 @@ export interface SessionFixture extends TestServer {
   listSessions: () => Promise<Session[]>;
 }
 
-/** Starts a server with one trainer in London and one student of hers. */
+/** Starts a server with one trainer in London and one assigned student. */
 export async function createSessionFixture({
   now = '2027-01-04T09:00:00Z',
   studentTimezone = 'Europe/London',

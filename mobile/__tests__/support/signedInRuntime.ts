@@ -3,7 +3,7 @@ import { startRuntime, type Runtime } from '../../src/runtime/runtime';
 import type { Services } from '../../src/services/types';
 import { createUser } from './fixtures';
 
-/** Signs `user` in on the fake device, without rendering. Her token is `token-<id>`. */
+/** Signs `user` in on the fake device, without rendering. The token is `token-<id>`. */
 export async function startSignedInRuntime(
   services: Services,
   user = createUser(),

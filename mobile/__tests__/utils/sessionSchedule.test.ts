@@ -37,7 +37,7 @@ describe('groupSessionsByWeek', () => {
     });
   });
 
-  it('omits a cancelled session whose time she has booked again', () => {
+  it('omits a cancelled session whose time is booked again', () => {
     const startsAt = '2027-01-10T10:00:00Z';
     const sessions = [createSession(startsAt, { status: 'cancelled' }), createSession(startsAt)];
 

@@ -82,7 +82,7 @@ async function openReadOnlyStorage(services: Services, keyPrefix: string): Promi
   return storage;
 }
 
-/** A student books, moves and unlinks while the app of her trainer or parent is closed. */
+/** A student books, moves and unlinks while the trainer's or parent's app is closed. */
 async function replanSessionReminders(
   services: Services,
   recipient: Recipient,

@@ -12,7 +12,7 @@ import { createTaskQueue } from './taskQueue';
 export interface InboxEntry extends Notification {
   /**
    * - `pending`: not shown anywhere yet.
-   * - `unread`: announced by a toast, which she may have missed.
+   * - `unread`: announced by a toast only.
    * - `read`: displayed by the system, or seen on the Inbox screen.
    */
   status: 'pending' | 'unread' | 'read';

@@ -14,7 +14,7 @@ export interface SessionWeek {
   bookedCount: number;
   upcomingSessions: Session[];
   finishedSessions: Session[];
-  /** Only those that she may still want to replace. */
+  /** Only those that can still be replaced by a booking. */
   cancelledSessions: Session[];
 }
 

@@ -12,7 +12,7 @@ interface CohortStudent extends StudentSeed {
   displayName: string;
   /** The demo trainer when omitted; null for the waiting list. */
   assignedTo?: 'admin' | null;
-  /** The answers of her latest review, which is left unread. */
+  /** The answers of the latest review, which is left unread. */
   unreadAnswers?: string[];
   trainerNote?: TrainerNoteInput;
 }
@@ -56,7 +56,7 @@ const COHORT: CohortStudent[] = [
     finishedDayCount: 6,
     trainerNote: { status: 'thriving', note: 'Has started teaching her little sister Al-Fatihah.' },
   },
-  // Week 23 is a draft in the demo data, so she is waiting for it.
+  // Week 23 is a draft in the demo data, so this student has no open week.
   {
     displayName: 'Iman',
     closedWeekCount: 22,

@@ -14,7 +14,7 @@ describe('seedDemoData', () => {
     ['2027-03-12T16:41:00Z', 'America/Los_Angeles'],
     ['2027-07-04T09:58:00Z', 'Pacific/Kiritimati'],
     ['2027-12-31T18:14:00Z', 'Asia/Kathmandu'],
-  ])('at %s in %s gives the demo student a session that she can join', async (now, timezone) => {
+  ])('at %s in %s gives the demo student a joinable session', async (now, timezone) => {
     const { dependencies, signIn } = await createTestContext({ now });
 
     await seedDemoData(dependencies, timezone);

@@ -31,7 +31,7 @@ function listTrainerStudents({ database }: Dependencies, trainer: UserRow): User
     .all();
 }
 
-/** Books the last and the first free slot of the current week, even if past, within her limits. */
+/** Books the last and the first free slot of the current week, even if past, within the limits. */
 function fillCurrentWeek(dependencies: Dependencies, student: UserRow, trainer: UserRow): void {
   const weekStart = getIsoWeekStart(getLocalDate(dependencies.clock.now(), student.timezone));
   const slots = loadSlots(rewindClock(dependencies, trainer, DAYS_PER_WEEK), trainer)
@@ -49,7 +49,7 @@ function bookSameTimes(dependencies: Dependencies, student: UserRow): void {
   bookSessions(dependencies, student, slotIds);
 }
 
-/** Returns a session that the demo student can join at once. She still has next week to book. */
+/** Returns a session that the demo student can join at once. Next week stays unbooked. */
 export function seedDemoSessions(
   dependencies: Dependencies,
   { trainer, student: demoStudent, advancedStudent }: DemoUsers,

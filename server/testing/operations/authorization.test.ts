@@ -7,7 +7,7 @@ import { REQUEST_TABLE } from './requestTable';
 
 /**
  * The columns follow ACTOR_NAMES: anonymous, student, otherStudent, linkedParent, unlinkedParent,
- * trainer, formerTrainer, admin. Every id in a request belongs to `student` or to her trainer. A
+ * trainer, formerTrainer, admin. Every id in a request belongs to `student` or to `trainer`. A
  * request without an id acts on the caller's own account.
  */
 const EXPECTED_STATUSES: Record<string, number[]> = {

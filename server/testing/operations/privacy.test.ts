@@ -27,7 +27,7 @@ describe('private fields', () => {
     ['unlinkedParent', []],
     ['formerTrainer', []],
     ['admin', []],
-    // The link of the trainer whom both students have, on the session that she books.
+    // The link of the trainer whom both students have, on the newly booked session.
     ['otherStudent', ['defaultJoinUrl']],
     [
       'trainer',

@@ -32,7 +32,7 @@ export function useTrainers(): PagedQueryResult<Trainer[]> {
   });
 }
 
-/** `data` is null once the trainer has lost her access. */
+/** `data` is null once the trainer's access is removed. */
 export function useTrainer(trainerId: string): QueryResult<Trainer | null> {
   const { client } = useAccount();
   return useQuery({

@@ -7,7 +7,7 @@ import { useContent } from './useContent';
 import { usePath } from './usePath';
 import { usePracticeState, useSyncState } from './usePracticeState';
 
-/** The student's path joined with the content and with her completions, pending ones included. */
+/** The student's path joined with the content and the completions, pending ones included. */
 export function useProgramme(): QueryResult<Programme> {
   const { syncEngine } = useAccount();
   const pathQuery = usePath();

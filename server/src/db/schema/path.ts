@@ -16,11 +16,11 @@ export const enrollments = sqliteTable(
     /** The last week that was opened; it may already be closed. */
     currentWeek: integer().notNull(),
     status: text({ enum: ['active', 'completed'] }).notNull(),
-    /** Her displayName in the form that sorts, derived by each change to it. */
+    /** The sort key of the student's displayName, derived by each change to it. */
     sortName: text().notNull().default(''),
-    /** The latest of her activity_dates, derived by each sync. */
+    /** The latest of the student's activity_dates, derived by each sync. */
     lastActiveOn: text(),
-    /** The latest startsAt of her sessions that are not cancelled, derived by each change to them. */
+    /** The latest startsAt of the student's uncancelled sessions, derived by each change to them. */
     lastSessionAt: createTimestampColumn(),
   },
   table => [

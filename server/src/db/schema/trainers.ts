@@ -10,7 +10,7 @@ export const trainerProfiles = sqliteTable(
     trainerId: createOwnerColumn().primaryKey(),
     acceptingStudents: createBooleanColumn(),
     defaultJoinUrl: text(),
-    /** The number of her enrollments with the status active, derived by each change to them. */
+    /** The number of the trainer's active enrollments, derived by each change to them. */
     activeStudentCount: integer().notNull().default(0),
   },
   table => [index('trainer_profiles_load').on(table.acceptingStudents, table.activeStudentCount)],

@@ -36,7 +36,7 @@ export function approveTrainer(
   });
 }
 
-/** A new admin is assigned no students until she chooses to accept them. */
+/** A new admin starts with acceptingStudents false. */
 export function createAdmin(dependencies: AccountDependencies, email: string): UserRow {
   const { database } = dependencies;
   return runTransaction(database, () => {

@@ -53,7 +53,7 @@ export function setDefaultJoinUrl(
   for (const session of listTrainerSessions(dependencies, trainerId)) {
     const isScheduled = getSessionStatus(session, dependencies.clock.now()) === 'scheduled';
     if (isScheduled && session.joinUrl === null) {
-      // The trainer is omitted: one event per session would make her app refetch as many times.
+      // The trainer is omitted: one event per session would cause one refetch per session.
       dependencies.realtime.emitEvent([session.studentId], 'session:changed', {
         sessionId: session.id,
       });

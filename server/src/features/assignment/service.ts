@@ -15,7 +15,7 @@ import { sendNotification, withdrawSenderNotifications } from '../notifications/
 import { cancelFutureSessions } from '../sessions/cancellation';
 import { getAssignmentQueries } from './queries';
 
-/** An approved trainer has an empty displayName until her first sign-in. */
+/** An approved trainer has an empty displayName until the first sign-in. */
 const isAssignableTrainer = and(eq(users.role, 'trainer'), ne(users.displayName, ''));
 
 /** Returns undefined before the check-in and while the student is on the waiting list. */
@@ -26,7 +26,7 @@ export function findAssignedTrainer(
   return getAssignmentQueries(database).findTrainer.get({ studentId });
 }
 
-/** Call it in every transaction that adds, moves, completes or deletes an enrollment of hers. */
+/** Call it in every transaction that adds, moves, completes or deletes a trainer's enrollment. */
 export function updateActiveStudentCount(database: Database, trainerId?: string | null): void {
   if (trainerId) {
     getAssignmentQueries(database).updateActiveStudentCount.run({ trainerId });
@@ -97,8 +97,8 @@ export function notifyTrainerOfAssignment(dependencies: Dependencies, studentId:
 
 /**
  * A null `trainerId` puts the student on the waiting list. The previous trainer's note, future
- * sessions, recording shares and notifications about her end. Nothing changes when `trainerId` is
- * already her trainer.
+ * sessions, recording shares and notifications about the student end. Nothing changes when
+ * `trainerId` is already assigned.
  */
 export function assignStudent(
   dependencies: Dependencies,

@@ -70,7 +70,7 @@ function insertMissingSlots(
 
 /**
  * Returns the trainer's slots that have not ended. It first reconciles the free weekly slots with
- * her weekly times, her time zone and the clock, so every reader of slots must use it.
+ * the weekly times, the time zone and the clock, so every reader of slots must use it.
  */
 export function loadSlots(dependencies: Dependencies, trainer: SlotOwner): SlotRow[] {
   const { database, clock } = dependencies;

@@ -128,7 +128,7 @@ describe('GET /materials/{materialId}', () => {
     },
   );
 
-  it('returns 404 to the trainer once the student is no longer hers', async () => {
+  it('returns 404 to the trainer after the student is reassigned', async () => {
     const { addSession, dependencies, trainer } = await createSessionFixture();
     const material = await seedMaterial(dependencies, addSession(TUESDAY));
 

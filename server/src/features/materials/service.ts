@@ -60,7 +60,7 @@ export async function addMaterial(
   return material;
 }
 
-/** `userId` must be the student of the material's session, or her current trainer. */
+/** `userId` must be the student of the material's session, or the assigned trainer. */
 export function getMaterial(
   { database }: Dependencies,
   userId: string,

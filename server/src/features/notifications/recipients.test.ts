@@ -97,7 +97,7 @@ describe('notifications to a trainer', () => {
     ]);
   });
 
-  it('report a reassignment to her', async () => {
+  it('report a reassignment', async () => {
     const { createTrainer, dependencies, student } = await createReviewFixture();
     const newTrainer = createTrainer();
 
@@ -119,7 +119,7 @@ describe('notifications to a trainer', () => {
     ]);
   });
 
-  it('are withdrawn when the student leaves her', async () => {
+  it('are withdrawn when the student is reassigned', async () => {
     const { dependencies, student, submitReview, trainer } = await createReviewFixture();
     await submitReview();
 

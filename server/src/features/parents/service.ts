@@ -10,7 +10,7 @@ import { sendNotification } from '../notifications/service';
 import { getParentQueries } from './queries';
 import type { LinkedStudent, ParentView } from './schemas';
 
-/** `studentDate` is today in the student's time zone. The caller has checked access to her. */
+/** `studentDate` is today in the student's time zone. The caller has checked the parent link. */
 export function loadParentView(
   { database, clock }: Dependencies,
   studentId: string,

@@ -55,7 +55,7 @@ function openWeek({ database, clock }: Dependencies, student: UserRow, weekNumbe
 
 /**
  * Also opens the next week when the current one is closed and the next is published. A week opens
- * on this read, and not on publication, so that none of its days pass while she is away.
+ * on this read, and not on publication, so that its day 1 is a date on which the app was opened.
  */
 export function loadPath(dependencies: Dependencies, student: UserRow): Path {
   const path = readPath(dependencies, student.id);

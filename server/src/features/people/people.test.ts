@@ -143,7 +143,7 @@ describe('PUT /admin/trainers/{trainerId}/admin-role', () => {
 });
 
 describe('DELETE /admin/trainers/{trainerId}', () => {
-  it('revokes her tokens', async () => {
+  it('revokes the tokens', async () => {
     const { admin, trainer } = await createPeopleFixture();
 
     await admin.client.delete(`/admin/trainers/${trainer.id}`);
@@ -154,7 +154,7 @@ describe('DELETE /admin/trainers/{trainerId}', () => {
     });
   });
 
-  it('closes her sockets', async () => {
+  it('closes the sockets', async () => {
     const { admin, trainer, baseUrl } = await createPeopleFixture();
     const { socket } = await connectSocket(baseUrl, trainer.token);
 
@@ -163,7 +163,7 @@ describe('DELETE /admin/trainers/{trainerId}', () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
-  it('leaves her no role at her next sign-in', async () => {
+  it('returns a null role at the next sign-in', async () => {
     const { admin, createTrainer, signIn } = await createPeopleFixture();
     const otherAdmin = createTrainer({ isAdmin: true });
 
@@ -175,7 +175,7 @@ describe('DELETE /admin/trainers/{trainerId}', () => {
     });
   });
 
-  it('deletes her availability', async () => {
+  it('deletes the availability', async () => {
     const { admin, trainer, dependencies, clock } = await createPeopleFixture();
     const { database } = dependencies;
     database

@@ -11,7 +11,7 @@ export const trainerSchema = z
   .object({
     id: z.uuid(),
     email: z.string(),
-    displayName: z.string().openapi({ description: 'Empty until her first sign-in' }),
+    displayName: z.string().openapi({ description: 'Empty until the first sign-in' }),
     isAdmin: z.boolean(),
     acceptingStudents: z.boolean(),
     activeStudentCount: z.int(),
@@ -26,7 +26,7 @@ export const trainerPageSchema = z
 
 export type TrainerPage = z.infer<typeof trainerPageSchema>;
 
-/** All that an admin may see of a student who is not her own. */
+/** All that an admin may see of another trainer's student. */
 const rosterStudentSchema = z
   .object({ id: z.uuid(), displayName: z.string(), currentWeek: weekNumberSchema })
   .openapi('RosterStudent');

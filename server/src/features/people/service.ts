@@ -17,7 +17,7 @@ import { buildApprovalEmail } from './approvalEmail';
 import { getTrainer } from './lists';
 import type { Trainer } from './schemas';
 
-/** Approves `email` and tells her to sign in. The approval does not depend on that e-mail. */
+/** Approves `email` and sends the approval e-mail. The approval does not depend on that e-mail. */
 export function inviteTrainer(dependencies: Dependencies, email: string): Trainer {
   const { database, logger, mailer } = dependencies;
   const { id: trainerId } = approveTrainer(dependencies, email);

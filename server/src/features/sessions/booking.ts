@@ -67,7 +67,7 @@ function validateBooking(
       `date ${date} exceeds the limit ${exceededLimit}`,
     );
   }
-  // Checked last, so that a repeated request for her own slot is not reported as a clash.
+  // Checked last, so that the slot holder's repeated request is not reported as a conflict.
   if (slot.sessionId !== null && slot.sessionId !== movedSessionId) {
     throw new ApiError('slot_taken', 'That time was just taken');
   }

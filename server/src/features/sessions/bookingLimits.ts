@@ -10,7 +10,7 @@ export interface Booking {
   date: LocalDate;
 }
 
-/** Returns the sessions that count against her limits. `movedSessionId` does not count. */
+/** Returns the sessions that count against the booking limits. `movedSessionId` does not count. */
 export function listBookings(
   dependencies: Dependencies,
   student: UserRow,

@@ -54,7 +54,7 @@ function listRepeatSlots(
     .slice(0, SESSIONS_PER_WEEK - nextWeekBookings.length);
 }
 
-/** Lists each date that she can book, in her time zone. Both lists are empty without a trainer. */
+/** Lists each bookable date in the student's time zone. Both lists are empty without a trainer. */
 export function loadBookingOptions(
   dependencies: Dependencies,
   student: UserRow,

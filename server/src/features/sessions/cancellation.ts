@@ -36,7 +36,7 @@ export function cancelSession(
   });
 }
 
-/** Cancels the sessions of `studentId` that have not ended. The caller notifies her of the cause. */
+/** Cancels the sessions of `studentId` that have not ended. The caller sends the notification. */
 export function cancelFutureSessions(dependencies: Dependencies, studentId: string): void {
   runTransaction(dependencies.database, () => {
     for (const session of listScheduledSessions(dependencies, studentId)) {

@@ -42,7 +42,7 @@ export function serializeSession({ database, clock }: Dependencies, session: Ses
   };
 }
 
-/** `userId` must be the session's student or her current trainer. */
+/** `userId` must be the session's student or the assigned trainer. */
 export function getSession(
   { database }: Dependencies,
   userId: string,
@@ -68,7 +68,7 @@ export function getScheduledSession(
   return session;
 }
 
-/** Returns her recent and upcoming sessions, cancelled ones included, in order of startsAt. */
+/** Returns the recent and upcoming sessions, cancelled ones included, in order of startsAt. */
 export function listStudentSessions(
   { database, clock }: Dependencies,
   studentId: string,

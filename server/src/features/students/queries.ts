@@ -20,7 +20,7 @@ import {
 const trainerId = sql.placeholder('trainerId');
 const enrollmentRowId = sql<number>`${enrollments}.rowid`;
 
-/** The check-in counts as activity here: she can log a prayer for a date before it. */
+/** The check-in counts as activity here: a prayerDate can precede it. */
 const lastActiveOn = sql<LocalDate>`max(${enrollments.startDate}, coalesce(${enrollments.lastActiveOn}, ''))`;
 
 const isUnreadReview = and(

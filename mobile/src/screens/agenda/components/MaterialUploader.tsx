@@ -38,7 +38,7 @@ export function MaterialUploader({ session }: { session: Session }): ReactNode {
         }
       },
       onError: () => {
-        // The upload continues after she leaves the screen that would show its error.
+        // The upload continues after the screen that would show its error unmounts.
         if (!navigation.isFocused()) {
           showToast(copy.failed, 'error');
         }

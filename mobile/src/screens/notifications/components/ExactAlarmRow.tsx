@@ -7,7 +7,7 @@ import { useServices } from '../../../hooks/useRuntime';
 import { notificationCopy } from '../../../i18n/notifications';
 import { notificationStore } from '../../../store/notificationStore';
 
-/** Shown only while a reminder that she has turned on can be late. */
+/** Shown only while an enabled reminder can be late. */
 export function ExactAlarmRow(): ReactNode {
   const { notifications } = useServices();
   const { isGranted, canScheduleExactAlarms } = useNotificationPermission();
