@@ -1,6 +1,21 @@
+import { join } from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
-import { openTestDatabase } from '../../testing/installation';
+import { createTemporaryDirectory, openTestDatabase } from '../../testing/installation';
 import { runAfterCommit, runTransaction } from './transaction';
+
+describe('runTransaction', () => {
+  it('holds the write lock before its first write', () => {
+    const databasePath = join(createTemporaryDirectory(), 'faseela.db');
+    const database = openTestDatabase(databasePath);
+    const otherConnection = openTestDatabase(databasePath).$client;
+    otherConnection.pragma('busy_timeout = 0');
+
+    const writeDuringTransaction = (): unknown =>
+      runTransaction(database, () => otherConnection.exec('delete from users'));
+
+    expect(writeDuringTransaction).toThrow('database is locked');
+  });
+});
 
 describe('runAfterCommit', () => {
   it('runs the effect at once outside a transaction', () => {

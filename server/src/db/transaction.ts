@@ -31,7 +31,8 @@ export function runTransaction<Result>(
   pendingEffectsByDatabase.set(database, effects);
   let result: Result;
   try {
-    result = database.transaction(callback);
+    // A deferred transaction fails with SQLITE_BUSY when the CLI writes after its first read.
+    result = database.transaction(callback, { behavior: 'immediate' });
   } finally {
     pendingEffectsByDatabase.set(database, outerEffects);
   }
