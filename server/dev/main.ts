@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { systemClock } from '../src/adapters/clock';
 import { createDiskMediaStorage } from '../src/adapters/mediaStorage';
+import { createSocketPushGateway } from '../src/adapters/pushGateway';
 import { createSocketRealtime } from '../src/adapters/realtime';
 import { openDatabase } from '../src/db/database';
 import type { Dependencies } from '../src/dependencies';
@@ -30,7 +31,8 @@ const dependencies: Dependencies = {
 };
 
 importContent(dependencies.database, readContentFiles());
-await seedDemoData(dependencies);
+// The fake gateway would print every notification of the replayed history.
+await seedDemoData({ ...dependencies, pushGateway: createSocketPushGateway(realtime) });
 
 // Listens on every interface, so that a phone on the same network can connect.
 const server = await startHttpServer(createDevApp(dependencies), dependencies, {
